@@ -1,0 +1,152 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+import type {
+  Engine,
+  EngineConnection,
+  EngineInstance,
+  EngineValue,
+  QueryResult,
+} from '../../ports/Engine';
+import { onAbort, throwIfCancelled } from '../common/cancellation';
+import { Cancelled } from '../common/errors';
+
+/**
+ * Queries wait only behind others in their lane, so scrolling never waits for
+ * a sort, nor a sort for an import.
+ *
+ * - `page`: the rows on screen, and anything else that takes milliseconds
+ * - `query`: a scan that the user is waiting for
+ * - `background`: a scan that nobody is waiting for yet
+ * - `chunk`: work on one chunk, which uses one core
+ */
+export type Lane = 'page' | 'query' | 'background' | 'chunk';
+
+export interface QueryOptions {
+  lane?: Lane;
+  signal?: AbortSignal;
+}
+
+export interface DatabaseLimits {
+  threads: number;
+  memoryMB: number;
+  spillFolder: string;
+}
+
+// An interrupt that lands just before its query starts is lost, so it repeats.
+const INTERRUPT_EVERY_MS = 15;
+
+/** One engine instance, with its queries scheduled and cancellable. */
+export class Database {
+  private readonly lanes: Record<Lane, LimitFunction>;
+  private readonly idle: EngineConnection[] = [];
+  private readonly running = new Map<Promise<unknown>, () => void>();
+  private closed = false;
+
+  private constructor(
+    private readonly instance: EngineInstance,
+    threads: number,
+  ) {
+    this.lanes = {
+      page: pLimit(2),
+      query: pLimit(2),
+      background: pLimit(1),
+      chunk: pLimit(threads),
+    };
+  }
+
+  static async open(engine: Engine, limits: DatabaseLimits): Promise<Database> {
+    const instance = await engine.open({
+      threads: String(limits.threads),
+      memory_limit: `${limits.memoryMB}MB`,
+      temp_directory: limits.spillFolder,
+      autoinstall_known_extensions: 'false',
+      autoload_known_extensions: 'false',
+    });
+
+    const database = new Database(instance, limits.threads);
+    await database.query(`
+      SET GLOBAL TimeZone = 'UTC';
+      SET GLOBAL Calendar = 'gregorian';
+      SET GLOBAL parquet_metadata_cache = true;
+      SET GLOBAL enable_external_file_cache = false`);
+
+    return database;
+  }
+
+  /** Rejects with Cancelled on abort, once the engine has let go of the work. */
+  query(
+    sql: string,
+    { lane = 'query', signal }: QueryOptions = {},
+  ): Promise<QueryResult> {
+    return new Promise((resolve, reject) => {
+      const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
+
+      this.lanes[lane](() => {
+        stopWaiting();
+        return this.start(sql, signal);
+      }).then(resolve, reject);
+    });
+  }
+
+  /** The rows of a query whose column types the caller knows. */
+  async rows<Row extends EngineValue[]>(
+    sql: string,
+    options?: QueryOptions,
+  ): Promise<Row[]> {
+    return (await this.query(sql, options)).rows as Row[];
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    this.running.forEach(stop => stop());
+    await Promise.allSettled([...this.running.keys()]);
+
+    await Promise.all(
+      this.idle.splice(0).map(connection => connection.close()),
+    );
+    await this.instance.close();
+  }
+
+  private async start(
+    sql: string,
+    signal: AbortSignal | undefined,
+  ): Promise<QueryResult> {
+    if (this.closed || signal?.aborted) {
+      throw new Cancelled();
+    }
+
+    const controller = new AbortController();
+    const stop = () => controller.abort();
+    const unlink = onAbort(signal, stop);
+    const result = this.run(sql, controller.signal);
+
+    this.running.set(result, stop);
+    try {
+      return await result;
+    } finally {
+      this.running.delete(result);
+      unlink();
+    }
+  }
+
+  private async run(sql: string, signal: AbortSignal): Promise<QueryResult> {
+    const connection = this.idle.pop() ?? (await this.instance.connect());
+
+    let repeat: ReturnType<typeof setInterval> | undefined;
+    const unlink = onAbort(signal, () => {
+      void connection.interrupt();
+      repeat = setInterval(() => connection.interrupt(), INTERRUPT_EVERY_MS);
+    });
+
+    try {
+      throwIfCancelled(signal);
+      return await connection.query(sql);
+    } catch (error) {
+      throwIfCancelled(signal);
+      throw error;
+    } finally {
+      unlink();
+      clearInterval(repeat);
+      this.idle.push(connection);
+    }
+  }
+}

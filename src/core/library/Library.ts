@@ -1,0 +1,238 @@
+import pLimit from 'p-limit';
+import type { Files } from '../../ports/Files';
+import type { Folder } from '../../ports/records/folder';
+import type { Sheet } from '../../ports/records/sheet';
+import {
+  TABLE_KEYS,
+  type Change,
+  type SheetStore,
+} from '../../ports/SheetStore';
+import { t } from '../../i18n';
+import { UserError } from '../common/errors';
+import { newId } from '../common/ids';
+import type { Paths } from '../common/Paths';
+import { Watched } from '../common/Watched';
+import { applyChange, type LibraryState } from './libraryState';
+import { uniqueName } from './names';
+
+export type NewSheet = Pick<
+  Sheet,
+  'name' | 'folderId' | 'sourceType' | 'sourceUri' | 'byteSize'
+> &
+  Partial<Sheet>;
+
+type SheetUpdate = Partial<Sheet> | ((current: Sheet) => Partial<Sheet>);
+
+type DeleteListener = (sheet: Sheet) => void | Promise<void>;
+
+/** The sheets and folders. A change is stored before anyone sees it. */
+export class Library {
+  readonly state = new Watched<LibraryState>({ sheets: [], folders: [] });
+
+  // Each write reads the record it changes, so writes take turns.
+  private readonly inTurn = pLimit(1);
+  private readonly deleteListeners: DeleteListener[] = [];
+  private lastCreated = 0;
+
+  constructor(
+    private readonly store: SheetStore,
+    private readonly files: Files,
+    private readonly paths: Paths,
+  ) {}
+
+  async load(): Promise<void> {
+    const [sheets, folders] = await Promise.all([
+      this.store.list('sheets'),
+      this.store.list('folders'),
+    ]);
+
+    this.state.set({
+      sheets: sheets.sort(byAge),
+      folders: folders.sort(byAge),
+    });
+    await this.removeOrphanedFiles();
+  }
+
+  findSheet(id: string): Sheet | undefined {
+    return this.state.get().sheets.find(sheet => sheet.id === id);
+  }
+
+  sheet(id: string): Sheet {
+    const sheet = this.findSheet(id);
+    if (!sheet) {
+      throw new UserError(t('errors.sheetGone'));
+    }
+    return sheet;
+  }
+
+  sheetsIn(folderId: string | null): Sheet[] {
+    return this.state.get().sheets.filter(sheet => sheet.folderId === folderId);
+  }
+
+  findFolder(id: string | null): Folder | undefined {
+    return this.state.get().folders.find(folder => folder.id === id);
+  }
+
+  folder(id: string): Folder {
+    const folder = this.findFolder(id);
+    if (!folder) {
+      throw new UserError(t('errors.folderGone'));
+    }
+    return folder;
+  }
+
+  /** Makes the record and its folder on disk. `also` joins the transaction. */
+  addSheet(fields: NewSheet, also: Change[] = []): Promise<Sheet> {
+    return this.inTurn(async () => {
+      const sheet: Sheet = {
+        id: newId(),
+        rowCount: 0,
+        flaggedCount: 0,
+        columns: [],
+        status: 'importing',
+        errorMessage: null,
+        edited: false,
+        createdAt: this.nextCreatedAt(),
+        dataRevision: 0,
+        editRevision: 0,
+        ...fields,
+        // The folder may have been deleted while the import was waiting.
+        folderId: this.findFolder(fields.folderId)?.id ?? null,
+      };
+
+      await this.files.makeFolder(this.paths.sheet(sheet.id));
+      await this.commit([{ put: 'sheets', record: sheet }, ...also]);
+      return sheet;
+    });
+  }
+
+  /** The only way to change a sheet's record. `also` joins the transaction. */
+  updateSheet(
+    id: string,
+    update: SheetUpdate,
+    also: Change[] = [],
+  ): Promise<Sheet> {
+    return this.inTurn(async () => {
+      const current = this.sheet(id);
+      const changes = typeof update === 'function' ? update(current) : update;
+      const record = { ...current, ...changes };
+
+      await this.commit([{ put: 'sheets', record }, ...also]);
+      return record;
+    });
+  }
+
+  moveSheets(sheetIds: string[], folderId: string | null): Promise<void> {
+    return this.inTurn(() =>
+      this.commit(this.moves(sheetIds, folderId && this.folder(folderId).id)),
+    );
+  }
+
+  /** Lets a feature stop its work on a sheet before the sheet goes. */
+  beforeSheetDeleted(listener: DeleteListener): void {
+    this.deleteListeners.push(listener);
+  }
+
+  async deleteSheet(id: string): Promise<void> {
+    const sheet = this.findSheet(id);
+    if (!sheet) {
+      return;
+    }
+
+    await Promise.all(this.deleteListeners.map(listener => listener(sheet)));
+    await this.inTurn(() => this.commit(removalsOf(id)));
+    await this.files.remove(this.paths.sheet(id));
+  }
+
+  /** With sheet ids, this is "Create & Move", in one transaction. */
+  createFolder(name: string, sheetIds: string[] = []): Promise<Folder> {
+    return this.inTurn(async () => {
+      const record = {
+        id: newId(),
+        name: this.freeFolderName(name),
+        createdAt: this.nextCreatedAt(),
+      };
+
+      await this.commit([
+        { put: 'folders', record },
+        ...this.moves(sheetIds, record.id),
+      ]);
+      return record;
+    });
+  }
+
+  renameFolder(id: string, name: string): Promise<void> {
+    return this.inTurn(() => {
+      const record = {
+        ...this.folder(id),
+        name: this.freeFolderName(name, id),
+      };
+      return this.commit([{ put: 'folders', record }]);
+    });
+  }
+
+  async deleteFolder(id: string, sheets: 'keep' | 'delete'): Promise<void> {
+    if (sheets === 'delete') {
+      for (const sheet of this.sheetsIn(id)) {
+        await this.deleteSheet(sheet.id);
+      }
+    }
+
+    await this.inTurn(() => {
+      const remaining = this.sheetsIn(id).map(sheet => sheet.id);
+      return this.commit([
+        ...this.moves(remaining, null),
+        { remove: 'folders', where: { id } },
+      ]);
+    });
+  }
+
+  private moves(sheetIds: string[], folderId: string | null): Change[] {
+    return sheetIds.map(id => ({
+      put: 'sheets',
+      record: { ...this.sheet(id), folderId },
+    }));
+  }
+
+  private freeFolderName(name: string, ownId?: string): string {
+    const others = this.state.get().folders.filter(({ id }) => id !== ownId);
+    return uniqueName(
+      name,
+      others.map(folder => folder.name),
+    );
+  }
+
+  /** Never repeats, so that a workbook's tabs keep their order. */
+  private nextCreatedAt(): string {
+    this.lastCreated = Math.max(Date.now(), this.lastCreated + 1);
+    return new Date(this.lastCreated).toISOString();
+  }
+
+  private async commit(changes: Change[]): Promise<void> {
+    await this.store.commit(changes);
+    this.state.set(changes.reduce(applyChange, this.state.get()));
+  }
+
+  /** A kill between deleting a record and its files leaves the files behind. */
+  private async removeOrphanedFiles(): Promise<void> {
+    const known = new Set(this.state.get().sheets.map(sheet => sheet.id));
+
+    for (const id of await this.files.list(this.paths.sheets)) {
+      if (!known.has(id)) {
+        await this.files.remove(this.paths.sheet(id));
+      }
+    }
+  }
+}
+
+function byAge(a: { createdAt: string }, b: { createdAt: string }): number {
+  return Date.parse(a.createdAt) - Date.parse(b.createdAt);
+}
+
+function removalsOf(sheetId: string): Change[] {
+  const owned = Object.entries(TABLE_KEYS)
+    .filter(([, keys]) => keys[0] === 'sheetId')
+    .map(([table]) => ({ remove: table, where: { sheetId } }) as Change);
+
+  return [...owned, { remove: 'sheets', where: { id: sheetId } }];
+}

@@ -1,0 +1,5 @@
+export interface Folder {
+  id: string;
+  name: string;
+  createdAt: string;
+}

@@ -1,0 +1,16 @@
+export type Aggregation =
+  'count' | 'sum' | 'avg' | 'min' | 'max' | 'distinct' | 'median' | 'p95';
+
+export type DateBucket = 'none' | 'hour' | 'day' | 'month';
+
+/** Fields are column names. */
+export interface PivotSpec {
+  id: string;
+  sheetId: string;
+  rows: string[];
+  cols: string[];
+  values: { field: string; agg: Aggregation }[];
+  dateBucket: DateBucket;
+}
+
+export type PivotLayout = Omit<PivotSpec, 'id' | 'sheetId'>;

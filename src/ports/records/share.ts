@@ -1,0 +1,5 @@
+export interface ShareSession {
+  enabled: boolean;
+  pairingCode: string;
+  peers: { name: string; pairedAt: string }[];
+}
