@@ -1,0 +1,32 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import type { Ports } from '../../src/ports';
+import { createStandInBilling } from '../standIns/billing';
+import { standInModels } from '../standIns/models';
+import { connectHost } from './connectHost';
+import { createBrowserDocuments } from './documents';
+import { switchedNetwork } from './switchedNetwork';
+import { connectSwitches } from './switches';
+
+async function main(): Promise<void> {
+  const { tier, offline } = connectSwitches();
+  const host = await connectHost();
+  const network = switchedNetwork(host.ports.network, offline);
+
+  const ports: Ports = {
+    ...host.ports,
+    billing: createStandInBilling({ tier, isOnline: network.isOnline }),
+    clipboard: { copy: text => navigator.clipboard.writeText(text) },
+    documents: createBrowserDocuments(host),
+    models: standInModels,
+    network,
+    samples: host.samples,
+  };
+
+  await host.onRebuilt(() => location.reload());
+  createRoot(document.getElementById('app') as HTMLElement).render(
+    <App ports={ports} />,
+  );
+}
+
+void main();
