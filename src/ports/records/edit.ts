@@ -1,16 +1,97 @@
-export interface CellEdit {
-  sheetId: string;
-  /** The source row, from 0, whatever view the edit was made in. */
+import type { Chunk, SqlType } from './sheet';
+
+/**
+ * A cell's lasting identity, which holds as rows and columns are added. The
+ * margins count down from -1, so they always follow the last row or column.
+ */
+export interface Place {
+  /** The source row, from 0, whatever view the cell was seen in. */
   row: number;
+  /** An imported column's index, or a formula column's `col`. */
   col: number;
+}
+
+export type ErrorCode =
+  '#DIV/0!' | '#N/A' | '#NAME?' | '#NULL!' | '#NUM!' | '#REF!' | '#VALUE!';
+
+/** How a number is shown when it counts days, as Excel's dates do. */
+export type DateFormat = 'date' | 'datetime' | 'time';
+
+export type CellValue =
+  | { kind: 'blank' }
+  | { kind: 'number'; value: number; format?: DateFormat }
+  | { kind: 'text'; value: string }
+  | { kind: 'bool'; value: boolean }
+  | { kind: 'error'; code: ErrorCode; reason: string };
+
+/** The cells that one reference meant when it was written. */
+export interface Reference {
+  sheetId: string;
+  /** The first and last column, as in `Place`. */
+  cols: [number, number];
+  rows: ReferencedRows;
+}
+
+export type ReferencedRows =
+  /** The first and last row in file order, as in `Place`. */
+  | { kind: 'span'; first: number; last: number }
+  /** Every row of data, those added later too. */
+  | { kind: 'all' }
+  /** In a formula column, the row being filled. */
+  | { kind: 'current' }
+  | PinnedRows;
+
+/** The rows of a sorted or filtered view, listed in a file in the sheet's folder. */
+export interface PinnedRows {
+  kind: 'pinned';
+  fileName: string;
+  count: number;
+  /** Where the first of them stood in that view. */
+  position: number;
+}
+
+/** A formula as typed, with what each reference in it meant, in order. */
+export interface BoundFormula {
+  formula: string;
+  references: Reference[];
+}
+
+export interface CellEdit extends Place {
+  sheetId: string;
+  /** As shown: what was typed, or the formula's result. */
   value: string;
+  typed: CellValue;
+  /** The narrowest column type that holds the value. */
+  sqlType: SqlType;
   formula: string | null;
+  references: Reference[];
+  /** Stands for the inputs of a formula's result. Null until it has one. */
+  stamp: string | null;
+  /** The sheet's `editRevision` when the value last changed. */
+  revision: number;
 }
 
 /** One formula that fills a whole added column. */
-export interface FormulaColumn {
+export interface FormulaColumn extends BoundFormula {
   sheetId: string;
+  /** Never reused, and larger than any imported column's index. */
   col: number;
   name: string;
-  formula: string;
+  sqlType: SqlType;
+  /** Its position in working copies, counted from the last imported column. */
+  slot: number;
+}
+
+/** A chunk rewritten with its edits and formula columns. It can be rebuilt. */
+export interface WorkingCopy {
+  sheetId: string;
+  index: number;
+  /** Read in place of the imported chunk. */
+  chunk: Chunk;
+  /** Stands for the imported chunk and columns that it was made from. */
+  origin: string;
+  /** The edits in it. */
+  edits: (Place & { revision: number })[];
+  /** For each formula column in it, by `col`, the stamp of its inputs. */
+  stamps: Record<number, string>;
 }
