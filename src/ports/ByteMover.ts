@@ -8,7 +8,12 @@ export interface ByteMover {
 
 export type Compression = 'none' | 'gzip' | 'deflate';
 
-export type TextEncoding = 'utf-8' | 'utf-16le' | 'utf-16be' | 'windows-1252';
+/**
+ * `utf-8` passes bytes through untouched, whether they are valid or not. The
+ * others write U+FFFD for each invalid sequence.
+ */
+export type TextEncoding =
+  'utf-8' | 'utf-8-repaired' | 'utf-16le' | 'utf-16be' | 'windows-1252';
 
 /** A whole file, or one entry of an archive. */
 export interface ByteRange {
@@ -21,7 +26,6 @@ export interface ByteRange {
 
 export interface StreamSpec {
   range: ByteRange;
-  /** `utf-8` passes bytes through untouched, whether they are valid or not. */
   encoding: TextEncoding;
   /** Decoded bytes to pass over first. Plain UTF-8 seeks instead of reading. */
   skip: number;
@@ -34,7 +38,10 @@ export interface CutTable {
   /** At most 4,096 states. */
   next: number[];
   action: CutAction[];
-  /** The byte to write, or -1 for none. Null copies every byte as it is. */
+  /**
+   * The byte to write, or -1 for none. A value above 255 is two bytes, low byte
+   * first. Null copies every byte as it is.
+   */
   output: number[] | null;
 }
 

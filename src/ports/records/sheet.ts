@@ -1,3 +1,6 @@
+import type { ByteRange, TextEncoding } from '../ByteMover';
+import type { SourceFile } from '../Files';
+
 export type ColumnType = 'text' | 'number' | 'date' | 'bool';
 
 export interface Column {
@@ -10,6 +13,35 @@ export interface Column {
   sqlType: SqlType;
   /** Set when the source gave time zones, so the times are in UTC. */
   isUtc?: boolean;
+  /** How an imported column's text becomes its values. */
+  reading?: Reading;
+  /** Set while the column is shown as text because it can be read two ways. */
+  question?: ColumnQuestion;
+}
+
+/** A notation and a precision, such as `comma:2` or `dmy:time`. */
+export type Reading =
+  | 'blank'
+  | 'text'
+  | 'bool'
+  | `${NumberNotation}:${number | 'float'}`
+  | `${DateNotation}:${DatePrecision}`
+  | `given:${SqlType}`;
+
+/** `1234.5`, `$1,234.50` and `1.234,50 €`. */
+export type NumberNotation = 'plain' | 'point' | 'comma';
+
+/** The last two take every spelling, and differ only on `01/02/2024`. */
+export type DateNotation = 'iso' | 'dmy' | 'mdy';
+
+export type DatePrecision = 'date' | 'time' | 'zoned';
+
+export type Notation = 'bool' | NumberNotation | DateNotation;
+
+export interface ColumnQuestion {
+  /** A cell that the two readings disagree on. */
+  example: string;
+  readings: [Reading, Reading];
 }
 
 export type SqlType =
@@ -55,9 +87,87 @@ export interface Chunk {
   rowCount: number;
   firstByte: number;
   firstLine: number;
+  /** The reading that each column is stored by, with spaces between. */
+  layout: string;
 }
 
 /** How a sheet is read from its source, so that an import can carry on. */
 export interface ImportRecipe {
   sheetId: string;
+  /** Shared by the sheets that came from one pick. */
+  jobId: string;
+  /** The picked file or folder, or the downloaded copy. */
+  pickedUri: string;
+  /** The files as they were when the import began. */
+  files: SourceFile[];
+  /** The entry that holds the table. Null when several feed it. */
+  entry: SourceEntry | null;
+  format: string;
+  plan: TablePlan;
+  options: ReadOptions;
+  /** Where the next chunk starts. Null before the first and after the last. */
+  next: SourcePosition | null;
+  columns: ColumnEvidence[];
+}
+
+/** Bytes of a source. With `within`, offsets count in that range, inflated. */
+export interface SourceRange extends ByteRange {
+  within?: SourceRange;
+}
+
+/** A picked file, or a file inside a picked folder or archive. */
+export interface SourceEntry {
+  /** With its folders. Only ever shown, never used as a path. */
+  name: string;
+  range: SourceRange;
+  /** Inflated, where the container says; otherwise as stored. */
+  size: number;
+  mtime: number;
+}
+
+/** One sheet to make. It is stored as JSON. */
+export interface TablePlan<Settings = unknown> {
+  /** A tab's name. Null takes the file's. */
+  name: string | null;
+  settings: Settings;
+  /** What was found for each option that the user may overrule. */
+  detected?: ReadOptions;
+}
+
+export interface ReadOptions {
+  separator?: string;
+  encoding?: TextEncoding;
+  /** Counted from 1, blank rows included. 0 means that there is no header. */
+  headerRow?: number;
+}
+
+export interface SourcePosition {
+  segment: number;
+  /** Decoded bytes into the segment, or rows where a format cuts no bytes. */
+  offset: number;
+  line: number;
+  /** The cut table's state, and the encoding in force, inside a segment. */
+  state?: number;
+  encoding?: TextEncoding;
+}
+
+/** What a column's cells have shown so far. It only ever grows. */
+export interface ColumnEvidence {
+  key: string;
+  name: string;
+  isFileColumn?: boolean;
+  isUtc?: boolean;
+  /** Set by the format or the user, so the cells have no say. */
+  fixed?: Reading;
+  /** The notations that fit every cell examined. Unset while all are blank. */
+  fits?: Partial<Record<Notation, NotationFit>>;
+  /** A cell that two notations would read differently. */
+  doubt?: string;
+}
+
+export interface NotationFit {
+  /** Decimal places; for dates, 0 for days, 1 for times and 2 for zones. */
+  precision: number;
+  /** Digits before the decimal mark. */
+  digits: number;
 }

@@ -1,0 +1,146 @@
+import {
+  CutAction,
+  type ByteMover,
+  type ByteRange,
+  type ByteStream,
+  type Cut,
+  type CutRequest,
+  type StreamSpec,
+  type TextEncoding,
+} from '../../../ports/ByteMover';
+import type { Files } from '../../../ports/Files';
+import type { SourceRange } from '../../../ports/records/sheet';
+import { t } from '../../../i18n';
+import { onAbort, throwIfCancelled } from '../../common/cancellation';
+import { UserError } from '../../common/errors';
+import type { Paths } from '../../common/Paths';
+import { buildCutTable } from './cutTables';
+import { currentUri } from './lastingUris';
+
+const NEVER_CUT = buildCutTable(1, () => ({ next: 0 }));
+const CUT_ANYWHERE = buildCutTable(1, () => ({
+  next: 0,
+  action: CutAction.End,
+}));
+
+const NO_LIMIT = Number.MAX_SAFE_INTEGER;
+
+type SourceSpec = StreamSpec & { range: SourceRange };
+
+interface Deps {
+  bytes: ByteMover;
+  files: Files;
+  paths: Paths;
+  signal: AbortSignal;
+  newScratch(): string;
+}
+
+/** Reads stored ranges, whose `uri` the ports would not always understand. */
+export class SourceReader {
+  private readonly copies = new Map<string, Promise<string>>();
+
+  constructor(private readonly deps: Deps) {}
+
+  /** The first bytes, inflated and in UTF-8. Fewer at the end or at a fault. */
+  async readHead(
+    range: SourceRange,
+    length: number,
+    encoding: TextEncoding = 'utf-8',
+  ): Promise<Uint8Array> {
+    if (range.compression === 'none' && encoding === 'utf-8') {
+      return this.readBytes(range, 0, length);
+    }
+
+    const spec = { range, encoding, skip: 0, table: CUT_ANYWHERE };
+    return this.readFirstCut(spec, length, length);
+  }
+
+  /** Up to `length` bytes of what a table writes before its first cut. */
+  async readFirstCut(
+    spec: SourceSpec,
+    targetBytes: number,
+    length: number,
+  ): Promise<Uint8Array> {
+    const { files, newScratch } = this.deps;
+    const path = newScratch();
+
+    await this.cutOnce(spec, { path, targetBytes, maxBytes: NO_LIMIT });
+    return files.readBytes(path, 0, length).finally(() => files.remove(path));
+  }
+
+  /** Any inflated bytes. A compressed range is copied out whole, once. */
+  async readBytes(
+    range: SourceRange,
+    offset: number,
+    length: number,
+  ): Promise<Uint8Array> {
+    const { files } = this.deps;
+    if (range.compression !== 'none') {
+      return files.readBytes(await this.localPath(range), offset, length);
+    }
+
+    const { uri } = await this.locate(range);
+    const available = Math.max(0, Math.min(length, range.length - offset));
+    return files.readBytes(uri, range.offset + offset, available);
+  }
+
+  /** The stream closes by itself when the job is cancelled. */
+  async openStream(spec: SourceSpec): Promise<ByteStream> {
+    const { bytes, signal } = this.deps;
+    const stream = await bytes.open({
+      ...spec,
+      range: await this.locate(spec.range),
+    });
+
+    let closing: Promise<void> | undefined;
+    const close = () => (closing ??= stream.close());
+    const unlink = onAbort(signal, close);
+
+    return {
+      next: request =>
+        stream.next(request).finally(() => throwIfCancelled(signal)),
+      close: () => close().finally(unlink),
+    };
+  }
+
+  /** A file of the inflated bytes that the engine can open. Copies if it must. */
+  localPath(range: SourceRange): Promise<string> {
+    const key = JSON.stringify(range);
+    const path = this.copies.get(key) ?? this.findOrCopy(range);
+
+    this.copies.set(key, path);
+    return path;
+  }
+
+  private async findOrCopy(range: SourceRange): Promise<string> {
+    const { uri, compression, length } = await this.locate(range);
+    const isPlainPath = compression === 'none' && uri.startsWith('/');
+    if (isPlainPath && (await this.deps.files.stat(uri))?.size === length) {
+      return uri;
+    }
+
+    const path = this.deps.newScratch();
+    const { stop } = await this.cutOnce(
+      { range, encoding: 'utf-8', skip: 0, table: NEVER_CUT },
+      { path, targetBytes: NO_LIMIT, maxBytes: NO_LIMIT },
+    );
+
+    if (stop !== 'end') {
+      throw new UserError(t('importing.damagedArchive'));
+    }
+    return path;
+  }
+
+  private async cutOnce(spec: SourceSpec, request: CutRequest): Promise<Cut> {
+    const stream = await this.openStream(spec);
+    return stream.next(request).finally(stream.close);
+  }
+
+  private async locate({ within, ...range }: SourceRange): Promise<ByteRange> {
+    const uri = within
+      ? await this.localPath(within)
+      : currentUri(range.uri, this.deps.paths);
+
+    return { ...range, uri };
+  }
+}

@@ -1,0 +1,31 @@
+import { CutAction, type CutTable } from '../../../ports/ByteMover';
+
+export interface CutStep {
+  next: number;
+  action?: CutAction;
+  /** Up to two bytes to write. The byte itself unless given. */
+  write?: readonly number[];
+}
+
+/** Tabulates a state machine that starts in state 0. */
+export function buildCutTable(
+  stateCount: number,
+  step: (state: number, byte: number) => CutStep,
+): CutTable {
+  const steps = Array.from({ length: stateCount * 256 }, (_, at) =>
+    step(Math.floor(at / 256), at % 256),
+  );
+
+  return {
+    start: 0,
+    next: steps.map(({ next }) => next),
+    action: steps.map(({ action }) => action ?? CutAction.None),
+    output: steps.some(({ write }) => write)
+      ? steps.map(({ write }, at) => (write ? packed(write) : at % 256))
+      : null,
+  };
+}
+
+function packed([first = -1, second = 0]: readonly number[]): number {
+  return first + second * 256;
+}

@@ -1,0 +1,29 @@
+import type { SqlType } from '../../ports/records/sheet';
+
+/** The rows of one chunk, as a query that is run once. */
+export interface Cells {
+  /** What follows FROM, giving the rows in file order. It may end in WHERE. */
+  from: string;
+  columns: CellColumn[];
+  /** VARCHAR expression: why a row is flagged, in the user's words, or NULL. */
+  flag?: string;
+  /** The row's source line. It is kept only for flagged rows. */
+  line?: string;
+}
+
+/**
+ * With `text` alone, the type is judged from the whole column. With `value`,
+ * the format vouches for the type (VARCHAR keeps text as text), and `text` is
+ * needed only where a cell is shown differently from how its value prints.
+ */
+export interface CellColumn {
+  /** The same in every chunk. A new key adds a column; a missing one is blank. */
+  key: string;
+  /** May be empty or repeated. */
+  name: string;
+  /** VARCHAR expression: the cell as written. NULL when blank, never ''. */
+  text?: string;
+  value?: { sql: string; sqlType: SqlType };
+  isFileColumn?: boolean;
+  isUtc?: boolean;
+}
