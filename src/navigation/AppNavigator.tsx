@@ -1,0 +1,119 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ScreenFailure } from '../components/Failures';
+import { OverlayHost } from '../components/overlay/OverlayHost';
+import { ConfirmProvider } from '../context/ConfirmContext';
+import { NamePromptProvider } from '../context/NamePromptContext';
+import { useAppSelector } from '../redux/store';
+import { PeerApproval } from '../screens/sharing/PeerApproval';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
+import { useTheme } from '../theme';
+import { SCREENS } from './screens';
+import { TabBar } from './TabBar';
+import { isTabRoot, TABS } from './tabs';
+
+/** Upgrade stands above the tabs, so whatever waits for it stays in place. */
+type RootRoutes = { Tabs: undefined; Upgrade: undefined };
+
+const Root = createNativeStackNavigator<RootRoutes>();
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const NO_HEADER = { headerShown: false };
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const guarded = ({ children }: PropsWithChildren) => (
+  <ErrorBoundary Fallback={ScreenFailure}>{children}</ErrorBoundary>
+);
+
+export function AppNavigator() {
+  const container = useNavigationContainerRef<RootRoutes>();
+  const [ready, setReady] = useState(false);
+  const blocked = useAppSelector(state => state.plan.blocked);
+
+  useEffect(() => {
+    if (ready && blocked) {
+      container.navigate('Upgrade');
+    }
+  }, [blocked, container, ready]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <ConfirmProvider>
+        <NamePromptProvider>
+          <OverlayHost>
+            <Root.Navigator screenOptions={NO_HEADER}>
+              <Root.Screen name="Tabs" component={Tabs} />
+              <Root.Screen
+                name="Upgrade"
+                component={UpgradeScreen}
+                layout={guarded}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+            </Root.Navigator>
+            <PeerApproval />
+          </OverlayHost>
+        </NamePromptProvider>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={tabBar}>
+      {TABS.map(({ name, root }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => <TabStack root={root} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function TabStack({ root }: { root: string }) {
+  const screens = Object.entries(SCREENS).filter(
+    ([name]) => name === root || !isTabRoot(name),
+  );
+
+  return (
+    <Stack.Navigator
+      initialRouteName={root}
+      screenOptions={NO_HEADER}
+      screenLayout={guarded}
+    >
+      {screens.map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return {
+      ...base,
+      colors: { ...base.colors, background: colors.background },
+    };
+  }, [colors, dark]);
+}
