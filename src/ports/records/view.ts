@@ -1,3 +1,5 @@
+import type { DateBucket } from './pivot';
+
 /** Which rows of a sheet are shown, and in what order. */
 export interface View {
   sort: SortKey[];
@@ -18,6 +20,8 @@ export interface ValueFilter {
   mode: 'only' | 'except';
   /** As shown in the grid. Null stands for blank cells. */
   values: (string | null)[];
+  /** Set when `values` are a pivot's labels, which join a value's spellings. */
+  groupedBy?: DateBucket;
 }
 
 export interface ConditionFilter {

@@ -1,0 +1,48 @@
+import type { DateBucket } from '../../ports/records/pivot';
+import type { Column } from '../../ports/records/sheet';
+import { spellingOf, valueOf } from '../storage/rowColumns';
+
+const BUCKET_FORMATS = {
+  hour: '%Y-%m-%d %H:00',
+  day: '%Y-%m-%d',
+  month: '%Y-%m',
+};
+
+/** The text of a cell that is not of its column's type, such as `N/A`. */
+export function straySql({ index, type }: Column): string {
+  return type === 'text'
+    ? 'NULL::VARCHAR'
+    : `CASE WHEN ${valueOf(index)} IS NULL THEN ${spellingOf(index)} END`;
+}
+
+/** What a cell is grouped by: its value, or for a date the start of its bucket. */
+export function groupValueSql(column: Column, bucket: DateBucket): string {
+  const value = valueOf(column.index);
+  if (column.type !== 'date' || bucket === 'none') {
+    return value;
+  }
+
+  const type = bucket === 'hour' ? 'TIMESTAMP' : 'DATE';
+  return `date_trunc('${bucket}', ${value})::${type}`;
+}
+
+/** How a value of `groupValueSql` is written. */
+export function groupLabelSql(
+  column: Column,
+  bucket: DateBucket,
+  value: string,
+): string {
+  return column.type === 'date' && bucket !== 'none'
+    ? `strftime(${value}, '${BUCKET_FORMATS[bucket]}')`
+    : `${value}::VARCHAR`;
+}
+
+/** Adds terms as a balanced tree, since the engine limits an expression's depth. */
+export function sumSql(terms: readonly string[]): string {
+  if (terms.length <= 1) {
+    return terms[0] ?? '0';
+  }
+
+  const half = Math.floor(terms.length / 2);
+  return `(${sumSql(terms.slice(0, half))} + ${sumSql(terms.slice(half))})`;
+}

@@ -1,0 +1,138 @@
+import { scaleLinear, scaleUtc } from 'd3-scale';
+import type { Column } from '../../ports/records/sheet';
+import type { Filter } from '../../ports/records/view';
+import { valueOf } from '../storage/rowColumns';
+import { straySql } from './cellSql';
+import { groupDigits, roundedText, timeText } from './figures';
+import { percentileSql } from './percentileSql';
+import { resultTextSql } from './resultRows';
+import type { Rows } from './SheetSnapshot';
+import { filteredSql } from './viewSql';
+import type { Workspace } from './Workspace';
+
+const BINS = 12;
+const COMMONEST = 8;
+
+export interface ProfileRequest {
+  column: number;
+  filters: Filter[];
+}
+
+export interface ColumnProfile {
+  rows: number;
+  blanks: number;
+  distinct: number;
+  /** Cells that are not of the column's type. The figures below leave them out. */
+  mistyped: number;
+  min: string | null;
+  max: string | null;
+  mean: string | null;
+  median: string | null;
+  /** Ranges for numbers and dates, and the commonest values otherwise. */
+  histogram: { label: string; count: number }[];
+}
+
+type Spread = Pick<ColumnProfile, 'mean' | 'median' | 'histogram'>;
+
+type Totals = [number, number, number, number, string | null, string | null];
+
+export async function profileColumn(
+  work: Workspace,
+  sheet: Rows,
+  request: ProfileRequest,
+): Promise<ColumnProfile> {
+  const column = sheet.columns[request.column];
+
+  const { sql: counts } = await work.write(`
+    SELECT ${valueOf(column.index)} AS value, ${straySql(column)} AS stray, count(*) AS amount
+    FROM (${filteredSql(sheet, request.filters, [column.index])}) GROUP BY 1, 2`);
+
+  const [[rows, blanks, mistyped, distinct, min, max]] =
+    await work.rows<Totals>(`
+      SELECT coalesce(sum(amount), 0),
+        coalesce(sum(amount) FILTER (value IS NULL AND stray IS NULL), 0),
+        coalesce(sum(amount) FILTER (stray IS NOT NULL), 0),
+        count(value) + count(stray),
+        ${extremeSql('min', column)}, ${extremeSql('max', column)}
+      FROM ${counts}`);
+
+  const isMeasured = column.type === 'number' || column.type === 'date';
+  const spread =
+    isMeasured && min !== null
+      ? await measureSpread(work, counts, column)
+      : await findCommonest(work, counts);
+
+  const shown = (text: string | null) =>
+    text && column.type === 'number' ? groupDigits(text) : text;
+
+  const extremes = { min: shown(min), max: shown(max) };
+  return { rows, blanks, distinct, mistyped, ...extremes, ...spread };
+}
+
+function extremeSql(end: 'min' | 'max', column: Column): string {
+  return column.type === 'text'
+    ? `arg_${end}(value, lower(value))`
+    : resultTextSql(`${end}(value)`, column.sqlType);
+}
+
+async function findCommonest(work: Workspace, counts: string): Promise<Spread> {
+  const found = await work.rows<[string, number]>(`
+    SELECT coalesce(value::VARCHAR, stray) AS label, amount FROM ${counts}
+    WHERE label IS NOT NULL ORDER BY amount DESC, label LIMIT ${COMMONEST}`);
+
+  const histogram = found.map(([label, count]) => ({ label, count }));
+  return { mean: null, median: null, histogram };
+}
+
+/** Dates are measured as milliseconds. */
+async function measureSpread(
+  work: Workspace,
+  counts: string,
+  column: Column,
+): Promise<Spread> {
+  const isDate = column.type === 'date';
+  const numbers = `
+    SELECT ${isDate ? 'epoch_ms(value)' : 'value'}::DOUBLE AS value, amount
+    FROM ${counts} WHERE value IS NOT NULL`;
+
+  const [[low, high, mean, median]] = await work.rows<number[]>(`
+    SELECT min(value), max(value), fsum(value * amount) / sum(amount),
+      (${percentileSql(numbers, [], 0.5)})
+    FROM (${numbers})`);
+
+  const edges = binEdges(column, low, high);
+  const passed = edges.slice(1).map(edge => `(value >= ${edge}::DOUBLE)::INT`);
+  const filled = new Map(
+    await work.rows<[number, number]>(`
+      SELECT ${[0, ...passed].join(' + ')} AS bin, sum(amount)
+      FROM (${numbers}) GROUP BY bin`),
+  );
+
+  const shown = (value: number) =>
+    isDate ? timeText(value, column) : roundedText(value, column);
+
+  return {
+    mean: shown(mean),
+    median: shown(median),
+    histogram: edges.map((edge, bin) => ({
+      label: isDate
+        ? shown(edge).replace(/( 00:00)?:00$/, '')
+        : groupDigits(String(edge)),
+      count: filled.get(bin) ?? 0,
+    })),
+  };
+}
+
+/** Where each bin starts: round numbers, or round times. */
+function binEdges({ type, sqlType }: Column, low: number, high: number) {
+  const unit = { BIGINT: 1, DATE: 86_400_000 }[sqlType as string];
+  const bins = unit ? Math.min(BINS, (high - low) / unit) : BINS;
+
+  const scale = type === 'date' ? scaleUtc() : scaleLinear();
+  scale.domain([low, high]);
+
+  const ticks = scale.nice(bins).ticks(bins).map(Number);
+  const edges = ticks.filter(tick => tick <= high);
+
+  return edges[0] <= low ? edges : [low, ...edges];
+}

@@ -1,0 +1,38 @@
+import { UTCDate } from '@date-fns/utc';
+import { format } from 'date-fns';
+import type { Column } from '../../ports/records/sheet';
+
+const MIN_DECIMALS = 2;
+const SMALL_NUMBER_DIGITS = 4;
+
+/** `1234567.50` as `1,234,567.50`. Works on text, so that no digit is lost. */
+export function groupDigits(number: string): string {
+  return number.replace(/^-?\d+/, whole =>
+    whole.replace(/\B(?=(\d{3})+$)/g, ','),
+  );
+}
+
+/** The decimal places that a column's numbers are stored with. */
+export function scaleOf({ sqlType }: Column): number {
+  return Number(/,(\d+)\)$/.exec(sqlType)?.[1] ?? 0);
+}
+
+/** An average or percentile, as precise as the column that it came from. */
+export function roundedText(value: number, column: Column): string {
+  const decimals =
+    column.sqlType === 'DOUBLE'
+      ? SMALL_NUMBER_DIGITS
+      : Math.max(MIN_DECIMALS, scaleOf(column));
+
+  if (value !== 0 && Math.abs(value) < 1) {
+    const digits = Math.max(SMALL_NUMBER_DIGITS, decimals);
+    return String(Number(value.toPrecision(digits)));
+  }
+
+  return groupDigits(value.toFixed(decimals));
+}
+
+export function timeText(time: number, { sqlType }: Column): string {
+  const pattern = sqlType === 'DATE' ? 'yyyy-MM-dd' : 'yyyy-MM-dd HH:mm:ss';
+  return format(new UTCDate(time), pattern);
+}

@@ -1,0 +1,133 @@
+import type { Column } from '../../../ports/records/sheet';
+import type {
+  ConditionFilter,
+  Filter,
+  ValueFilter,
+} from '../../../ports/records/view';
+import { sqlText } from '../../engine/sql';
+import { FLAG, spellingOf, textOf, valueOf } from '../../storage/rowColumns';
+import { groupLabelSql, groupValueSql, straySql } from '../cellSql';
+import { foldCase } from '../search/foldCase';
+import { parseNumber, parsePeriod } from './operands';
+
+/** The comparisons of a cell with one operand. */
+interface Bound {
+  below: string;
+  from: string;
+  upTo: string;
+  above: string;
+}
+
+// The engine widens a column to fit an exact literal, and a longer one could overflow.
+const MAX_EXACT_LENGTH = 20;
+
+/** A WHERE condition over the `rowColumns` that every filter must pass. */
+export function filtersSql(filters: Filter[], columns: Column[]): string {
+  const tests = filters.map(filter => `(${filterSql(filter, columns)})`);
+  return tests.join(' AND ') || 'true';
+}
+
+function filterSql(filter: Filter, columns: Column[]): string {
+  if (filter.kind === 'flagged') {
+    return `${FLAG} IS NOT NULL`;
+  }
+
+  const column = columns[filter.column];
+  const [test, isOpposite] =
+    filter.kind === 'values'
+      ? [listedSql(filter, column), filter.mode === 'except']
+      : [conditionSql(filter, column), filter.negated];
+
+  // An opposite keeps exactly the other rows, blank cells included.
+  return isOpposite ? `(${test}) IS NOT TRUE` : test;
+}
+
+function listedSql(filter: ValueFilter, column: Column): string {
+  const texts = filter.values.filter(value => value !== null).map(sqlText);
+
+  const tests = [
+    ...(texts.length > 0 ? [shownAsSql(texts, filter, column)] : []),
+    ...(filter.values.includes(null) ? [blankSql(column)] : []),
+  ];
+  return tests.join(' OR ') || 'false';
+}
+
+function shownAsSql(
+  texts: string[],
+  { groupedBy }: ValueFilter,
+  column: Column,
+): string {
+  const { index, sqlType, type } = column;
+  const isListed = `IN (${texts.join(', ')})`;
+
+  if (groupedBy) {
+    const value = groupValueSql(column, groupedBy);
+    const label = groupLabelSql(column, groupedBy, value);
+    return `coalesce(${label}, ${straySql(column)}) ${isListed}`;
+  }
+  if (type === 'text') {
+    return `${textOf(index)} ${isListed}`;
+  }
+
+  // Comparing values first spares printing every number and date.
+  const values = texts.map(text => `TRY_CAST(${text} AS ${sqlType})`);
+  return `CASE WHEN ${valueOf(index)} IN (${values.join(', ')})
+    OR ${spellingOf(index)} IS NOT NULL THEN ${textOf(index)} ${isListed} END`;
+}
+
+function blankSql({ index }: Column): string {
+  return `(${valueOf(index)} IS NULL AND ${spellingOf(index)} IS NULL)`;
+}
+
+function conditionSql(filter: ConditionFilter, column: Column): string {
+  const folded = `lower(${textOf(column.index)})`;
+  const term = sqlText(foldCase(filter.operands[0] ?? ''));
+
+  switch (filter.test) {
+    case 'empty':
+      return blankSql(column);
+    case 'contains':
+      return `contains(${folded}, ${term})`;
+    case 'startsWith':
+      return `starts_with(${folded}, ${term})`;
+    default:
+      return rangeSql(filter, column);
+  }
+}
+
+/** Matches nothing once the column's type no longer fits the operands. */
+function rangeSql({ test, operands }: ConditionFilter, column: Column): string {
+  const [first, second] = operands.map(typed => boundOf(column, typed));
+
+  if (test === 'between') {
+    return first && second ? `${first.from} AND ${second.upTo}` : 'false';
+  }
+  return (test === 'before' ? first?.below : first?.above) ?? 'false';
+}
+
+function boundOf({ index, type }: Column, typed: string): Bound | null {
+  const value = valueOf(index);
+  const digits = type === 'number' ? parseNumber(typed) : null;
+  const period = type === 'date' ? parsePeriod(typed) : null;
+
+  if (digits !== null) {
+    const number =
+      digits.length > MAX_EXACT_LENGTH ? `${sqlText(digits)}::DOUBLE` : digits;
+
+    return {
+      below: `${value} < ${number}`,
+      from: `${value} >= ${number}`,
+      upTo: `${value} <= ${number}`,
+      above: `${value} > ${number}`,
+    };
+  }
+
+  return (
+    period && {
+      below: `${value} < epoch_ms(${Number(period.start)})`,
+      from: `${value} >= epoch_ms(${Number(period.start)})`,
+      upTo: `${value} < epoch_ms(${Number(period.end)})`,
+      above: `${value} >= epoch_ms(${Number(period.end)})`,
+    }
+  );
+}
