@@ -111,6 +111,13 @@ export const byteMoverContract: Contract = {
     );
   },
 
+  async 'writes two bytes for one, low byte first'(subject) {
+    const table = tableOf(1, () => ({ output: 0x6261 }));
+    const texts = await textsOf(subject, 'x'.repeat(1_400_000), { table });
+
+    same(texts, ['ab'.repeat(1_400_000)]);
+  },
+
   async 'gives up on a record that runs past the limit'(subject) {
     const options = { targetBytes: 2, maxBytes: 5 };
     const stops = async (text: string) =>
@@ -173,6 +180,14 @@ export const byteMoverContract: Contract = {
     same(cut.stop, 'corrupt');
   },
 
+  async 'checks an entry’s checksum, skipped bytes included'(subject) {
+    const options = { crc32: 0xcbf43926, skip: 2 };
+    const [sound] = await chunksOf(subject, '123456789', options);
+    const [damaged] = await chunksOf(subject, '023456789', options);
+
+    same([sound.stop, damaged.stop], ['end', 'corrupt']);
+  },
+
   async 'converts UTF-16, with pairs across any boundary'(subject) {
     const text = `\uFEFF${'🙂'.repeat(70_000)}é\n`;
     const little = Buffer.from(text, 'utf16le');
@@ -194,6 +209,13 @@ export const byteMoverContract: Contract = {
   async 'passes invalid UTF-8 through untouched'(subject) {
     const [cut] = await chunksOf(subject, Uint8Array.of(0x61, 0xe9, 0x00));
     same([...cut.file], [0x61, 0xe9, 0x00]);
+  },
+
+  async 'repairs invalid UTF-8 when asked to'(subject) {
+    const stored = Buffer.from('efbbbf61e962c3a9f09f', 'hex');
+    same(await textsOf(subject, stored, { encoding: 'utf-8-repaired' }), [
+      '\uFEFFa\uFFFDbé\uFFFD',
+    ]);
   },
 
   async 'rejects when the source is missing'(subject) {

@@ -2,14 +2,17 @@ import { open, type FileHandle } from 'node:fs/promises';
 import type { Cut, CutRequest, StreamSpec } from '../../../src/ports/ByteMover';
 import type { Sources } from '../Sources';
 import { DecodedBytes, PIECE_BYTES } from './DecodedBytes';
-import { packSteps, Scanner } from './Scanner';
+import { Scanner } from './Scanner';
+import { packSteps, type Steps } from './steps';
 
 /** Cuts one stream into chunk files. */
 export class ChunkWriter {
   private readonly input: DecodedBytes;
-  private readonly steps: Int32Array;
+  private readonly steps: Steps;
   /** Two, taking turns: one fills while the other goes to disk. */
-  private readonly outputs: Buffer[] | null;
+  private readonly outputs = [0, 1].map(
+    () => new DataView(new ArrayBuffer(2 * PIECE_BYTES)),
+  );
   private state: number;
   private working: Promise<Cut> | null = null;
   private isClosed = false;
@@ -18,10 +21,6 @@ export class ChunkWriter {
     this.input = new DecodedBytes(sources, spec);
     this.steps = packSteps(spec.table);
     this.state = spec.table.start;
-    this.outputs = spec.table.output && [
-      Buffer.allocUnsafeSlow(PIECE_BYTES),
-      Buffer.allocUnsafeSlow(PIECE_BYTES),
-    ];
   }
 
   next(request: CutRequest): Promise<Cut> {
@@ -74,17 +73,13 @@ export class ChunkWriter {
           return 'tooLong';
         }
 
-        const { bytes: start, written } = tally;
+        const start = tally.bytes;
         const piece = read.subarray(0, Math.min(PIECE_BYTES, maxBytes - start));
-        const output = this.outputs?.reverse()[0] ?? null;
-
+        const output = scanner.scan(piece, this.outputs.reverse()[0]);
         this.input.giveBack([read.subarray(piece.length)]);
-        scanner.scan(piece, output);
 
         await writing;
-        writing = file.writeFile(
-          (output ?? piece).subarray(0, tally.written - written),
-        );
+        writing = file.writeFile(output);
         // Its failure is thrown by the next `await writing`.
         writing.catch(() => {});
 

@@ -1,5 +1,5 @@
 import type { Transform } from 'node:stream';
-import { createGunzip, createInflateRaw } from 'node:zlib';
+import { crc32, createGunzip, createInflateRaw } from 'node:zlib';
 import type { Cut, StreamSpec } from '../../../src/ports/ByteMover';
 import type { Sources } from '../Sources';
 import { storedSlices } from './storedSlices';
@@ -32,7 +32,8 @@ export class DecodedBytes {
     private readonly spec: StreamSpec,
   ) {
     const { uri, offset, length, compression } = spec.range;
-    const sought = this.isPlain ? Math.min(spec.skip, length) : 0;
+    const isChecked = spec.range.crc32 !== undefined;
+    const sought = this.isPlain && !isChecked ? Math.min(spec.skip, length) : 0;
 
     this.storedTaken = sought;
     this.toSkip = spec.skip - sought;
@@ -42,8 +43,9 @@ export class DecodedBytes {
       compression === 'none'
         ? this.split(slices)
         : this.inflate(slices, compression);
+    const checked = isChecked ? this.check(raw) : raw;
 
-    this.pieces = spec.encoding === 'utf-8' ? raw : this.convert(raw);
+    this.pieces = spec.encoding === 'utf-8' ? checked : this.convert(checked);
   }
 
   get storedBytesRead(): number {
@@ -110,8 +112,23 @@ export class DecodedBytes {
     }
   }
 
+  private async *check(pieces: Pieces): Pieces {
+    let checksum = 0;
+
+    for await (const piece of pieces) {
+      checksum = crc32(piece, checksum);
+      yield piece;
+    }
+
+    if (this.ending === 'end' && checksum !== this.spec.range.crc32) {
+      this.ending = 'corrupt';
+    }
+  }
+
   private async *convert(pieces: Pieces): Pieces {
-    const decoder = new TextDecoder(this.spec.encoding, { ignoreBOM: true });
+    const { encoding } = this.spec;
+    const label = encoding === 'utf-8-repaired' ? 'utf-8' : encoding;
+    const decoder = new TextDecoder(label, { ignoreBOM: true });
 
     for await (const piece of pieces) {
       yield Buffer.from(decoder.decode(piece, { stream: true }));

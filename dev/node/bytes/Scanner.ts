@@ -1,11 +1,7 @@
-import { CutAction, type CutTable } from '../../../src/ports/ByteMover';
+import { CutAction } from '../../../src/ports/ByteMover';
+import { ACTION_SHIFT, LINE_FEED, ROW_MASK, type Steps } from './steps';
 
-/* eslint-disable no-bitwise -- A step is packed into one integer, so that a byte costs one lookup. */
-
-const ROW_MASK = 0xfff00;
-const WRITES_SHIFT = 20;
-const LINE_FEED = 1 << 21;
-const ACTION_SHIFT = 22;
+/* eslint-disable no-bitwise -- Steps are packed so that a byte costs little. */
 
 /** How far a chunk has come. */
 export interface Tally {
@@ -14,21 +10,6 @@ export interface Tally {
   records: number;
   lineFeeds: number;
   state: number;
-}
-
-/** Each step holds its output byte, the next state's row, and flags above those. */
-export function packSteps({ next, action, output }: CutTable): Int32Array {
-  return Int32Array.from(next, (state, index) => {
-    const byte = index & 0xff;
-    const written = output ? output[index] : byte;
-
-    return (
-      (written < 0 ? 0 : written | (1 << WRITES_SHIFT)) |
-      (state << 8) |
-      (byte === 0x0a ? LINE_FEED : 0) |
-      (action[index] << ACTION_SHIFT)
-    );
-  });
 }
 
 /** Runs a state table over the bytes of one chunk. */
@@ -42,73 +23,91 @@ export class Scanner {
   private isMarked = false;
 
   constructor(
-    private readonly steps: Int32Array,
+    private readonly steps: Steps,
     state: number,
     private readonly targetBytes: number,
   ) {
     this.tally = { bytes: 0, written: 0, records: 0, lineFeeds: 0, state };
   }
 
-  /** Stops early at the cut. Without `output`, the input is the output. */
-  scan(input: Buffer, output: Buffer | null): void {
+  /** Stops early at the cut. Gives the bytes to write, which may lie in `spare`. */
+  scan(input: Buffer, spare: DataView): Uint8Array {
     const { tally } = this;
+    const { writes } = this.steps;
     const firstByte = tally.bytes;
     const firstWritten = tally.written;
 
     while (!this.cut && tally.bytes - firstByte < input.length) {
       const from = tally.bytes - firstByte;
-      const step = output
-        ? this.rewrite(input, from, output, tally.written - firstWritten)
-        : this.pass(input, from);
 
-      if (step & LINE_FEED) {
-        tally.lineFeeds++;
+      if (writes) {
+        this.rewrite(input, from, writes, spare, tally.written - firstWritten);
+      } else {
+        this.pass(input, from);
       }
-      this.act(step >> ACTION_SHIFT);
     }
+
+    const output = writes ? new Uint8Array(spare.buffer) : input;
+    return output.subarray(0, tally.written - firstWritten);
   }
 
-  /** Goes on to the next line feed or action, and gives the last step taken. */
-  private pass(input: Buffer, from: number): number {
-    const { steps, tally } = this;
+  /** Goes on to the next line feed or action. */
+  private pass(input: Buffer, from: number): void {
+    const { moves, awaited } = this.steps;
+    const { state } = this.tally;
+    const flagged = LINE_FEED;
     const end = input.length;
-    let step = tally.state << 8;
+    let move = state << 8;
     let at = from;
 
-    do {
-      step = steps[(step & ROW_MASK) | input[at++]];
-    } while (step < LINE_FEED && at < end);
+    if (awaited[state] >= 0) {
+      const found = input.indexOf(awaited[state], from);
+      at = found < 0 ? end - 1 : found;
+    }
 
-    return this.advance(step, at - from, at - from);
+    do {
+      move = moves[move | input[at++]];
+    } while (move < flagged && at < end);
+
+    this.advance(move, at - from, at - from);
   }
 
   /** The same as `pass`, writing each step's output. */
   private rewrite(
     input: Buffer,
     from: number,
-    output: Buffer,
+    writes: Int32Array,
+    output: DataView,
     outputFrom: number,
-  ): number {
-    const { steps, tally } = this;
+  ): void {
+    const { moves } = this.steps;
+    const flagged = LINE_FEED;
     const end = input.length;
-    let step = tally.state << 8;
-    let at = from;
-    let outputAt = outputFrom;
+    let move = this.tally.state << 8;
+    let at = from | 0;
+    let outputAt = outputFrom | 0;
 
     do {
-      step = steps[(step & ROW_MASK) | input[at++]];
-      output[outputAt] = step;
-      outputAt += (step >> WRITES_SHIFT) & 1;
-    } while (step < LINE_FEED && at < end);
+      const step = move | input[at];
+      const write = writes[step];
 
-    return this.advance(step, at - from, outputAt - outputFrom);
+      move = moves[step];
+      output.setUint16(outputAt, write, true);
+      outputAt = (outputAt + (write >> 16)) | 0;
+      at = (at + 1) | 0;
+    } while (move < flagged && at < end);
+
+    this.advance(move, at - from, outputAt - outputFrom);
   }
 
-  private advance(step: number, read: number, written: number): number {
-    this.tally.bytes += read;
-    this.tally.written += written;
-    this.tally.state = (step & ROW_MASK) >> 8;
-    return step;
+  private advance(move: number, read: number, written: number): void {
+    const { tally } = this;
+
+    tally.bytes += read;
+    tally.written += written;
+    tally.lineFeeds += move & LINE_FEED ? 1 : 0;
+    tally.state = (move & ROW_MASK) >> 8;
+    this.act(move >> ACTION_SHIFT);
   }
 
   private act(action: CutAction): void {

@@ -42,6 +42,7 @@ export interface ZipEntry {
   storedSize: number;
   headerOffset: number;
   method: number;
+  crc32: number;
   isLocked: boolean;
 }
 
@@ -73,7 +74,7 @@ export async function entryRange(
   files: Files,
   entry: ZipEntry,
 ): Promise<ByteRange> {
-  const { name, uri, headerOffset } = entry;
+  const { name, uri, headerOffset, crc32 } = entry;
   const compression = METHODS[entry.method];
 
   if (entry.isLocked) {
@@ -89,7 +90,7 @@ export async function entryRange(
   const nameAndFields = header.readUInt16LE(26) + header.readUInt16LE(28);
   const offset = headerOffset + LOCAL_HEADER_BYTES + nameAndFields;
 
-  return { uri, offset, length: entry.storedSize, compression };
+  return { uri, offset, length: entry.storedSize, compression, crc32 };
 }
 
 async function readDirectory(files: Files, archive: Archive): Promise<Buffer> {
@@ -160,6 +161,7 @@ function parseEntry(directory: Buffer, at: number, uri: string) {
     storedSize,
     headerOffset,
     method: directory.readUInt16LE(at + 10),
+    crc32: directory.readUInt32LE(at + 16),
     isLocked: (directory.readUInt16LE(at + 8) & 1) === 1,
   };
 
