@@ -56,7 +56,7 @@ export async function openStream(
   const { compression = 'none', encoding = 'utf-8' } = options;
 
   return subject.bytes.open({
-    range: { uri, offset, length, compression },
+    range: { uri, offset, length, compression, crc32: options.crc32 },
     encoding,
     skip: options.skip ?? 0,
     table: options.table ?? LINES,
