@@ -11,6 +11,7 @@ export const REPLACED = 4000;
 export interface HostApi {
   ports: MachinePorts;
   samples: SampleDataset[];
+  demoBucketUrl: string;
   /** Lets the host read a file picked in the page. Gives its uri. */
   offerFile(file: OfferedFile): Promise<string>;
   /** Null starts in the folder that the host was started in. */

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import type { Ports } from '../../src/ports';
 import { createStandInBilling } from '../standIns/billing';
+import { offerDemoBucket } from '../standIns/bucket/offerDemoBucket';
 import { standInModels } from '../standIns/models';
 import { connectHost } from './connectHost';
 import { createBrowserDocuments } from './documents';
@@ -22,6 +23,9 @@ async function main(): Promise<void> {
     network,
     samples: host.samples,
   };
+
+  // A library that cannot be opened is for the app to explain.
+  await Promise.allSettled([offerDemoBucket(ports, host.demoBucketUrl)]);
 
   await host.onRebuilt(() => location.reload());
   createRoot(document.getElementById('app') as HTMLElement).render(

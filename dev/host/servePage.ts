@@ -16,6 +16,7 @@ export interface PageContext {
   dataFolder: string;
   routes: OneTimeRoutes;
   samples: SampleDataset[];
+  demoBucketUrl: string;
   builds: EventEmitter;
   /** Resolves when the page before this one has let go of the library. */
   turn: Promise<void>;
@@ -42,7 +43,7 @@ export async function servePage(
 }
 
 function createHostApi(
-  { dataFolder, routes, samples, builds }: PageContext,
+  { dataFolder, routes, samples, demoBucketUrl, builds }: PageContext,
   lease: Lease,
 ): HostApi {
   const picked = new PickedFiles(routes);
@@ -50,6 +51,7 @@ function createHostApi(
   return {
     ports: lease.watch(createMachinePorts(dataFolder, picked)),
     samples,
+    demoBucketUrl,
     offerFile: async file => picked.offer(file),
     browseFolder,
 

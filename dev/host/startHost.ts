@@ -3,6 +3,8 @@ import type { IncomingMessage } from 'node:http';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
 import { BRIDGE_PATH, REPLACED } from '../bridge/HostApi';
+import { startBucketServer } from '../standIns/bucket/bucketServer';
+import { startSampleServer } from '../standIns/samples/sampleServer';
 import { serveOnLoopback } from './loopback';
 import { OneTimeRoutes } from './OneTimeRoutes';
 import { servePage } from './servePage';
@@ -19,6 +21,8 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
   const routes = new OneTimeRoutes();
   const builds = new EventEmitter();
   const serveApp = sirv(appFolder, { dev: true });
+  const samples = await startSampleServer();
+  const bucket = await startBucketServer();
 
   const http = await serveOnLoopback((request, response) => {
     response.setHeader('X-Frame-Options', 'SAMEORIGIN');
@@ -44,7 +48,14 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
         other.close(REPLACED);
       }
     }
-    turn = servePage(socket, { dataFolder, routes, samples: [], builds, turn });
+    turn = servePage(socket, {
+      dataFolder,
+      routes,
+      samples: samples.datasets,
+      demoBucketUrl: bucket.url,
+      builds,
+      turn,
+    });
   });
 
   return {
@@ -53,7 +64,7 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
     async close() {
       sockets.clients.forEach(socket => socket.terminate());
       await turn;
-      await http.close();
+      await Promise.all([http.close(), samples.close(), bucket.close()]);
     },
   };
 }

@@ -59,7 +59,7 @@ export function createNodeFiles(dataFolder: string, sources: Sources): Files {
   };
 }
 
-async function listTree(folder: string): Promise<SourceFile[]> {
+export async function listTree(folder: string): Promise<SourceFile[]> {
   const names = await fs.readdir(folder, { recursive: true });
 
   const entries = await Promise.all(

@@ -4,8 +4,6 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { HttpHead, Network } from '../../src/ports/Network';
 
-const PROGRESS_EVERY_MS = 100;
-
 const client = axios.create({
   maxRedirects: 0,
   validateStatus: null,
@@ -27,7 +25,7 @@ export const nodeNetwork: Network = {
     return { ...headOf(reply), body: reply.data };
   },
 
-  async download({ url, headers, path, onHead, onProgress }, signal) {
+  async download({ url, headers, path, onHead }, signal) {
     const reply = await client.get<Readable>(url, {
       headers,
       responseType: 'stream',
@@ -37,11 +35,7 @@ export const nodeNetwork: Network = {
     onHead(headOf(reply));
 
     const file = createWriteStream(path, { highWaterMark: 4 * 1024 * 1024 });
-    const report = setInterval(
-      () => onProgress(file.bytesWritten),
-      PROGRESS_EVERY_MS,
-    );
-    await pipeline(reply.data, file).finally(() => clearInterval(report));
+    await pipeline(reply.data, file);
 
     return headOf(reply);
   },

@@ -14,6 +14,7 @@ import { Library } from './library/Library';
 import { Logs } from './logs/Logs';
 import { Pivots } from './pivots/Pivots';
 import { Plans } from './plans/Plans';
+import { Remote } from './remote/Remote';
 import { Sharing } from './sharing/Sharing';
 import { Sheets } from './sheets/Sheets';
 import { ChunkIndex } from './storage/ChunkIndex';
@@ -46,6 +47,7 @@ export async function createServices(ports: Ports) {
     exporter: new Exporter(readable),
     logs: new Logs(readable),
     pivots: new Pivots(readable),
+    remote: new Remote(readable),
   };
   const shareable = { ...readable, ...features };
   const sharing = new Sharing(shareable);

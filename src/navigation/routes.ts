@@ -34,6 +34,7 @@ export type Routes = {
   Chart: { title: string; source: ChartSource };
 
   Ask: { sheetId: string } | { folderId: string } | { requestId: string };
+  Answer: { requestId: string };
   ModelSettings: undefined;
 
   Sharing: undefined;

@@ -11,7 +11,7 @@ export interface EngineInstance {
 
 /** Runs one query at a time. Separate connections run side by side. */
 export interface EngineConnection {
-  /** Gives the last statement's result, or rejects with the engine's message. */
+  /** Only the last statement may give rows. Rejects with the engine's message. */
   query(sql: string): Promise<QueryResult>;
   /** Makes the running query reject. Does nothing when none is running. */
   interrupt(): Promise<void>;

@@ -36,5 +36,4 @@ export interface DownloadRequest extends HttpTarget {
   /** Replaced by the body, whatever the status. What arrived stays on failure. */
   path: string;
   onHead(head: HttpHead): void;
-  onProgress(receivedBytes: number): void;
 }

@@ -1,6 +1,6 @@
 import type { AskRequest, ModelConfig, SheetKnowledge } from './records/ask';
 import type { CloudConnection } from './records/cloud';
-import type { CellEdit, FormulaColumn } from './records/edit';
+import type { CellEdit, FormulaColumn, WorkingCopy } from './records/edit';
 import type { Folder } from './records/folder';
 import type { LogSource } from './records/log';
 import type { PivotSpec } from './records/pivot';
@@ -36,6 +36,7 @@ export interface Records {
   shareSession: ShareSession;
   sheetKnowledge: SheetKnowledge;
   sheets: Sheet;
+  workingCopies: WorkingCopy;
 }
 
 export type TableName = keyof Records;
@@ -60,6 +61,7 @@ export const TABLE_KEYS = {
   shareSession: [],
   sheetKnowledge: ['sheetId'],
   sheets: ['id'],
+  workingCopies: ['sheetId', 'index'],
 } as const satisfies { [T in TableName]: readonly (keyof Records[T])[] };
 
 export type Where<T extends TableName> = Partial<

@@ -1,5 +1,5 @@
 import type { SourceFile } from '../../ports/Files';
-import type { HttpTarget } from '../../ports/Network';
+import type { HttpHeaders, HttpReply, HttpTarget } from '../../ports/Network';
 
 export interface DownloadTask {
   /** The same for the same object, so that it resumes even after a restart. */
@@ -9,8 +9,10 @@ export interface DownloadTask {
   size: number | null;
   /** Prefer the name that the reply gives. */
   nameFromReply?: boolean;
-  /** Asked before every attempt, since signatures expire. */
-  target(): Promise<HttpTarget>;
+  /** Asked before every attempt, with the headers that a signature must cover. */
+  target(rangeHeaders: HttpHeaders): Promise<HttpTarget>;
+  /** Words a reply that is not the file, where the status alone says too little. */
+  explain?(reply: HttpReply): Error;
   /** Asked as the size becomes known. No limit unless given. */
   limit?: SizeLimit;
   /** Takes over the whole file, which it must move or remove. */
@@ -22,7 +24,7 @@ export interface DownloadTask {
 export interface SizeLimit {
   allows(bytes: number): boolean;
   /** Offers to lift the limit. True when the download may go on. */
-  raise(bytes: number, name: string): Promise<boolean>;
+  raise(bytes: number): Promise<boolean>;
 }
 
 /** A download stays in the queue until it is delivered or cancelled. */

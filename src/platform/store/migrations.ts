@@ -30,6 +30,9 @@ export const MIGRATIONS: string[][] = [
     `CREATE TABLE formulaColumns (
       sheetId TEXT, col INTEGER, name TEXT NOT NULL, formula TEXT NOT NULL,
       details TEXT NOT NULL, PRIMARY KEY (sheetId, col))`,
+    `CREATE TABLE workingCopies (
+      sheetId TEXT, "index" INTEGER, details TEXT NOT NULL,
+      PRIMARY KEY (sheetId, "index"))`,
     `CREATE TABLE savedViews (
       sheetId TEXT PRIMARY KEY, details TEXT NOT NULL)`,
     `CREATE TABLE pivotSpecs (

@@ -60,6 +60,7 @@ const LAYOUTS: { [T in TableName]: Layout<Records[T]> } = {
     ],
     json: ['columns', 'edited'],
   },
+  workingCopies: { plain: ['sheetId', 'index'] },
 };
 
 function layoutOf(table: TableName): { plain: string[]; json: string[] } {

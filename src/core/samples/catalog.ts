@@ -1,0 +1,45 @@
+import type { SampleDataset } from '../../ports/SampleDataset';
+
+const TAXI_RELEASES =
+  'https://github.com/DataTalksClub/nyc-tlc-data/releases/download';
+
+export const SAMPLE_DATASETS: SampleDataset[] = [
+  {
+    id: 'logs',
+    source: 'Elastic examples (Apache-2.0)',
+    files: [
+      {
+        name: 'Server logs.log',
+        url: 'https://raw.githubusercontent.com/elastic/examples/master/Common%20Data%20Formats/apache_logs/apache_logs',
+        size: 2_400_000,
+      },
+    ],
+  },
+  {
+    id: 'city',
+    source: 'DataSF (PDDL)',
+    files: [
+      {
+        name: 'Street trees.csv',
+        url: 'https://data.sfgov.org/api/views/tkzw-k3nq/rows.csv?accessType=DOWNLOAD',
+        size: 43_000_000,
+      },
+    ],
+  },
+  {
+    id: 'taxi',
+    source: 'NYC Taxi and Limousine Commission',
+    files: [
+      {
+        name: 'Trips.csv.gz',
+        url: `${TAXI_RELEASES}/yellow/yellow_tripdata_2021-01.csv.gz`,
+        size: 25_031_880,
+      },
+      {
+        name: 'Zones.csv',
+        url: `${TAXI_RELEASES}/misc/taxi_zone_lookup.csv`,
+        size: 12_000,
+      },
+    ],
+  },
+];
