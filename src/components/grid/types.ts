@@ -24,8 +24,11 @@ export type CellLookup = (
   cell: CellPosition & { sourceRow: number | null },
 ) => CellLook | undefined;
 
-/** Where a search matches in a text, as `[start, end)` pairs in order. */
-export type MatchFinder = (text: string, column: number) => [number, number][];
+/** Where a search matches in a text, in order. `end` is excluded. */
+export type MatchFinder = (
+  text: string,
+  column: number,
+) => { start: number; end: number }[];
 
 /** Empty cells past the table's last row and column. */
 export interface Margins {
@@ -33,19 +36,31 @@ export interface Margins {
   columns: number;
 }
 
-/** The top row on screen, and how far the columns are scrolled. */
+/** The top row on screen, and how many columns have scrolled past. */
 export interface ScrollPosition {
   row: number;
   x: number;
 }
 
 export interface ScrollTarget extends Partial<CellPosition> {
-  /** `nearest`, the default, moves as little as shows the cell. */
+  /**
+   * `nearest`, the default, moves as little as shows the cell. `middle` centres
+   * a row that is out of sight.
+   */
   align?: 'nearest' | 'top' | 'middle';
 }
 
 export interface GridHandle {
   scrollTo(target: ScrollTarget): void;
+  widthOf(column: number): number;
   /** Takes the keys of a hardware keyboard. */
   focus(): void;
+}
+
+export interface KeyPress {
+  key: string;
+  altKey: boolean;
+  ctrlKey: boolean;
+  metaKey: boolean;
+  shiftKey: boolean;
 }
