@@ -2,8 +2,7 @@ import { open, type FileHandle } from 'node:fs/promises';
 import type { Cut, CutRequest, StreamSpec } from '../../../src/ports/ByteMover';
 import type { Sources } from '../Sources';
 import { DecodedBytes, PIECE_BYTES } from './DecodedBytes';
-import { Scanner } from './Scanner';
-import { packSteps, type Steps } from './steps';
+import { packSteps, Scanner, type Steps } from './Scanner';
 
 /** Cuts one stream into chunk files. */
 export class ChunkWriter {
@@ -60,7 +59,6 @@ export class ChunkWriter {
     scanner: Scanner,
     maxBytes: number,
   ): Promise<Cut['stop']> {
-    const { tally } = scanner;
     let writing: Promise<unknown> | undefined;
 
     // What follows an unconfirmed mark may belong to the next chunk.
@@ -69,11 +67,12 @@ export class ChunkWriter {
     try {
       for (let read; (read = await this.input.read());) {
         this.throwIfClosed();
-        if (tally.bytes >= maxBytes) {
+
+        const start = scanner.tally.bytes;
+        if (start >= maxBytes) {
           return 'tooLong';
         }
 
-        const start = tally.bytes;
         const piece = read.subarray(0, Math.min(PIECE_BYTES, maxBytes - start));
         const output = scanner.scan(piece, this.outputs.reverse()[0]);
         this.input.giveBack([read.subarray(piece.length)]);

@@ -1,7 +1,46 @@
-import { CutAction } from '../../../src/ports/ByteMover';
-import { ACTION_SHIFT, LINE_FEED, ROW_MASK, type Steps } from './steps';
+import { CutAction, type CutTable } from '../../../src/ports/ByteMover';
+import { Leaps } from './Leaps';
 
 /* eslint-disable no-bitwise -- Steps are packed so that a byte costs little. */
+
+const ROW_MASK = 0xfff00;
+const LINE_FEED = 1 << 20;
+const ACTION_SHIFT = 21;
+
+/** A cut table, laid out for the scanner's loops. */
+export interface Steps {
+  /** The next state's row, with a line feed's flag and the action above it. */
+  moves: Int32Array;
+  /** Up to two bytes to write, with their count above them. */
+  writes: Int32Array | null;
+  /** For a state that only one byte disturbs, that byte. Otherwise -1. */
+  awaited: Int16Array;
+  leaps: Leaps | null;
+}
+
+export function packSteps({ next, action, output }: CutTable): Steps {
+  const moves = Int32Array.from(next).map(
+    (state, at) =>
+      (state << 8) |
+      ((at & 0xff) === 0x0a ? LINE_FEED : 0) |
+      (action[at] << ACTION_SHIFT),
+  );
+
+  const writes =
+    output &&
+    Int32Array.from(output).map(bytes =>
+      bytes < 0 ? 0 : bytes | ((bytes > 0xff ? 2 : 1) << 16),
+    );
+
+  const awaited = new Int16Array(moves.length >> 8).map((_, state) => {
+    const row = moves.subarray(state << 8, (state + 1) << 8);
+    const disturbs = (move: number) => move !== state << 8;
+
+    return row.filter(disturbs).length === 1 ? row.findIndex(disturbs) : -1;
+  });
+
+  return { moves, writes, awaited, leaps: writes && Leaps.over(moves, writes) };
+}
 
 /** How far a chunk has come. */
 export interface Tally {
@@ -14,13 +53,16 @@ export interface Tally {
 
 /** Runs a state table over the bytes of one chunk. */
 export class Scanner {
-  readonly tally: Tally;
+  /** As it stood after the latest piece. */
+  tally: Tally;
   /** Set once the chunk's last record has ended. */
   cut: Tally | null = null;
   /** An unconfirmed mark past the target: the cut, if it is confirmed. */
   candidate: Tally | null = null;
 
   private isMarked = false;
+  private inputAt = 0;
+  private outputAt = 0;
 
   constructor(
     private readonly steps: Steps,
@@ -30,101 +72,136 @@ export class Scanner {
     this.tally = { bytes: 0, written: 0, records: 0, lineFeeds: 0, state };
   }
 
-  /** Stops early at the cut. Gives the bytes to write, which may lie in `spare`. */
-  scan(input: Buffer, spare: DataView): Uint8Array {
-    const { tally } = this;
-    const { writes } = this.steps;
-    const firstByte = tally.bytes;
-    const firstWritten = tally.written;
+  /** Stops early at the cut. Gives the bytes to write, which may lie in `output`. */
+  scan(input: Buffer, output: DataView): Uint8Array {
+    const { writes, leaps } = this.steps;
+    const words = new DataView(input.buffer, input.byteOffset, input.length);
 
-    while (!this.cut && tally.bytes - firstByte < input.length) {
-      const from = tally.bytes - firstByte;
+    this.inputAt = 0;
+    this.outputAt = 0;
 
-      if (writes) {
-        this.rewrite(input, from, writes, spare, tally.written - firstWritten);
+    while (!this.cut && this.inputAt < input.length) {
+      if (!writes) {
+        this.pass(input);
+      } else if (!leaps) {
+        this.rewrite(input, input.length, writes, output);
       } else {
-        this.pass(input, from);
+        this.leap(words, input.length, leaps, output);
+        const end = Math.min(this.inputAt + 4, input.length);
+        this.rewrite(input, end, writes, output);
       }
     }
 
-    const output = writes ? new Uint8Array(spare.buffer) : input;
-    return output.subarray(0, tally.written - firstWritten);
+    this.tally = this.tallyHere();
+    return (writes ? new Uint8Array(output.buffer) : input).subarray(
+      0,
+      this.outputAt,
+    );
   }
 
   /** Goes on to the next line feed or action. */
-  private pass(input: Buffer, from: number): void {
+  private pass(input: Buffer): void {
     const { moves, awaited } = this.steps;
     const { state } = this.tally;
-    const flagged = LINE_FEED;
     const end = input.length;
     let move = state << 8;
-    let at = from;
+    let at = this.inputAt;
 
     if (awaited[state] >= 0) {
-      const found = input.indexOf(awaited[state], from);
+      const found = input.indexOf(awaited[state], at);
       at = found < 0 ? end - 1 : found;
     }
 
     do {
       move = moves[move | input[at++]];
-    } while (move < flagged && at < end);
+    } while (move < moves.length && at < end);
 
-    this.advance(move, at - from, at - from);
+    this.arrive(move, at, at);
   }
 
   /** The same as `pass`, writing each step's output. */
   private rewrite(
     input: Buffer,
-    from: number,
+    end: number,
     writes: Int32Array,
     output: DataView,
-    outputFrom: number,
   ): void {
     const { moves } = this.steps;
-    const flagged = LINE_FEED;
-    const end = input.length;
+    let { inputAt, outputAt } = this;
     let move = this.tally.state << 8;
-    let at = from | 0;
-    let outputAt = outputFrom | 0;
 
     do {
-      const step = move | input[at];
-      const write = writes[step];
-
+      const step = move | input[inputAt++];
       move = moves[step];
-      output.setUint16(outputAt, write, true);
-      outputAt = (outputAt + (write >> 16)) | 0;
-      at = (at + 1) | 0;
-    } while (move < flagged && at < end);
+      output.setUint16(outputAt, writes[step], true);
+      outputAt += writes[step] >> 16;
+    } while (move < moves.length && inputAt < end);
 
-    this.advance(move, at - from, outputAt - outputFrom);
+    this.arrive(move, inputAt, outputAt);
   }
 
-  private advance(move: number, read: number, written: number): void {
-    const { tally } = this;
+  /** Takes four bytes at a time while it can, and always leaves at least one. */
+  private leap(input: DataView, end: number, leaps: Leaps, output: DataView) {
+    const { firstPairs, secondPairs, rowLength, entries } = leaps;
+    let { inputAt, outputAt } = this;
+    let row = Math.imul(this.tally.state + 1, rowLength);
 
-    tally.bytes += read;
-    tally.written += written;
-    tally.lineFeeds += move & LINE_FEED ? 1 : 0;
-    tally.state = (move & ROW_MASK) >> 8;
-    this.act(move >> ACTION_SHIFT);
+    while (inputAt < end - 4) {
+      const word = input.getInt32(inputAt, true);
+      const column = firstPairs[word & 0xffff] + secondPairs[word >>> 16];
+      const entry = (row + column) | 0;
+
+      if (entries[entry] <= 0) {
+        leaps.learn(entry, word);
+        break;
+      }
+
+      row = entries[entry];
+      const written = (word & entries[entry | 1]) | entries[entry | 2];
+      output.setInt32(outputAt, written, true);
+      inputAt = (inputAt + 4) | 0;
+      outputAt = (outputAt + 4) | 0;
+    }
+
+    this.arrive((row / rowLength - 1) << 8, inputAt, outputAt);
+  }
+
+  private arrive(move: number, inputAt: number, outputAt: number): void {
+    this.inputAt = inputAt;
+    this.outputAt = outputAt;
+    this.tally.state = (move & ROW_MASK) >> 8;
+    this.tally.lineFeeds += move & LINE_FEED ? 1 : 0;
+
+    const action: CutAction = move >> ACTION_SHIFT;
+    if (action) {
+      this.act(action);
+    }
   }
 
   private act(action: CutAction): void {
     const { tally } = this;
 
-    if (action === CutAction.End || action === CutAction.Mark) {
+    if (action !== CutAction.Confirm) {
       this.isMarked = true;
-      if (tally.bytes >= this.targetBytes) {
-        this.candidate = { ...tally, records: tally.records + 1 };
+      if (tally.bytes + this.inputAt >= this.targetBytes) {
+        this.candidate = { ...this.tallyHere(), records: tally.records + 1 };
       }
     }
 
-    const confirms = action === CutAction.End || action === CutAction.Confirm;
-    if (confirms && this.isMarked) {
+    if (action !== CutAction.Mark && this.isMarked) {
       this.isMarked = false;
       this.cut = this.candidate;
       tally.records++;
     }
+  }
+
+  private tallyHere(): Tally {
+    const { bytes, written } = this.tally;
+
+    return {
+      ...this.tally,
+      bytes: bytes + this.inputAt,
+      written: written + this.outputAt,
+    };
   }
 }
