@@ -88,8 +88,6 @@ export function BottomSheet({
   );
 }
 
-const EDGE = 20;
-
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   sheet: {
     flexGrow: 1,
@@ -108,20 +106,20 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.skeleton,
   },
   header: {
-    paddingLeft: EDGE,
+    paddingLeft: spacing.edge,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
   content: {
     gap: spacing.gap,
-    paddingHorizontal: EDGE,
+    paddingHorizontal: spacing.edge,
     paddingTop: spacing.xs,
-    paddingBottom: EDGE,
+    paddingBottom: spacing.edge,
   },
   body: { flexGrow: 1, flexShrink: 1 },
   footer: {
     gap: spacing.sm,
-    paddingHorizontal: EDGE,
+    paddingHorizontal: spacing.edge,
     paddingVertical: spacing.gap,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -79,6 +79,6 @@ const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.md, padding: 20 },
-  footer: { gap: spacing.sm, padding: 20, paddingTop: 0 },
+  content: { gap: spacing.md, padding: spacing.edge },
+  footer: { gap: spacing.sm, padding: spacing.edge, paddingTop: 0 },
 }));

@@ -34,7 +34,7 @@ export function EmptyState({
       <Card style={styles.card}>
         <Stack center gap="md">
           <IconTile icon={icon} tone={tone} size={80} round />
-          <Stack gap="xs" aria-live="polite" style={styles.words}>
+          <Stack gap="xs" aria-live="polite">
             <Text role="heading" variant="heading" align="center">
               {title}
             </Text>

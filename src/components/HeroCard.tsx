@@ -41,7 +41,7 @@ export function HeroCard({ title, message, icon, children }: HeroCardProps) {
 const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
   card: {
     gap: spacing.md,
-    padding: 20,
+    padding: spacing.edge,
     overflow: 'hidden',
     borderRadius: radii.group,
     backgroundColor: tones.primary.solid,

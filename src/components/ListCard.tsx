@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type Tone } from '../theme';
 import { Card } from './Card';
@@ -66,7 +66,12 @@ export function ListCard({
     <Card flush selected={selected} style={style}>
       <Stack row>
         {props.onPress ? (
-          <Touchable {...props} style={mainStyle}>
+          <Touchable
+            aria-label={title}
+            accessibilityHint={[figure, subtitle].filter(Boolean).join(', ')}
+            {...props}
+            style={mainStyle}
+          >
             {summary}
           </Touchable>
         ) : (
@@ -74,7 +79,9 @@ export function ListCard({
         )}
         {accessory}
       </Stack>
-      {!!children && <View style={styles.below}>{children}</View>}
+      {Children.toArray(children).length > 0 && (
+        <View style={styles.below}>{children}</View>
+      )}
     </Card>
   );
 }

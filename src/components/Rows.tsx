@@ -14,6 +14,7 @@ interface RowProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   tone?: Tone;
   value?: string;
+  badge?: ReactNode;
   /** Takes the place of the chevron. */
   trailing?: ReactNode;
 }
@@ -66,6 +67,7 @@ export function Row({
   icon,
   tone,
   value,
+  badge,
   trailing,
   style,
   ...props
@@ -95,6 +97,7 @@ export function Row({
           {value}
         </Text>
       )}
+      {badge}
       {trailing === undefined ? chevron : trailing}
     </>
   );

@@ -12,7 +12,7 @@ type Listen = (
   capture: true,
 ) => void;
 
-declare const window: { addEventListener: Listen; removeEventListener: Listen };
+declare const window: { addEventListener: Listen };
 
 /** While active, takes Android's back button and the browser's Escape key. */
 export function useDismissKey(active: boolean, onDismiss: () => void): void {
@@ -35,14 +35,21 @@ function onBackButton(dismiss: () => void): () => void {
   return () => subscription.remove();
 }
 
-function onEscape(dismiss: () => void): () => void {
-  const listener = (event: KeyPress) => {
-    if (event.key === 'Escape') {
-      event.stopPropagation();
-      dismiss();
-    }
-  };
+const escapeStack: (() => void)[] = [];
 
-  window.addEventListener('keydown', listener, true);
-  return () => window.removeEventListener('keydown', listener, true);
+/** Like the back button, Escape goes only to whoever asked for it last. */
+function onEscape(dismiss: () => void): () => void {
+  escapeStack.unshift(dismiss);
+  window.addEventListener('keydown', dismissNewest, true);
+
+  return () => {
+    escapeStack.splice(escapeStack.indexOf(dismiss), 1);
+  };
+}
+
+function dismissNewest(event: KeyPress): void {
+  if (event.key === 'Escape' && escapeStack.length > 0) {
+    event.stopPropagation();
+    escapeStack[0]();
+  }
 }

@@ -3,6 +3,8 @@ export const spacing = {
   sm: 8,
   gap: 12,
   md: 16,
+  /** The padding of sheets, dialogs and hero cards. */
+  edge: 20,
   lg: 24,
   xl: 32,
   xxl: 40,
