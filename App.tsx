@@ -7,14 +7,14 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { StartFailure } from './src/components/Failures';
 import { ServicesContext } from './src/context/ServicesContext';
+import { startApp } from './src/context/startApp';
 import { ThemeProvider } from './src/context/ThemeProvider';
 import { ToastProvider } from './src/context/ToastContext';
-import { createServices } from './src/core/services';
 import { useQuery } from './src/hooks/useQuery';
 import { i18n } from './src/i18n';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Ports } from './src/ports';
-import { createAppStore, useAppSelector } from './src/redux/store';
+import { useAppSelector } from './src/redux/store';
 
 export default function App({ ports }: { ports: Ports }) {
   return (
@@ -29,10 +29,7 @@ export default function App({ ports }: { ports: Ports }) {
 }
 
 function Startup({ ports }: { ports: Ports }) {
-  const start = useCallback(async () => {
-    const services = await createServices(ports);
-    return { services, ...createAppStore(services) };
-  }, [ports]);
+  const start = useCallback(() => startApp(ports), [ports]);
   const { data: app, error, loading, retry } = useQuery(start);
 
   if (!app) {

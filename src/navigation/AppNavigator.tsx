@@ -9,22 +9,20 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ScreenFailure } from '../components/Failures';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { ConfirmProvider } from '../context/ConfirmContext';
 import { NamePromptProvider } from '../context/NamePromptContext';
-import { useAppSelector } from '../redux/store';
 import { PeerApproval } from '../screens/sharing/PeerApproval';
 import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
 import { useTheme } from '../theme';
+import type { RootRoutes } from './routes';
 import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 import { isTabRoot, TABS } from './tabs';
-
-/** Upgrade stands above the tabs, so whatever waits for it stays in place. */
-type RootRoutes = { Tabs: undefined; Upgrade: undefined };
+import { useUpgradeOnDemand } from './useUpgradeOnDemand';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator();
@@ -41,13 +39,8 @@ const guarded = ({ children }: PropsWithChildren) => (
 export function AppNavigator() {
   const container = useNavigationContainerRef<RootRoutes>();
   const [ready, setReady] = useState(false);
-  const blocked = useAppSelector(state => state.plan.blocked);
 
-  useEffect(() => {
-    if (ready && blocked) {
-      container.navigate('Upgrade');
-    }
-  }, [blocked, container, ready]);
+  useUpgradeOnDemand(container, ready);
 
   return (
     <NavigationContainer

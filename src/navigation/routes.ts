@@ -46,3 +46,6 @@ export type Routes = {
   Privacy: undefined;
   Licences: undefined;
 };
+
+/** Upgrade stands above the tabs, so whatever waits for it stays in place. */
+export type RootRoutes = { Tabs: undefined; Upgrade: undefined };

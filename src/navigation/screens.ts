@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { AnswerScreen } from '../screens/ask/AnswerScreen';
 import { AskHomeScreen } from '../screens/ask/AskHomeScreen';
 import { AskScreen } from '../screens/ask/AskScreen';
 import { ChartScreen } from '../screens/chart/ChartScreen';
@@ -46,6 +47,7 @@ export const SCREENS: Record<
   Pivot: PivotScreen,
   Chart: ChartScreen,
   Ask: AskScreen,
+  Answer: AnswerScreen,
   ModelSettings: ModelSettingsScreen,
   Sharing: SharingScreen,
   ConnectDevice: ConnectDeviceScreen,
