@@ -1,0 +1,12 @@
+<!--
+  From Android 12, allowBackup="false" no longer stops a transfer to a new phone,
+  which would bring the library's records without the sheets' data.
+-->
+<data-extraction-rules>
+    <device-transfer>
+        <exclude domain="root" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="database" path="." />
+        <exclude domain="sharedpref" path="." />
+    </device-transfer>
+</data-extraction-rules>
