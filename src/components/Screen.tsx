@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
+const SPACE_ABOVE_KEYBOARD = 12;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -54,8 +56,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the home bar, whose room the content already keeps.
-      keyboardVerticalOffset={-insets.bottom}
+      // The keyboard covers the bottom bars, whose room the content already keeps.
+      keyboardVerticalOffset={SPACE_ABOVE_KEYBOARD - clearance.paddingBottom}
       style={[styles.screen, safeArea]}
     >
       <View style={column}>
@@ -141,7 +143,7 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 56,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.sm,
   },
   rootHeader: {
     gap: spacing.gap,

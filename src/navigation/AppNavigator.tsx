@@ -30,6 +30,9 @@ const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
 
+// A swipe back from anywhere would fight the grid's own sideways scrolling.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
+
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const guarded = ({ children }: PropsWithChildren) => (
@@ -89,7 +92,7 @@ function TabStack({ root }: { root: string }) {
   return (
     <Stack.Navigator
       initialRouteName={root}
-      screenOptions={NO_HEADER}
+      screenOptions={STACK_OPTIONS}
       screenLayout={guarded}
     >
       {screens.map(([name, component]) => (

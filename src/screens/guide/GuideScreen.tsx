@@ -22,13 +22,16 @@ const PAGES = [
   { name: 'answer', tone: 'success', Picture: AnswerPicture },
 ] as const;
 
-const PICTURE_SHARE_OF_WINDOW = 0.34;
+/** The picture takes what the words leave of the window, within bounds. */
+function pictureHeight(windowHeight: number): number {
+  return Math.min(360, Math.max(150, windowHeight - 420));
+}
 
 export function GuideScreen() {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
-  const height = useWindowDimensions().height * PICTURE_SHARE_OF_WINDOW;
+  const height = pictureHeight(useWindowDimensions().height);
   const scroller = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
 

@@ -4,9 +4,6 @@ import {
   Button,
   IconButton,
   ListCard,
-  ProgressBar,
-  Stack,
-  Text,
   useToast,
 } from '../../components';
 import { useServices } from '../../context/ServicesContext';
@@ -14,6 +11,7 @@ import { formatSize } from '../../core/common/format';
 import type { ImportJob } from '../../core/importing/Importer';
 import { useAppNavigation } from '../../navigation/hooks';
 import { isActive } from './activity';
+import { ImportProgress } from './ImportProgress';
 import { isOpenable, openImported } from './openImported';
 import { SkippedFiles } from './SkippedFiles';
 import { TableChooser } from './TableChooser';
@@ -70,50 +68,11 @@ export function ImportCard({ job }: { job: ImportJob }) {
         )
       }
     >
-      {status === 'running' && <Progress job={job} />}
+      {status === 'running' && <ImportProgress job={job} />}
       {status === 'asking' && <TableChooser key={id} job={job} />}
       {status === 'failed' && <Failure job={job} />}
       {skipped.length > 0 && <SkippedFiles job={job} />}
     </ListCard>
-  );
-}
-
-function Progress({
-  job: { name, progress, secondsLeft },
-}: {
-  job: ImportJob;
-}) {
-  const { t } = useTranslation();
-
-  function timeLeft(seconds: number): string {
-    return seconds < 90
-      ? t('library.activity.secondsLeft', {
-          count: Math.max(1, Math.round(seconds)),
-        })
-      : t('library.activity.minutesLeft', { count: Math.round(seconds / 60) });
-  }
-
-  return (
-    <Stack gap="xs">
-      <ProgressBar
-        label={t('library.activity.progress', { name })}
-        value={progress}
-      />
-      <Stack row>
-        <Stack grow>
-          <Text variant="captionStrong" tone="primary">
-            {t('library.activity.percent', {
-              percent: Math.floor(progress * 100),
-            })}
-          </Text>
-        </Stack>
-        <Text variant="caption" tone="secondary">
-          {secondsLeft === null
-            ? t('library.status.importing')
-            : timeLeft(secondsLeft)}
-        </Text>
-      </Stack>
-    </Stack>
   );
 }
 

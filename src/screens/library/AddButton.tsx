@@ -9,31 +9,22 @@ import {
   TintedCard,
   TintedCards,
 } from '../../components';
-import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Folder } from '../../ports/records/folder';
-import { useImports } from '../importing/useImports';
 import { closing } from './closing';
 import { useLibraryActions } from './useLibraryActions';
+import { useWaysIn } from './useWaysIn';
 
 /** The + button and its menu. With a folder, imports go straight into it. */
 export function AddButton({ folder }: { folder?: Folder }) {
   const { t } = useTranslation();
-  const { plans } = useServices();
   const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
 
-  const folderId = folder?.id ?? null;
-  const { pickFiles, pickFolder } = useImports(folderId);
+  const ways = useWaysIn(folder?.id ?? null);
   const { createFolder } = useLibraryActions();
 
   const closeAnd = closing(() => setOpen(false));
-
-  async function openCloud() {
-    if (await plans.require({ feature: 'cloud' })) {
-      navigation.navigate('Cloud', { folderId });
-    }
-  }
 
   return (
     <>
@@ -58,21 +49,19 @@ export function AddButton({ folder }: { folder?: Folder }) {
             tone="primary"
             icon="file-table-outline"
             label={t('library.add.file')}
-            onPress={closeAnd(pickFiles)}
+            onPress={closeAnd(ways.pickFiles)}
           />
           <TintedCard
             tone="violet"
             icon="folder-open-outline"
             label={t('library.add.folder')}
-            onPress={closeAnd(pickFolder)}
+            onPress={closeAnd(ways.pickFolder)}
           />
           <TintedCard
             tone="success"
             icon="link-variant"
             label={t('library.add.link')}
-            onPress={closeAnd(() =>
-              navigation.navigate('WebLink', { folderId }),
-            )}
+            onPress={closeAnd(ways.openLink)}
           />
         </TintedCards>
 
@@ -82,16 +71,14 @@ export function AddButton({ folder }: { folder?: Folder }) {
             label={t('library.add.cloud')}
             description={t('library.add.cloudHint')}
             trailing={<ProBadge feature="cloud" />}
-            onPress={closeAnd(openCloud)}
+            onPress={closeAnd(ways.openCloud)}
           />
           <MenuRow
             icon="flask-outline"
             tone="success"
             label={t('library.add.samples')}
             description={t('library.add.samplesHint')}
-            onPress={closeAnd(() =>
-              navigation.navigate('Samples', { folderId }),
-            )}
+            onPress={closeAnd(ways.openSamples)}
           />
           {!folder && (
             <MenuRow

@@ -1,20 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  HeroCard,
-  IconButton,
-  Logo,
-  Screen,
-  SearchBar,
-  Stack,
-} from '../../components';
+import { IconButton, Logo, Screen, SearchBar } from '../../components';
 import { formatSize } from '../../core/common/format';
-import { useAppNavigation } from '../../navigation/hooks';
 import { useAppSelector } from '../../redux/store';
-import { useImports } from '../importing/useImports';
 import { useOpenWith } from '../importing/useOpenWith';
 import { AddButton } from './AddButton';
+import { FirstRun } from './FirstRun';
 import { SelectionHeader } from './SelectionHeader';
 import { totalsOf } from './shelf';
 import { ShelfList } from './ShelfList';
@@ -51,6 +41,7 @@ export function LibraryScreen() {
         </>
       }
       header={shelf.selecting ? <SelectionHeader shelf={shelf} /> : undefined}
+      width={shelf.isEmpty ? 'form' : 'list'}
       scroll={shelf.isEmpty}
     >
       {shelf.isEmpty ? (
@@ -68,41 +59,5 @@ export function LibraryScreen() {
         />
       )}
     </Screen>
-  );
-}
-
-function FirstRun() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { pickFiles } = useImports(null);
-
-  return (
-    <>
-      <HeroCard
-        title={t('library.hero.title')}
-        message={t('library.hero.message')}
-      />
-      <EmptyState
-        icon="table-large-plus"
-        title={t('library.empty.title')}
-        message={t('library.empty.message')}
-      >
-        <Stack row gap="sm">
-          <Button
-            flex={1}
-            icon="tray-arrow-down"
-            label={t('library.empty.import')}
-            onPress={pickFiles}
-          />
-          <Button
-            flex={1}
-            variant="soft"
-            icon="flask-outline"
-            label={t('library.empty.sample')}
-            onPress={() => navigation.navigate('Samples', { folderId: null })}
-          />
-        </Stack>
-      </EmptyState>
-    </>
   );
 }

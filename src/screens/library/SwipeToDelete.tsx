@@ -1,5 +1,6 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,41 +17,43 @@ export function SwipeToDelete({
   sheet: Sheet;
   children: ReactNode;
 }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { deleteSheets } = useLibraryActions();
   const row = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
 
   // The list reuses this row for other sheets.
-  useEffect(() => row.current?.reset(), [sheet.id]);
+  useEffect(() => {
+    row.current?.reset();
+    setSwiping(false);
+  }, [sheet.id]);
 
   async function askToDelete() {
     await deleteSheets([sheet]);
     row.current?.close();
   }
 
-  return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      renderRightActions={renderDeleteSign}
-      onSwipeableWillOpen={askToDelete}
-    >
-      {children}
-    </Swipeable>
-  );
-}
-
-const renderDeleteSign = () => <DeleteSign />;
-
-function DeleteSign() {
-  const { t } = useTranslation();
-
-  return (
-    <Stack aria-hidden center style={useStyles().sign}>
+  const sign = (
+    <Stack aria-hidden center style={[styles.sign, !swiping && styles.unseen]}>
       <Icon name="trash-can-outline" tone="onSolid" />
       <Text variant="captionStrong" tone="onSolid">
         {t('common.delete')}
       </Text>
     </Stack>
+  );
+
+  return (
+    <Swipeable
+      ref={row}
+      overshootRight={false}
+      renderRightActions={() => sign}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillOpen={askToDelete}
+      onSwipeableClose={() => setSwiping(false)}
+    >
+      <View style={swiping && styles.unpressable}>{children}</View>
+    </Swipeable>
   );
 }
 
@@ -61,4 +64,7 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
     borderRadius: radii.card,
     backgroundColor: tones.danger.solid,
   },
+  unseen: { opacity: 0 },
+  // A mouse that lets go over the card would otherwise click it.
+  unpressable: { pointerEvents: 'box-only' },
 }));
