@@ -32,7 +32,7 @@ interface TableGridProps {
 export function TableGrid({ table, ...props }: TableGridProps) {
   const { data, error, retry } = useQuery(
     useCallback(
-      async signal => ({
+      async (signal: AbortSignal) => ({
         key: newId(),
         feed: await TableFeed.open(table, signal),
       }),

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { Watched } from '../../../core/common/Watched';
 import type { CellRange, PageRow, Table } from '../../../core/sheets/Table';
 import { pageAt, pagesAround, pagesIn, rangeOf, type PageId } from './pages';
 
@@ -20,6 +21,9 @@ export interface PageListener {
 
 /** The pages around what is on screen, for reading without waiting. */
 export class PageCache {
+  /** True while some of the cells on screen have yet to arrive. */
+  readonly isWaiting = new Watched(false);
+
   private readonly pages = new LRUCache<PageId, Page>({ max: MOST_PAGES });
   private readonly requests = new Map<PageId, AbortController>();
   private readonly failures = new Map<PageId, unknown>();
@@ -121,6 +125,10 @@ export class PageCache {
         void this.request(id);
       }
     }
+
+    this.isWaiting.set(
+      this.shown.some(id => !this.pages.has(id) && !this.failures.has(id)),
+    );
   }
 
   private reportIfShown(id: PageId): void {

@@ -1,0 +1,117 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { IconButton, Spinner, Stack, Text } from '../../../components';
+import { selectedRange } from '../../../components/grid/layout/selection';
+import type { Selection } from '../../../components/grid/types';
+import { useCopyCells } from '../../../components/grid/useCopyCells';
+import { userMessage } from '../../../core/common/errors';
+import type { RangeSummary } from '../../../core/sheets/Table';
+import { useQuery } from '../../../hooks/useQuery';
+import { makeStyles } from '../../../theme';
+import { Figure } from '../panels/Figure';
+import { useOpenSheet } from '../SheetContext';
+
+const SUMMED_AFTER_MS = 80;
+
+// A double holds 15 digits; any more would only show its rounding.
+const exact = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 });
+
+/** The sum, average and count of several selected cells, and Copy. */
+export function RangeBar({ selection }: { selection: Selection }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { table, columns, rowCount, settledRevision, isPartial } =
+    useOpenSheet();
+  const copy = useCopyCells(table);
+
+  // The count is capped, so that a growing import does not restart the sum.
+  const reach = Math.min(
+    rowCount,
+    Math.max(selection.anchor.row, selection.focus.row) + 1,
+  );
+  const wanted = useMemo(
+    () => ({
+      range: selectedRange(selection, columns, reach),
+      settledRevision,
+    }),
+    [selection, columns, reach, settledRevision],
+  );
+  const [asked] = useDebounce(wanted, SUMMED_AFTER_MS);
+  const { data, error, loading } = useQuery(
+    useCallback(
+      (signal: AbortSignal) => table.summarize(asked.range, signal),
+      [table, asked],
+    ),
+  );
+  const isCurrent = !loading && asked === wanted;
+
+  return (
+    <Stack row style={styles.bar}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        aria-live="polite"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.figures}
+      >
+        {!isCurrent && <Spinner />}
+        {isCurrent && !!error && (
+          <Text variant="caption" tone="danger">
+            {userMessage(error)}
+          </Text>
+        )}
+        {isCurrent &&
+          data &&
+          figuresOf(data).map(([name, value]) => {
+            const amount = t(`sheet.selection.${name}`);
+            return (
+              <Figure
+                key={name}
+                label={isPartial ? t('sheet.soFar', { amount }) : amount}
+                value={exact.format(value)}
+              />
+            );
+          })}
+      </ScrollView>
+      <IconButton
+        icon="content-copy"
+        label={t('common.copy')}
+        onPress={() => copy(wanted.range)}
+      />
+    </Stack>
+  );
+}
+
+function figuresOf({
+  sum,
+  average,
+  count,
+}: RangeSummary): [keyof RangeSummary, number][] {
+  if (sum === null || average === null) {
+    return [['count', count]];
+  }
+
+  const rounded =
+    Math.abs(average) < 1 ? average.toPrecision(4) : average.toFixed(2);
+  return [
+    ['sum', sum],
+    ['average', Number(rounded)],
+    ['count', count],
+  ];
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  bar: {
+    minHeight: 52,
+    paddingRight: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  figures: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.md,
+  },
+}));
