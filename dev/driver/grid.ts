@@ -134,3 +134,19 @@ export async function turnWheel(
     'new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)).then(() => new Promise(done => requestIdleCallback(done)))',
   );
 }
+
+/** Drags the row thumb down by some pixels, and keeps hold of it. */
+export async function dragThumb(page: Page, distance: number): Promise<void> {
+  const thumb = grid(page).getByLabel('Scroll rows');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  const { x, y } = await thumb.evaluate(element => ({
+    x:
+      element.closest('[data-testid="grid"]')!.getBoundingClientRect().right -
+      3,
+    y: element.getBoundingClientRect().top + 10,
+  }));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + distance, { steps: 8 });
+}

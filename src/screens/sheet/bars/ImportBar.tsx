@@ -7,7 +7,7 @@ import type { Sheet } from '../../../ports/records/sheet';
 import { useAppSelector } from '../../../redux/store';
 import { spacing } from '../../../theme';
 import { isActive } from '../../importing/activity';
-import { ImportCard as ImportProgress } from '../../importing/ImportCard';
+import { ImportProgress } from '../../importing/ImportProgress';
 
 export function ImportBar({ sheet }: { sheet: Sheet }) {
   const { t } = useTranslation();
