@@ -10,8 +10,7 @@ export const REPLACED = 4000;
 /** What the host gives its page. */
 export interface HostApi {
   ports: MachinePorts;
-  samples: SampleDataset[];
-  demoBucketUrl: string;
+  standIns: StandInAddresses;
   /** Lets the host read a file picked in the page. Gives its uri. */
   offerFile(file: OfferedFile): Promise<string>;
   /** Null starts in the folder that the host was started in. */
@@ -21,6 +20,12 @@ export interface HostApi {
   /** `ask` resolves once the user has picked the named file again, or declined. */
   onFileWanted(ask: (name: string) => Promise<void>): Promise<void>;
   onRebuilt(listener: () => void): Promise<void>;
+}
+
+export interface StandInAddresses {
+  samples: SampleDataset[];
+  bucketUrl: string;
+  modelHubUrl: string;
 }
 
 export interface OfferedFile extends FileStat {

@@ -35,7 +35,7 @@ export function connectSwitches() {
     location.reload();
   };
 
-  return { tier, offline };
+  return { tier, offline, store: query.get('store') };
 }
 
 function control(name: string): HTMLInputElement {

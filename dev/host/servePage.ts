@@ -4,9 +4,12 @@ import { once, type EventEmitter } from 'node:events';
 import { basename, dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { WebSocket } from 'ws';
-import type { SampleDataset } from '../../src/ports/SampleDataset';
 import { Bridge } from '../bridge/Bridge';
-import type { FolderListing, HostApi } from '../bridge/HostApi';
+import type {
+  FolderListing,
+  HostApi,
+  StandInAddresses,
+} from '../bridge/HostApi';
 import { createMachinePorts } from '../node/machinePorts';
 import { Lease } from './Lease';
 import type { OneTimeRoutes } from './OneTimeRoutes';
@@ -15,8 +18,7 @@ import { PickedFiles } from './PickedFiles';
 export interface PageContext {
   dataFolder: string;
   routes: OneTimeRoutes;
-  samples: SampleDataset[];
-  demoBucketUrl: string;
+  standIns: StandInAddresses;
   builds: EventEmitter;
   /** Resolves when the page before this one has let go of the library. */
   turn: Promise<void>;
@@ -43,15 +45,14 @@ export async function servePage(
 }
 
 function createHostApi(
-  { dataFolder, routes, samples, demoBucketUrl, builds }: PageContext,
+  { dataFolder, routes, standIns, builds }: PageContext,
   lease: Lease,
 ): HostApi {
   const picked = new PickedFiles(routes);
 
   return {
     ports: lease.watch(createMachinePorts(dataFolder, picked)),
-    samples,
-    demoBucketUrl,
+    standIns,
     offerFile: async file => picked.offer(file),
     browseFolder,
 

@@ -3,11 +3,10 @@ import type { IncomingMessage } from 'node:http';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
 import { BRIDGE_PATH, REPLACED } from '../bridge/HostApi';
-import { startBucketServer } from '../standIns/bucket/bucketServer';
-import { startSampleServer } from '../standIns/samples/sampleServer';
 import { serveOnLoopback } from './loopback';
 import { OneTimeRoutes } from './OneTimeRoutes';
 import { servePage } from './servePage';
+import { startStandInServers } from './standInServers';
 
 export interface HostOptions {
   port: number;
@@ -21,8 +20,7 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
   const routes = new OneTimeRoutes();
   const builds = new EventEmitter();
   const serveApp = sirv(appFolder, { dev: true });
-  const samples = await startSampleServer();
-  const bucket = await startBucketServer();
+  const standIns = await startStandInServers();
 
   const http = await serveOnLoopback((request, response) => {
     response.setHeader('X-Frame-Options', 'SAMEORIGIN');
@@ -51,8 +49,7 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
     turn = servePage(socket, {
       dataFolder,
       routes,
-      samples: samples.datasets,
-      demoBucketUrl: bucket.url,
+      standIns: standIns.addresses,
       builds,
       turn,
     });
@@ -64,7 +61,7 @@ export async function startHost({ port, dataFolder, appFolder }: HostOptions) {
     async close() {
       sockets.clients.forEach(socket => socket.terminate());
       await turn;
-      await Promise.all([http.close(), samples.close(), bucket.close()]);
+      await Promise.all([http.close(), standIns.close()]);
     },
   };
 }

@@ -82,13 +82,21 @@ export class Downloads implements Service {
     this.enqueue(entry);
   }
 
+  /** Downloads that lost the connection together are retried together. */
   retry(id: string): void {
-    const entry = this.entries.get(id);
-    const status = this.state
-      .get()
-      .find(download => download.id === id)?.status;
+    const queue = this.state.get();
+    const status = queue.find(download => download.id === id)?.status;
+    if (status === 'queued' || status === 'running') {
+      return;
+    }
 
-    if (entry && status !== 'queued' && status !== 'running') {
+    const retried = queue.filter(download =>
+      status === 'offline' ? download.status === status : download.id === id,
+    );
+
+    for (const entry of retried.flatMap(
+      download => this.entries.get(download.id) ?? [],
+    )) {
       entry.warned ||= status === 'lowSpace';
       this.enqueue(entry);
     }

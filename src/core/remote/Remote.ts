@@ -1,9 +1,9 @@
 import { t } from '../../i18n';
-import type { SampleDataset } from '../../ports/SampleDataset';
+import type { SampleDataset, SampleFile } from '../../ports/SampleDataset';
 import type { DownloadTask } from '../downloads/Download';
 import type { Downloads } from '../downloads/Downloads';
 import type { Foundation } from '../Foundation';
-import type { Importer } from '../importing/Importer';
+import type { Importer, ImportOutcome } from '../importing/Importer';
 import type { Plans } from '../plans/Plans';
 import type { SourceType } from '../../ports/records/sheet';
 import type { SourceFile } from '../../ports/Files';
@@ -18,6 +18,8 @@ export interface RemoteFile extends Pick<
   inspect?(file: SourceFile): Promise<void>;
 }
 
+export type StartedImport = ReturnType<Importer['start']>;
+
 /** Imports files from elsewhere: through the download queue, within the plan. */
 export class Remote {
   constructor(
@@ -28,11 +30,11 @@ export class Remote {
     },
   ) {}
 
-  /** Gives the import's job id once downloaded, or null when given up. */
+  /** Gives the import once the file is downloaded, or null when given up. */
   async import(
     remote: RemoteFile,
     destination: () => Promise<string | null>,
-  ): Promise<string | null> {
+  ): Promise<StartedImport | null> {
     const { downloads, imports, plans } = this.deps;
     const { name, size, origin } = remote;
 
@@ -54,43 +56,51 @@ export class Remote {
           await remote.inspect?.(file);
 
           const folderId = await destination();
-          resolve(imports.start({ source: { file }, folderId, origin }).jobId);
+          resolve(imports.start({ source: { file }, folderId, origin }));
         },
       });
     });
   }
 
-  /** A sample of several files gets a folder of its own when the first arrives. */
-  importSample(
+  /**
+   * A sample of several files gets a folder of its own when the first arrives.
+   * Gives what was made, or null when any file was not imported.
+   */
+  async importSample(
     sample: SampleDataset,
     folderId: string | null,
-  ): Promise<(string | null)[]> {
-    let ownFolder: Promise<{ id: string }> | undefined;
+  ): Promise<Pick<ImportOutcome, 'sheetIds' | 'newFolderId'> | null> {
+    let newFolderId: string | null = null;
 
+    // Downloads take turns, so this never runs twice at once.
     const destination = async () => {
-      if (sample.files.length === 1) {
-        return folderId;
+      if (sample.files.length > 1 && !newFolderId) {
+        const name = t(`downloads.samples.${sample.id}.name`);
+        newFolderId = (await this.deps.library.createFolder(name)).id;
       }
-
-      ownFolder ??= this.deps.library.createFolder(
-        t(`downloads.samples.${sample.id}.name`),
-      );
-      return (await ownFolder).id;
+      return newFolderId ?? folderId;
     };
 
-    return Promise.all(
-      sample.files.map(({ name, url, size }) =>
-        this.import(
-          {
-            id: url,
-            name,
-            size,
-            target: async () => ({ url, headers: {} }),
-            origin: { type: 'sample', uri: url },
-          },
-          destination,
-        ),
+    const outcomes = await Promise.all(
+      sample.files.map(
+        async file =>
+          (await this.import(sampleFile(file), destination))?.finished,
       ),
     );
+
+    const sheetIds = outcomes.flatMap(outcome => outcome?.sheetIds ?? []);
+    return outcomes.every(outcome => outcome?.status === 'done')
+      ? { sheetIds, newFolderId }
+      : null;
   }
+}
+
+function sampleFile({ name, url, size }: SampleFile): RemoteFile {
+  return {
+    id: url,
+    name,
+    size,
+    origin: { type: 'sample', uri: url },
+    target: async () => ({ url, headers: {} }),
+  };
 }

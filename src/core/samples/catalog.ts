@@ -43,3 +43,9 @@ export const SAMPLE_DATASETS: SampleDataset[] = [
     ],
   },
 ];
+
+export function downloadSize(samples: SampleDataset[]): number {
+  return samples
+    .flatMap(sample => sample.files)
+    .reduce((total, file) => total + file.size, 0);
+}
