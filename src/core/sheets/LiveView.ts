@@ -49,6 +49,10 @@ export class LiveView {
     return this.snapshot.columns;
   }
 
+  get coveredRows(): number {
+    return (this.order?.snapshot ?? this.snapshot).sheet.rowCount;
+  }
+
   /** The latest cells, in the order that is on screen. */
   async current(): Promise<{ rows: SheetSnapshot; order: RowOrder }> {
     const rows = await this.takeSnapshot();

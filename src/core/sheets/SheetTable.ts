@@ -31,6 +31,11 @@ export class SheetTable implements Table {
     return this.live.columns;
   }
 
+  /** The source rows that the order covers. It lags behind a growing sheet. */
+  get coveredRows(): number {
+    return this.live.coveredRows;
+  }
+
   async rowCount(signal?: AbortSignal): Promise<number> {
     const { order } = await this.live.current();
     return order.count(signal);

@@ -41,6 +41,10 @@ export class Workspace {
     }
   }
 
+  get isClosed(): boolean {
+    return this.closing.signal.aborted;
+  }
+
   async rows<Row extends EngineValue[]>(
     sql: string,
     { lane, signal }: QueryOptions = {},

@@ -37,6 +37,20 @@ export function groupLabelSql(
     : `${value}::VARCHAR`;
 }
 
+/** The value of `groupValueSql` that is written as this label, or NULL. */
+export function labelledValueSql(
+  column: Column,
+  bucket: DateBucket,
+  label: string,
+): string {
+  const value =
+    column.type === 'date' && bucket !== 'none'
+      ? `try_strptime(${label}, '${BUCKET_FORMATS[bucket]}')`
+      : `TRY_CAST(${label} AS ${column.sqlType})`;
+
+  return `CASE WHEN ${groupLabelSql(column, bucket, value)} = ${label} THEN ${value} END`;
+}
+
 /** Adds terms as a balanced tree, since the engine limits an expression's depth. */
 export function sumSql(terms: readonly string[]): string {
   if (terms.length <= 1) {

@@ -36,3 +36,13 @@ export function timeText(time: number, { sqlType }: Column): string {
   const pattern = sqlType === 'DATE' ? 'yyyy-MM-dd' : 'yyyy-MM-dd HH:mm:ss';
   return format(new UTCDate(time), pattern);
 }
+
+/** A figure of unknown origin, without needless decimals. */
+export function readableNumber(value: number): string {
+  const rounded =
+    Math.abs(value) < 100
+      ? value.toPrecision(SMALL_NUMBER_DIGITS)
+      : value.toFixed(MIN_DECIMALS);
+
+  return groupDigits(String(Number(rounded)));
+}

@@ -24,9 +24,7 @@ export function viewSql(
 ): string {
   const { sort, filters } = usableView(view, rows.columns);
 
-  const used = [...sort, ...filters].flatMap(part =>
-    'column' in part ? [part.column] : [],
-  );
+  const used = [...sort, ...filters].flatMap(columnsOf);
   const cells = [...new Set(columns)].flatMap(column => [
     valueOf(column),
     textOf(column),
@@ -52,21 +50,28 @@ export function filteredSql(
 /** A sheet as a table of typed values under its columns' own names. */
 export function namedSql(sheet: Rows, rows?: SheetPart['rows']): string {
   const named = sheet.columns.map(
-    ({ index, name }) => `${valueOf(index)} AS ${sqlName(name)}`,
+    ({ index, name }) => `cells.${valueOf(index)} AS ${sqlName(name)}`,
   );
 
-  return `SELECT ${named.join(', ')} FROM (${sheet.sql({ rows })})`;
+  return `SELECT ${named.join(', ')} FROM (${sheet.sql({ rows })}) AS cells`;
 }
 
 /** Leaves out what a view says of columns that the sheet no longer has. */
 export function usableView(view: View, columns: Column[]): View {
   const exists = (part: SortKey | Filter) =>
-    !('column' in part) || part.column < columns.length;
+    columnsOf(part).every(column => column < columns.length);
 
   return {
     sort: view.sort.filter(exists),
     filters: view.filters.filter(exists),
   };
+}
+
+function columnsOf(part: SortKey | Filter): number[] {
+  if ('columns' in part) {
+    return part.columns;
+  }
+  return 'column' in part ? [part.column] : [];
 }
 
 /** Values first, then cells of another type, then blanks. Ties keep file order. */

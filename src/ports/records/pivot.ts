@@ -11,6 +11,8 @@ export interface PivotSpec {
   cols: string[];
   values: { field: string; agg: Aggregation }[];
   dateBucket: DateBucket;
+  /** The highest among a sheet's pivots is the one used last. */
+  recency: number;
 }
 
-export type PivotLayout = Omit<PivotSpec, 'id' | 'sheetId'>;
+export type PivotLayout = Omit<PivotSpec, 'id' | 'sheetId' | 'recency'>;

@@ -11,7 +11,8 @@ export interface SortKey {
   descending: boolean;
 }
 
-export type Filter = ValueFilter | ConditionFilter | { kind: 'flagged' };
+export type Filter =
+  ValueFilter | ConditionFilter | GroupFilter | { kind: 'flagged' };
 
 export interface ValueFilter {
   kind: 'values';
@@ -20,8 +21,6 @@ export interface ValueFilter {
   mode: 'only' | 'except';
   /** As shown in the grid. Null stands for blank cells. */
   values: (string | null)[];
-  /** Set when `values` are a pivot's labels, which join a value's spellings. */
-  groupedBy?: DateBucket;
 }
 
 export interface ConditionFilter {
@@ -31,6 +30,16 @@ export interface ConditionFilter {
   negated: boolean;
   /** As the user typed them. */
   operands: string[];
+}
+
+/** The rows of a pivot's groups, which join all the spellings of a value. */
+export interface GroupFilter {
+  kind: 'groups';
+  columns: number[];
+  mode: 'only' | 'except';
+  /** Each has a label for every column, such as `2025-03-14 09:00` for an hour. */
+  groups: (string | null)[][];
+  dateBucket: DateBucket;
 }
 
 /** How a sheet was left, so that it reopens the same. */

@@ -16,17 +16,35 @@ export function describeFilter(filter: Filter, columns: Column[]): string {
     return t('query.chips.flagged');
   }
 
+  if (filter.kind === 'groups') {
+    const names = filter.columns.map(index => columns[index]?.name);
+    return describeList(
+      filter.mode,
+      names.join(' · '),
+      filter.groups.map(groupName),
+    );
+  }
+
   const column = columns[filter.column];
   if (!column) {
     return t('query.chips.columnGone');
   }
 
   return filter.kind === 'values'
-    ? describeValues(filter, column)
+    ? describeList(filter.mode, column.name, filter.values)
     : describeCondition(filter, column);
 }
 
-function describeValues({ mode, values }: ValueFilter, { name }: Column) {
+/** The labels of a pivot's group, as one name. */
+export function groupName(labels: (string | null)[]): string {
+  return labels.map(label => label ?? t('query.blank')).join(' · ');
+}
+
+function describeList(
+  mode: ValueFilter['mode'],
+  name: string,
+  values: (string | null)[],
+) {
   const isShort = values.length > 0 && values.length <= MAX_NAMED_VALUES;
   const list = isShort
     ? values.map(value => value ?? t('query.blank')).join(', ')

@@ -60,7 +60,7 @@ export function setAllTicked(
 function findTicks(filters: Filter[], column: number) {
   return filters.find(
     (filter): filter is ValueFilter =>
-      filter.kind === 'values' && filter.column === column && !filter.groupedBy,
+      filter.kind === 'values' && filter.column === column,
   );
 }
 

@@ -1,12 +1,14 @@
+import type { DateBucket } from '../../../ports/records/pivot';
 import type { Column } from '../../../ports/records/sheet';
 import type {
   ConditionFilter,
   Filter,
+  GroupFilter,
   ValueFilter,
 } from '../../../ports/records/view';
 import { sqlText } from '../../engine/sql';
 import { FLAG, spellingOf, textOf, valueOf } from '../../storage/rowColumns';
-import { groupLabelSql, groupValueSql, straySql } from '../cellSql';
+import { groupValueSql, labelledValueSql, straySql } from '../cellSql';
 import { foldCase } from '../search/foldCase';
 import { parseNumber, parsePeriod } from './operands';
 
@@ -32,39 +34,57 @@ function filterSql(filter: Filter, columns: Column[]): string {
     return `${FLAG} IS NOT NULL`;
   }
 
-  const column = columns[filter.column];
-  const [test, isOpposite] =
-    filter.kind === 'values'
-      ? [listedSql(filter, column), filter.mode === 'except']
-      : [conditionSql(filter, column), filter.negated];
+  if (filter.kind === 'condition') {
+    const test = conditionSql(filter, columns[filter.column]);
+    return filter.negated ? oppositeSql(test) : test;
+  }
 
-  // An opposite keeps exactly the other rows, blank cells included.
-  return isOpposite ? `(${test}) IS NOT TRUE` : test;
+  const test =
+    filter.kind === 'values'
+      ? listedSql(filter, columns[filter.column])
+      : groupsSql(filter, columns);
+  return filter.mode === 'except' ? oppositeSql(test) : test;
+}
+
+/** Keeps exactly the other rows, blank cells included. */
+function oppositeSql(test: string): string {
+  return `(${test}) IS NOT TRUE`;
+}
+
+function groupsSql(filter: GroupFilter, columns: Column[]): string {
+  const tests = filter.groups.map(labels =>
+    labels
+      .map((label, at) =>
+        inGroupSql(columns[filter.columns[at]], filter.dateBucket, label),
+      )
+      .join(' AND '),
+  );
+  return tests.join(' OR ') || 'false';
+}
+
+function inGroupSql(column: Column, bucket: DateBucket, label: string | null) {
+  if (label === null) {
+    return blankSql(column);
+  }
+
+  const value = labelledValueSql(column, bucket, sqlText(label));
+  return `(${groupValueSql(column, bucket)} = ${value} OR ${straySql(column)} = ${sqlText(label)})`;
 }
 
 function listedSql(filter: ValueFilter, column: Column): string {
   const texts = filter.values.filter(value => value !== null).map(sqlText);
 
   const tests = [
-    ...(texts.length > 0 ? [shownAsSql(texts, filter, column)] : []),
+    ...(texts.length > 0 ? [shownAsSql(texts, column)] : []),
     ...(filter.values.includes(null) ? [blankSql(column)] : []),
   ];
   return tests.join(' OR ') || 'false';
 }
 
-function shownAsSql(
-  texts: string[],
-  { groupedBy }: ValueFilter,
-  column: Column,
-): string {
+function shownAsSql(texts: string[], column: Column): string {
   const { index, sqlType, type } = column;
   const isListed = `IN (${texts.join(', ')})`;
 
-  if (groupedBy) {
-    const value = groupValueSql(column, groupedBy);
-    const label = groupLabelSql(column, groupedBy, value);
-    return `coalesce(${label}, ${straySql(column)}) ${isListed}`;
-  }
   if (type === 'text') {
     return `${textOf(index)} ${isListed}`;
   }

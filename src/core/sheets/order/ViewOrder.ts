@@ -21,7 +21,7 @@ export class ViewOrder implements RowOrder {
 
   constructor(
     private readonly work: Workspace,
-    private readonly snapshot: SheetSnapshot,
+    readonly snapshot: SheetSnapshot,
     private readonly view: View,
   ) {}
 
