@@ -1,7 +1,11 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Chip } from '../../../components';
 import { columnIcon } from '../../../components/grid/columnIcon';
@@ -25,7 +29,16 @@ interface FieldChipProps {
 }
 
 // Less than a scroll view needs, so that the chip gets the touch first.
-const LIFT_DISTANCE = 5;
+const LIFT: [number, number] = [-5, 5];
+
+const PULLED_ANY_WAY: PanGestureConfig = {
+  activeOffsetX: LIFT,
+  activeOffsetY: LIFT,
+};
+const PULLED_OUT: PanGestureConfig = {
+  activeOffsetY: LIFT,
+  failOffsetX: [-30, 30],
+};
 
 // A browser follows the end of a drag with a click.
 const CLICK_AFTER_DRAG_MS = 50;
@@ -43,20 +56,22 @@ export function FieldChip({ field, host, inStrip }: FieldChipProps) {
     drag.field?.column.index === column.index &&
     isSamePlace(drag.field.place, place);
 
-  const gesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetY: [-LIFT_DISTANCE, LIFT_DISTANCE],
-    ...(inStrip
-      ? { failOffsetX: [-6 * LIFT_DISTANCE, 6 * LIFT_DISTANCE] }
-      : { activeOffsetX: [-LIFT_DISTANCE, LIFT_DISTANCE] }),
+  const gesture = usePanGesture(
+    useMemo<PanGestureConfig>(
+      () => ({
+        runOnJS: true,
+        ...(inStrip ? PULLED_OUT : PULLED_ANY_WAY),
 
-    onActivate: () => drag.lift(view.current),
-    onUpdate: ({ x, y }) => drag.move(field, { x, y }),
-    onDeactivate({ x, y, canceled }) {
-      droppedAt.current = Date.now();
-      void drag.drop(field, canceled ? null : { x, y });
-    },
-  });
+        onActivate: () => drag.lift(view.current),
+        onUpdate: ({ x, y }) => drag.move(field, { x, y }),
+        onDeactivate({ x, y, canceled }) {
+          droppedAt.current = Date.now();
+          void drag.drop(field, canceled ? null : { x, y });
+        },
+      }),
+      [drag, field, inStrip],
+    ),
+  );
 
   function press() {
     if (Date.now() - droppedAt.current > CLICK_AFTER_DRAG_MS) {
