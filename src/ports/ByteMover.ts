@@ -22,6 +22,8 @@ export interface ByteRange {
   length: number;
   /** `gzip` may have several members. `deflate` is raw, as in a ZIP entry. */
   compression: Compression;
+  /** A ZIP entry's checksum of its inflated bytes. A mismatch is `corrupt`. */
+  crc32?: number;
 }
 
 export interface StreamSpec {

@@ -61,12 +61,12 @@ export interface ImportTools {
 }
 
 export interface TableReader {
-  /** Set where `1.234` may mean a thousand, so that the user is asked. */
-  mayUseDecimalComma?: boolean;
   /** The next batch, of about this much source. One call at a time. */
   next(targetBytes: number): Promise<Batch | null>;
   /** Records to store in the transaction that completes the import or append. */
   bookkeeping?(sheetId: string): Promise<Change[]>;
+  /** Tables that came to light only at the end of this one. They are read next. */
+  laterTables?(): Promise<TablePlan[]>;
   close(): Promise<void>;
 }
 

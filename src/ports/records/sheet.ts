@@ -28,8 +28,8 @@ export type Reading =
   | `${DateNotation}:${DatePrecision}`
   | `given:${SqlType}`;
 
-/** `1234.5`, `$1,234.50` and `1.234,50 €`. */
-export type NumberNotation = 'plain' | 'point' | 'comma';
+/** `1234.5`, `$1,234.50`, `1.234,50 €` and, only when asked for, `001234`. */
+export type NumberNotation = 'plain' | 'point' | 'comma' | 'padded';
 
 /** The last two take every spelling, and differ only on `01/02/2024`. */
 export type DateNotation = 'iso' | 'dmy' | 'mdy';
@@ -85,6 +85,7 @@ export interface Chunk {
   fileName: string;
   firstRow: number;
   rowCount: number;
+  flaggedCount: number;
   firstByte: number;
   firstLine: number;
   /** The reading that each column is stored by, with spaces between. */
@@ -105,6 +106,8 @@ export interface ImportRecipe {
   format: string;
   plan: TablePlan;
   options: ReadOptions;
+  /** The sheet that this one reads again, and takes the place of when ready. */
+  replaces?: string;
   /** Where the next chunk starts. Null before the first and after the last. */
   next: SourcePosition | null;
   columns: ColumnEvidence[];
@@ -130,8 +133,12 @@ export interface TablePlan<Settings = unknown> {
   /** A tab's name. Null takes the file's. */
   name: string | null;
   settings: Settings;
+  /** Columns to judge that are known before any row, as a header's are. */
+  columns?: { key: string; name: string }[];
   /** What was found for each option that the user may overrule. */
   detected?: ReadOptions;
+  /** Set where `1.234` may mean a thousand, so that the user is asked. */
+  mayUseDecimalComma?: boolean;
 }
 
 export interface ReadOptions {
@@ -146,9 +153,10 @@ export interface SourcePosition {
   /** Decoded bytes into the segment, or rows where a format cuts no bytes. */
   offset: number;
   line: number;
-  /** The cut table's state, and the encoding in force, inside a segment. */
+  /** The cut table's state, once the segment has been begun. */
   state?: number;
-  encoding?: TextEncoding;
+  /** By segment, where the planned encoding proved wrong. */
+  encodings?: Record<number, TextEncoding>;
 }
 
 /** What a column's cells have shown so far. It only ever grows. */
@@ -157,8 +165,10 @@ export interface ColumnEvidence {
   name: string;
   isFileColumn?: boolean;
   isUtc?: boolean;
-  /** Set by the format or the user, so the cells have no say. */
-  fixed?: Reading;
+  /** The user's choice, which overrules all else. */
+  chosen?: Reading;
+  /** What the format vouches for, so that the cells have no say. */
+  given?: Reading;
   /** The notations that fit every cell examined. Unset while all are blank. */
   fits?: Partial<Record<Notation, NotationFit>>;
   /** A cell that two notations would read differently. */

@@ -39,5 +39,5 @@ export interface SegmentRules<S extends Segment> {
    */
   check?(piece: Piece<S>): void | Promise<void>;
   /** The lines that a cut passed. Its line feeds unless given. */
-  countLines?(cut: Cut): number;
+  countLines?(cut: Cut, startState: number): number;
 }

@@ -14,6 +14,8 @@ import { t } from '../../../i18n';
 import { onAbort, throwIfCancelled } from '../../common/cancellation';
 import { UserError } from '../../common/errors';
 import type { Paths } from '../../common/Paths';
+import { readHead } from '../archives/readHead';
+import { SPARE_DISK_BYTES } from '../limits';
 import { buildCutTable } from './cutTables';
 import { currentUri } from './lastingUris';
 
@@ -47,8 +49,8 @@ export class SourceReader {
     length: number,
     encoding: TextEncoding = 'utf-8',
   ): Promise<Uint8Array> {
-    if (range.compression === 'none' && encoding === 'utf-8') {
-      return this.readBytes(range, 0, length);
+    if (encoding === 'utf-8') {
+      return readHead(this.deps.files, await this.locate(range), length);
     }
 
     const spec = { range, encoding, skip: 0, table: CUT_ANYWHERE };
@@ -114,19 +116,31 @@ export class SourceReader {
 
   private async findOrCopy(range: SourceRange): Promise<string> {
     const { uri, compression, length } = await this.locate(range);
-    const isPlainPath = compression === 'none' && uri.startsWith('/');
+
+    // The engine would take a path with these characters for a pattern.
+    const isPlainPath = compression === 'none' && /^\/[^[*?]*$/.test(uri);
     if (isPlainPath && (await this.deps.files.stat(uri))?.size === length) {
       return uri;
     }
 
     const path = this.deps.newScratch();
+    const maxBytes = Math.max(
+      1,
+      (await this.deps.files.freeBytes()) - SPARE_DISK_BYTES,
+    );
     const { stop } = await this.cutOnce(
       { range, encoding: 'utf-8', skip: 0, table: NEVER_CUT },
-      { path, targetBytes: NO_LIMIT, maxBytes: NO_LIMIT },
+      { path, targetBytes: NO_LIMIT, maxBytes },
     );
 
     if (stop !== 'end') {
-      throw new UserError(t('importing.damagedArchive'));
+      throw new UserError(
+        t(
+          stop === 'tooLong'
+            ? 'importing.wouldFillDisk'
+            : 'importing.damagedArchive',
+        ),
+      );
     }
     return path;
   }

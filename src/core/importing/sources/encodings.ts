@@ -6,7 +6,7 @@ import { buildCutTable } from './cutTables';
 import type { SourceReader } from './SourceReader';
 
 const READABLE: TextEncoding[] = ['utf-8', 'utf-16le', 'utf-16be'];
-const SURE_ENOUGH = 80;
+const SURE_ENOUGH = 25;
 const SAMPLE_BYTES = 4096;
 const LINE_FEED = 10;
 const FIRST_NON_ASCII = 128;

@@ -11,6 +11,11 @@ export function partOf(
   part: Omit<ByteRange, 'uri'>,
 ): SourceRange {
   return outer.compression === 'none'
-    ? { ...outer, ...part, offset: outer.offset + part.offset }
+    ? {
+        uri: outer.uri,
+        within: outer.within,
+        ...part,
+        offset: outer.offset + part.offset,
+      }
     : { uri: outer.uri, ...part, within: outer };
 }

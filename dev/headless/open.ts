@@ -1,0 +1,68 @@
+import { parseArgs } from 'node:util';
+import { UserError } from '../../src/core/common/errors';
+import type { Services } from '../../src/core/services';
+import { partsOf } from '../../src/core/storage/typing/readings';
+import type { Sheet } from '../../src/ports/records/sheet';
+import { importPath } from './importPath';
+import { flaggedRows, plainSheet } from './plainSheet';
+
+const FLAGS_LISTED = 50;
+
+export async function openCommand(services: Services, args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { rows: { type: 'string', default: '2000' } },
+  });
+  if (!/^\d+$/.test(values.rows) || positionals.length !== 1) {
+    throw new UserError('Give one path, and a whole number after --rows.');
+  }
+
+  const sheets = [];
+  for (const sheet of await importPath(services, positionals[0])) {
+    reportQuestions(sheet);
+    await reportFlags(services, sheet);
+    sheets.push(await plainSheet(services, sheet.id, Number(values.rows)));
+  }
+
+  for (const { name, reason } of services.imports.state
+    .get()
+    .jobs.flatMap(job => job.skipped)) {
+    console.error(`${name} was passed over: ${reason}`);
+  }
+
+  return { sheets };
+}
+
+function reportQuestions(sheet: Sheet): void {
+  for (const { name, question } of sheet.columns) {
+    if (question) {
+      const doubt =
+        partsOf(question.readings[0]).kind === 'date'
+          ? 'the day or the month may come first'
+          : 'its mark may be for decimals or for thousands';
+
+      console.error(
+        `${sheet.name}: column "${name}" is kept as text because ${question.example} is ambiguous: ${doubt}. Choose its type in Import settings.`,
+      );
+    }
+  }
+}
+
+async function reportFlags(services: Services, sheet: Sheet): Promise<void> {
+  const flagged =
+    sheet.flaggedCount > 0
+      ? await flaggedRows(services, sheet.id, FLAGS_LISTED)
+      : [];
+
+  for (const { row, line, reason } of flagged) {
+    console.error(
+      `${sheet.name}: ${line ? `line ${line}` : `row ${row + 1}`} is flagged: ${reason}`,
+    );
+  }
+  if (sheet.flaggedCount > flagged.length) {
+    console.error(
+      `${sheet.name}: ${sheet.flaggedCount - flagged.length} more rows are flagged`,
+    );
+  }
+}

@@ -1,0 +1,251 @@
+import pLimit from 'p-limit';
+import type { SourceFile } from '../../ports/Files';
+import type {
+  ImportRecipe,
+  ReadOptions,
+  Sheet,
+} from '../../ports/records/sheet';
+import type { Plans } from '../plans/Plans';
+import { choiceOf, chooseReading, type TypeChoice } from './chooseReading';
+import type { ImportTools } from './Format';
+import { admit } from './jobs/admit';
+import { createSheets } from './jobs/createSheets';
+import { fillSheets, type ImportDeps } from './jobs/fillSheets';
+import type { ImportRequest, StartedImport } from './jobs/ImportJob';
+import { JobRunner } from './jobs/JobRunner';
+import { reread } from './jobs/reread';
+import { SourceKeeper } from './jobs/SourceKeeper';
+import { formatOf } from './pipeline/formatOf';
+import { readTable } from './pipeline/readTable';
+import type { StorageDeps } from './pipeline/SheetBuild';
+import { SheetWorkshop } from './pipeline/SheetWorkshop';
+import { withTools } from './pipeline/withTools';
+import { saveResult, type QueryResultFile } from './saveResult';
+
+export type { ImportJob, ImportOutcome, ImportRequest } from './jobs/ImportJob';
+
+/** What the user can overrule about a sheet. */
+export interface ImportSettings {
+  /** The options that the sheet's format has, as they now stand. */
+  options: ReadOptions;
+  /** Null when the file can no longer be reached. */
+  file: SourceFile | null;
+  /** By column. Null where the cells decide. */
+  choices: (TypeChoice | null)[];
+}
+
+/** More rows for a ready sheet, in its own format. */
+export interface Addition {
+  settings: unknown;
+  /** The size of the sheet's source once they are added. */
+  byteSize: number;
+}
+
+/** Every sheet is made, and every stored row changed, through here. */
+export class Importer {
+  readonly state: JobRunner['state'];
+
+  private readonly deps: ImportDeps & { plans: Plans };
+  private readonly runner: JobRunner;
+  private readonly inOrder = pLimit(1);
+
+  constructor(deps: StorageDeps & { plans: Plans }) {
+    this.deps = {
+      ...deps,
+      workshop: new SheetWorkshop(deps),
+      keeper: new SourceKeeper(deps),
+    };
+    this.runner = new JobRunner(this.deps);
+    this.state = this.runner.state;
+  }
+
+  /** Carries on the imports that a kill cut off. */
+  async load(): Promise<void> {
+    const { library, ports, keeper } = this.deps;
+    const unfinished: ImportRecipe[] = [];
+
+    for (const sheet of library.state
+      .get()
+      .sheets.filter(({ status }) => status === 'importing')) {
+      const [recipe] = await ports.store.list('importRecipes', {
+        sheetId: sheet.id,
+      });
+
+      if (recipe?.files.length) {
+        unfinished.push(recipe);
+      } else {
+        await library.deleteSheet(sheet.id);
+      }
+    }
+
+    await keeper.sweep(unfinished);
+    for (const jobId of new Set(unfinished.map(recipe => recipe.jobId))) {
+      this.resume(unfinished.filter(recipe => recipe.jobId === jobId));
+    }
+  }
+
+  /** The one way in: checks the plan, then queues. */
+  start(request: ImportRequest): StartedImport {
+    const { deps, inOrder } = this;
+    const { source: picked, folderId, origin, chunkBytes } = request;
+    const { name, size } =
+      'file' in picked ? picked.file : { ...picked.folder, size: 0 };
+
+    return this.runner.start(
+      { name, byteSize: size, folderId },
+      async ({ job, tools, hold, inQueue }) => {
+        const source =
+          origin && 'file' in picked
+            ? { file: await deps.keeper.adopt(picked.file) }
+            : picked;
+        hold('file' in source ? source.file.uri : source.folder.uri);
+
+        const admitted = await admit(source, { deps, job, tools, inOrder });
+        await inQueue(async () => {
+          await createSheets(request, admitted, {
+            library: deps.library,
+            job,
+            tools,
+          });
+          await fillSheets({ deps, job, tools, chunkBytes });
+        });
+      },
+    );
+  }
+
+  choose(jobId: string, names: string[]): void {
+    this.runner.choose(jobId, names);
+  }
+
+  /** Resolves once nothing of the job is left. */
+  cancel(jobId: string): Promise<void> {
+    return this.runner.cancel(jobId);
+  }
+
+  /** Takes a finished job off the list. */
+  dismiss(jobId: string): void {
+    this.runner.dismiss(jobId);
+  }
+
+  /** "Save as sheet". It waits for no other import. */
+  saveResult(
+    result: QueryResultFile,
+    signal = new AbortController().signal,
+  ): Promise<Sheet> {
+    return withTools(this.deps, signal, tools =>
+      saveResult(result, this.deps, tools),
+    );
+  }
+
+  /**
+   * Adds all of the planned rows, with the reader's bookkeeping, or none.
+   * `plan` runs when nothing else is changing the sheet. Gives the rows added.
+   */
+  append(
+    sheetId: string,
+    plan: (tools: ImportTools) => Promise<Addition | null>,
+    {
+      signal,
+      onProgress,
+    }: { signal?: AbortSignal; onProgress?(progress: number): void } = {},
+  ): Promise<number> {
+    return this.deps.workshop.build(sheetId, signal, build =>
+      withTools(this.deps, build.signal, async tools => {
+        const rowsBefore = build.rowCount;
+        const addition = await plan(tools);
+
+        if (addition) {
+          await readTable(
+            build,
+            {
+              open: from =>
+                formatOf(build.recipe).open(addition.settings, tools, from),
+              finish: async () => ({ byteSize: addition.byteSize }),
+              isLive: false,
+              onProgress,
+            },
+            this.deps.ports,
+          );
+        }
+        return build.rowCount - rowsBefore;
+      }),
+    );
+  }
+
+  async settingsOf(sheetId: string): Promise<ImportSettings> {
+    const [recipe] = await this.deps.ports.store.list('importRecipes', {
+      sheetId,
+    });
+    const options = (recipe?.entry && recipe.plan.detected) ?? {};
+
+    return {
+      options,
+      file: recipe?.entry ? await this.deps.keeper.find(recipe.files[0]) : null,
+      choices: (recipe?.columns ?? []).map(({ chosen }) =>
+        chosen ? choiceOf(chosen) : null,
+      ),
+    };
+  }
+
+  /** The new sheet takes the old one's place once it is ready, unless that has edits. */
+  reread(
+    sheetId: string,
+    file: SourceFile,
+    options: ReadOptions,
+  ): StartedImport {
+    const sheet = this.deps.library.sheet(sheetId);
+
+    return this.runner.start(
+      { name: file.name, byteSize: file.size, folderId: sheet.folderId },
+      context => reread({ sheet, file, options }, this.deps, context),
+    );
+  }
+
+  /** Works from the stored text, so it needs no source. Null lets the cells decide. */
+  async setColumnType(
+    sheetId: string,
+    column: number,
+    choice: TypeChoice | null,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const { workshop, chunks, database } = this.deps;
+
+    await workshop.build(sheetId, signal, async build => {
+      const stored = await chunks.read(sheetId);
+      const answer = stored.sheet.columns[column].question?.readings.find(
+        offered => choiceOf(offered) === choice,
+      );
+      const reading =
+        choice &&
+        (answer ??
+          (await chooseReading(stored, column, choice, {
+            database,
+            signal: build.signal,
+          })));
+
+      build.writer.judge.choose(column, reading ?? undefined);
+      await build.settle();
+      await build.publish(null);
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.runner.close();
+    await this.deps.workshop.close();
+  }
+
+  private resume(recipes: ImportRecipe[]): void {
+    const { deps } = this;
+    const sheets = recipes.map(({ sheetId }) => deps.library.sheet(sheetId));
+    const [{ name, byteSize, folderId, rowCount }] = sheets;
+    const sheetIds = sheets.map(({ id }) => id);
+
+    this.runner.start(
+      { name, byteSize, folderId, rowCount, sheetIds },
+      ({ job, tools, hold, inQueue }) => {
+        hold(recipes[0].pickedUri);
+        return inQueue(() => fillSheets({ deps, job, tools, isResumed: true }));
+      },
+    );
+  }
+}

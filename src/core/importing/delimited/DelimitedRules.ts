@@ -1,0 +1,82 @@
+import type { CutTable } from '../../../ports/ByteMover';
+import type { EngineValue } from '../../../ports/Engine';
+import { t } from '../../../i18n';
+import { rawMessage, UserError } from '../../common/errors';
+import { formatCount, formatSize } from '../../common/format';
+import type { ImportTools, WriteCells } from '../Format';
+import { checkColumnCount, MAX_RECORD_BYTES } from '../limits';
+import type { Piece, Segment, SegmentRules } from '../sources/Segment';
+import { irregularCells, regularCells, shapeSql } from './delimitedCells';
+import {
+  countLines,
+  cutTableOf,
+  Escaping,
+  escapingOf,
+  isInQuotes,
+  type Dialect,
+} from './dialect';
+import { lineOfLastField } from './lineOfLastField';
+
+/** How the engine begins any complaint about the shape of a row. */
+const REFUSED = /^(Invalid Input|Conversion) Error/;
+
+export class DelimitedRules implements SegmentRules<Segment> {
+  readonly countLines = countLines;
+
+  /** Irregular rows come in runs, and a refused try wastes a pass. */
+  private wasRegular = true;
+
+  constructor(
+    private readonly dialect: Dialect,
+    private readonly names: string[],
+    private readonly tools: ImportTools,
+  ) {}
+
+  table(): CutTable {
+    return cutTableOf(this.dialect);
+  }
+
+  async check(piece: Piece): Promise<void> {
+    const { stop, state } = piece.cut;
+
+    if (isInQuotes(state) && (stop === 'end' || stop === 'tooLong')) {
+      const line = formatCount(await lineOfLastField(piece, this.tools));
+      const limit = formatSize(MAX_RECORD_BYTES);
+
+      throw new UserError(t(`importing.openQuote.${stop}`, { line, limit }));
+    }
+  }
+
+  async convert([piece]: Piece[], write: WriteCells): Promise<void> {
+    const { names } = this;
+    const mayBeRegular =
+      this.wasRegular && escapingOf(piece.cut.state) !== Escaping.Any;
+
+    if (
+      mayBeRegular &&
+      (await write(regularCells(piece, names)).catch(unlessRefused))
+    ) {
+      return;
+    }
+
+    const [width, hasShortRows] = await this.row<[number, boolean]>(
+      shapeSql(piece, names.length),
+    );
+    this.wasRegular = width <= names.length && !hasShortRows;
+
+    checkColumnCount(width);
+    await write(irregularCells(piece, names, width));
+  }
+
+  private async row<Row extends EngineValue[]>(sql: string): Promise<Row> {
+    const { database, signal } = this.tools;
+    return (await database.rows<Row>(sql, { lane: 'chunk', signal }))[0];
+  }
+}
+
+function unlessRefused(error: unknown): null {
+  if (!REFUSED.test(rawMessage(error))) {
+    throw error;
+  }
+  return null;
+}

@@ -1,0 +1,134 @@
+import { t } from '../../../i18n';
+import { sqlText } from '../../engine/sql';
+import type { Cells } from '../../storage/Cells';
+import type { Piece } from '../sources/Segment';
+import {
+  EARLY_QUOTE,
+  ESCAPE,
+  ESCAPE_CODES,
+  Escaping,
+  escapingOf,
+  FIELD_END,
+} from './dialect';
+
+/** Just over the engine's longest line. Its own default is 32 MB a file. */
+const BUFFER_BYTES = 2_100_000;
+
+/** A row of spaces, separators or DOS's end-of-file mark is a blank row. */
+const CONTENT = sqlText(`[^ \t\x1a${FIELD_END}]`);
+
+export const columnKey = String;
+
+/** The quick way, which the engine refuses unless every row is regular. */
+export function regularCells({ path, cut }: Piece, names: string[]): Cells {
+  const fields = names.map((_, index) => `f${index}`);
+  const hasLineBreaks = escapingOf(cut.state) === Escaping.LineBreaks;
+
+  return {
+    from: `read_csv(${sqlText(path)},
+      columns = {${fields.map(field => `${field}: 'VARCHAR'`).join(', ')}},
+      delim = ${sqlText(FIELD_END)}, quote = '', escape = '', new_line = '\\n',
+      header = false, auto_detect = false, hive_partitioning = false,
+      parallel = false, buffer_size = ${BUFFER_BYTES})
+      WHERE CASE WHEN f0 >= '!' THEN true
+        ELSE regexp_matches(concat(${fields.join(', ')}), ${CONTENT}) END`,
+    columns: fields.map((field, index) => ({
+      key: columnKey(index),
+      name: names[index],
+      text: hasLineBreaks ? unescapedSql(field, ['\n', '\r']) : field,
+    })),
+  };
+}
+
+/** Takes rows of any shape. Fields past the header's get columns of their own. */
+export function irregularCells(
+  piece: Piece,
+  names: string[],
+  width: number,
+): Cells {
+  const isEscaped = escapingOf(piece.cut.state) !== Escaping.None;
+  const lineBreaks = `len(regexp_extract_all(record, ${sqlText(`${ESCAPE}r${ESCAPE}n|${ESCAPE}[rn]`)}))`;
+
+  const records = `SELECT record,
+    CASE WHEN contains(record, ${sqlText(ESCAPE)}) THEN 1 + ${lineBreaks} ELSE 1 END AS lines
+    FROM ${recordsSql(piece)}`;
+  const numbered = `SELECT record,
+    ${piece.firstLine} + sum(lines) OVER (ROWS UNBOUNDED PRECEDING) - lines AS line,
+    string_split(${requotedSql('record')}, ${sqlText(FIELD_END)}) AS fields
+    FROM (${records})`;
+
+  return {
+    from: `(${numbered}) WHERE regexp_matches(record, ${CONTENT})`,
+    flag: flagSql(names.length),
+    line: 'line',
+    columns: Array.from(
+      { length: Math.max(width, names.length) },
+      (_, index) => {
+        const field = `nullif(fields[${index + 1}], '')`;
+        const text = isEscaped
+          ? unescapedSql(field, [...ESCAPE_CODES.keys()])
+          : field;
+
+        return { key: columnKey(index), name: names[index] ?? '', text };
+      },
+    ),
+  };
+}
+
+/** The most fields in a row, and whether any row has too few. */
+export function shapeSql(piece: Piece, expected: number): string {
+  return `SELECT coalesce(max(${usedFieldsSql()}), 0),
+    coalesce(bool_or(${fieldCountSql('record')} < ${expected}), false)
+    FROM ${recordsSql(piece)} WHERE regexp_matches(record, ${CONTENT})`;
+}
+
+function recordsSql({ path }: Piece): string {
+  return `(SELECT unnest(string_split(content, chr(10))) AS record FROM read_text(${sqlText(path)}))`;
+}
+
+function flagSql(expected: number): string {
+  const reason = (kind: 'short' | 'long', found: string) => {
+    const wording = t(`importing.flags.${kind}`, { found: '#', expected });
+    return `replace(${sqlText(wording)}, '#', (${found})::VARCHAR)`;
+  };
+
+  return `CASE
+    WHEN contains(record, ${sqlText(EARLY_QUOTE)})
+      AND regexp_matches(record, ${sqlText(`${EARLY_QUOTE} *[^ ${FIELD_END}]`)})
+      THEN ${sqlText(t('importing.flags.strayQuote'))}
+    WHEN len(fields) = ${expected} THEN NULL
+    WHEN len(fields) < ${expected} THEN ${reason('short', 'len(fields)')}
+    WHEN ${usedFieldsSql()} > ${expected} THEN ${reason('long', usedFieldsSql())} END`;
+}
+
+/** Empty fields at the end of a row are only trailing separators. */
+function usedFieldsSql(): string {
+  const end = sqlText(FIELD_END);
+
+  return `CASE WHEN ends_with(record, ${end}) THEN ${fieldCountSql(`rtrim(record, ${end})`)}
+    ELSE ${fieldCountSql('record')} END`;
+}
+
+function fieldCountSql(record: string): string {
+  return `len(string_split(${record}, ${sqlText(FIELD_END)}))`;
+}
+
+/** Spaces after a closing quote are padding. With other text, the quotes stay. */
+function requotedSql(record: string): string {
+  const padding = sqlText(`${EARLY_QUOTE} +(${FIELD_END}|$)`);
+  const quoted = sqlText(`([^${FIELD_END}]*)${EARLY_QUOTE}`);
+
+  return String.raw`CASE WHEN contains(${record}, ${sqlText(EARLY_QUOTE)})
+    THEN regexp_replace(regexp_replace(${record}, ${padding}, '\1', 'g'), ${quoted}, '"\1"', 'g')
+    ELSE ${record} END`;
+}
+
+function unescapedSql(field: string, characters: string[]): string {
+  const plain = characters.reduce(
+    (text, character) =>
+      `replace(${text}, ${sqlText(ESCAPE + ESCAPE_CODES.get(character))}, ${sqlText(character)})`,
+    field,
+  );
+
+  return `CASE WHEN contains(${field}, ${sqlText(ESCAPE)}) THEN ${plain} ELSE ${field} END`;
+}

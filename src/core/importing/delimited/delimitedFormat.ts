@@ -1,0 +1,140 @@
+import type { TextEncoding } from '../../../ports/ByteMover';
+import type { ReadOptions, TablePlan } from '../../../ports/records/sheet';
+import { t } from '../../../i18n';
+import { UserError } from '../../common/errors';
+import { findHeader, isFilled } from '../findHeader';
+import type { Format, ImportTools, Input } from '../Format';
+import { checkColumnCount } from '../limits';
+import { encodingAfterFault } from '../sources/encodings';
+import type { Segment } from '../sources/Segment';
+import { SegmentReader } from '../sources/SegmentReader';
+import { columnKey } from './delimitedCells';
+import { DelimitedRules } from './DelimitedRules';
+import { declaredSeparator, detectDialect } from './detectDialect';
+import type { Dialect } from './dialect';
+import { splitHead } from './splitHead';
+
+interface Settings {
+  dialect: Dialect;
+  names: string[];
+  segment: Segment;
+}
+
+/** Each is tried in turn until it holds enough rows to judge by. */
+const HEAD_SIZES = [32_000, 256_000, 2_000_000];
+const ENOUGH_ROWS = 8;
+const SAMPLE_ROWS = 120;
+
+/** Compressed and other binary data is about one tenth control characters. */
+const BINARY_SHARE = 0.04;
+const STRAY_CONTROLS = 4;
+
+/** The last format to be tried: any text that is nothing else. */
+export const delimitedFormat: Format<Settings> = {
+  name: 'delimited',
+
+  recognises({ headText }) {
+    const controls = headText.replace(/[\s -\uffff]/g, '').length;
+
+    return (
+      controls <= Math.max(STRAY_CONTROLS, headText.length * BINARY_SHARE) &&
+      !headText.startsWith('%PDF-')
+    );
+  },
+
+  survey: (input, tools, options) =>
+    planTable(input, tools, options, options.encoding ?? input.encoding),
+
+  async open({ dialect, names, segment }, tools, from) {
+    return new SegmentReader(
+      [segment],
+      new DelimitedRules(dialect, names, tools),
+      tools,
+      from,
+    );
+  },
+};
+
+async function planTable(
+  input: Input,
+  tools: ImportTools,
+  options: ReadOptions,
+  encoding: TextEncoding,
+): Promise<TablePlan<Settings>[]> {
+  const { range } = input;
+  const { dialect, rows, starts, isAll } = await sample(
+    input,
+    tools,
+    options,
+    encoding,
+  );
+
+  if (encoding === 'utf-8' && rows.some(row => row.join().includes('\ufffd'))) {
+    return planTable(
+      input,
+      tools,
+      options,
+      await encodingAfterFault(range, tools.sources),
+    );
+  }
+  if (isAll && !rows.some(row => row.some(isFilled))) {
+    throw new UserError(t('importing.empty'));
+  }
+  if ((options.headerRow ?? 0) > rows.length) {
+    throw new UserError(
+      t('importing.noSuchHeaderRow', { row: options.headerRow }),
+    );
+  }
+
+  const header = findHeader(rows, options.headerRow);
+  const names = header.names.length > 0 ? header.names : [''];
+  checkColumnCount(names.length);
+
+  return [
+    {
+      name: null,
+      settings: {
+        dialect,
+        names,
+        segment: { range, encoding, ...starts[header.firstDataRow] },
+      },
+      columns: names.map((name, index) => ({ key: columnKey(index), name })),
+      detected: {
+        separator: dialect.separator,
+        encoding,
+        headerRow: header.headerRow,
+      },
+      mayUseDecimalComma: dialect.separator !== ',',
+    },
+  ];
+}
+
+async function sample(
+  input: Input,
+  tools: ImportTools,
+  options: ReadOptions,
+  encoding: TextEncoding,
+) {
+  const { separator, headerRow = 0 } = options;
+
+  for (let attempt = 0; ; attempt++) {
+    const size = HEAD_SIZES[attempt];
+    const bytes = await tools.sources.readHead(input.range, size, encoding);
+    const head = { bytes, isWhole: bytes.length < size };
+
+    const dialect = detectDialect(head, separator);
+    const { rows, starts } = splitHead(head, dialect, headerRow + SAMPLE_ROWS);
+    if (declaredSeparator(head)) {
+      rows[0] = [];
+    }
+
+    const isEnough =
+      rows.slice(headerRow).filter(row => row.some(isFilled)).length >=
+      ENOUGH_ROWS;
+    if (isEnough || head.isWhole || attempt === HEAD_SIZES.length - 1) {
+      const isAll =
+        head.isWhole && starts[starts.length - 1].skip === bytes.length;
+      return { dialect, rows, starts, isAll };
+    }
+  }
+}

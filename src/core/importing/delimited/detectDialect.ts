@@ -1,0 +1,111 @@
+import { findHeader, isFilled, looksLikeValue } from '../findHeader';
+import { utf8Text } from '../sources/encodings';
+import type { Dialect } from './dialect';
+import { splitHead, type Head } from './splitHead';
+
+/** A tie goes to the earlier, since commas also occur inside cells. */
+export const SEPARATORS = ['\t', ';', '|', ','] as const;
+
+const SAMPLE_ROWS = 80;
+const SAMPLE_COLUMNS = 40;
+
+/** How much it counts against a separator that cells still hold others. */
+const UNSPLIT_PENALTY = 0.6;
+
+interface Trial {
+  separator: string;
+  rows: string[][];
+  filledRows: string[][];
+  /** The commonest number of fields above one, and the share of rows with it. */
+  width: number;
+  regularity: number;
+  score: number;
+}
+
+/** The separator that a first line of `sep=;` names, as Excel reads it. */
+export function declaredSeparator({ bytes }: Head): string | undefined {
+  return /^\ufeff?"?sep=([\t !#-~])"?[\t,;|]*[\r\n]/i.exec(
+    utf8Text(bytes.subarray(0, 256)),
+  )?.[1];
+}
+
+export function detectDialect(
+  head: Head,
+  chosen = declaredSeparator(head),
+): Dialect {
+  const { separator, filledRows, width } = chosen
+    ? trial(head, chosen)
+    : bestTrial(head);
+  const later = filledRows
+    .filter(row => row.length === width)
+    .flatMap(row => row.slice(1, SAMPLE_COLUMNS));
+
+  return {
+    separator,
+    isPadded:
+      later.some(isFilled) &&
+      later.every(cell => cell === '' || cell.startsWith(' ')),
+  };
+}
+
+function bestTrial(head: Head): Trial {
+  const trials = SEPARATORS.map(separator => trial(head, separator));
+  const best = trials.reduce((a, b) => (b.score > a.score ? b : a));
+  const unused = trials.filter(({ score }) => score === 0);
+
+  return isOneColumn(best) ? (unused.pop() ?? best) : best;
+}
+
+function trial(head: Head, separator: string): Trial {
+  const isUsed = head.bytes.includes(separator.charCodeAt(0));
+  const rows = isUsed
+    ? splitHead(head, { separator, isPadded: false }, SAMPLE_ROWS).rows
+    : [];
+  const filledRows = rows.filter(row => row.some(isFilled));
+
+  const width = commonest(
+    filledRows.map(row => row.length).filter(length => length > 1),
+  );
+  const regularity = shareOf(filledRows, row => row.length === width);
+  const split = shareOf(filledRows, row => row.length > 1);
+  const unsplit = shareOf(
+    filledRows.flatMap(row => row.slice(0, SAMPLE_COLUMNS)),
+    cell => /[\t;|,]|^"/.test(cell) && !looksLikeValue(cell),
+  );
+
+  const score = ((regularity + split) / 2) * (1 - UNSPLIT_PENALTY * unsplit);
+  return { separator, rows, filledRows, width, regularity, score };
+}
+
+/** A list of names or sentences has commas, yet nothing that heads columns. */
+function isOneColumn({ rows, filledRows, width, regularity }: Trial): boolean {
+  const [first] = filledRows;
+  if (first?.length > 1) {
+    return false;
+  }
+  if (width === 0) {
+    return true;
+  }
+
+  const header = findHeader(rows);
+  if (header.names.length === 1) {
+    return true;
+  }
+
+  const isSetApart = !rows[rows.indexOf(first) + 1].some(isFilled);
+  const isTable = isSetApart || header.headerRow > 2 || width > 2;
+  return !header.isCertain && !(isTable && regularity >= 0.5);
+}
+
+function commonest(numbers: number[]): number {
+  const count = (number: number) =>
+    numbers.filter(other => other === number).length;
+  return [...new Set(numbers)].reduce(
+    (a, b) => (count(b) > count(a) ? b : a),
+    0,
+  );
+}
+
+function shareOf<T>(items: T[], test: (item: T) => boolean): number {
+  return items.filter(test).length / Math.max(items.length, 1);
+}

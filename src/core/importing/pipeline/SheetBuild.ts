@@ -1,0 +1,116 @@
+import type {
+  Chunk,
+  ImportRecipe,
+  Sheet,
+  SourcePosition,
+} from '../../../ports/records/sheet';
+import type { Change } from '../../../ports/SheetStore';
+import type { Foundation } from '../../Foundation';
+import type { ChunkIndex } from '../../storage/ChunkIndex';
+import { ChunkWriter, type ChunkFile } from '../../storage/ChunkWriter';
+import { settleChunks } from '../../storage/settleChunks';
+import { ColumnJudge } from '../../storage/typing/ColumnJudge';
+
+export type StorageDeps = Foundation & { chunks: ChunkIndex };
+
+/** Changes to one sheet's chunks, which nobody sees until they are published. */
+export class SheetBuild {
+  readonly writer: ChunkWriter;
+  private readonly published = new Set<string>();
+
+  private constructor(
+    private readonly deps: StorageDeps,
+    readonly recipe: ImportRecipe,
+    public chunks: readonly Chunk[],
+    readonly signal: AbortSignal,
+  ) {
+    const { database, ports, paths } = deps;
+    const judge = new ColumnJudge(
+      recipe.columns,
+      recipe.plan.mayUseDecimalComma,
+    );
+    const folder = paths.sheet(recipe.sheetId);
+
+    this.writer = new ChunkWriter(judge, {
+      database,
+      files: ports.files,
+      folder,
+      signal,
+    });
+  }
+
+  /** However `work` ends, the files that it did not publish are removed. */
+  static async during<T>(
+    deps: StorageDeps,
+    sheetId: string,
+    signal: AbortSignal,
+    work: (build: SheetBuild) => Promise<T>,
+  ): Promise<T> {
+    const { chunks } = await deps.chunks.read(sheetId);
+    const [recipe] = await deps.ports.store.list('importRecipes', { sheetId });
+    const build = new SheetBuild(deps, recipe, chunks, signal);
+
+    return work(build).finally(() => build.removeUnpublished());
+  }
+
+  get rowCount(): number {
+    const last = this.chunks[this.chunks.length - 1];
+    return last ? last.firstRow + last.rowCount : 0;
+  }
+
+  pathOf({ fileName }: { fileName: string }): string {
+    return `${this.deps.paths.sheet(this.recipe.sheetId)}/${fileName}`;
+  }
+
+  add(file: ChunkFile, start: SourcePosition): void {
+    const chunk = {
+      ...file,
+      sheetId: this.recipe.sheetId,
+      index: this.chunks.length,
+      firstRow: this.rowCount,
+      firstByte: start.offset,
+      firstLine: start.line,
+    };
+
+    if (file.rowCount > 0) {
+      this.chunks = [...this.chunks, chunk];
+    }
+  }
+
+  async settle(): Promise<void> {
+    this.chunks = await settleChunks(
+      this.chunks,
+      this.writer,
+      this.deps.ports.device.cores,
+    );
+  }
+
+  /** `next` is where an import that is killed after this carries on. */
+  async publish(
+    next: SourcePosition | null,
+    fields: Partial<Sheet> = {},
+    also: Change[] = [],
+  ): Promise<void> {
+    const { judge } = this.writer;
+    const { chunks } = this;
+    const record = { ...this.recipe, next, columns: [...judge.evidence] };
+
+    await this.deps.chunks.commit(
+      record.sheetId,
+      chunks,
+      { ...fields, columns: judge.columns() },
+      [{ put: 'importRecipes', record }, ...also],
+    );
+    chunks.forEach(({ fileName }) => this.published.add(fileName));
+  }
+
+  private async removeUnpublished(): Promise<void> {
+    await Promise.allSettled(
+      this.writer.fileNames
+        .filter(fileName => !this.published.has(fileName))
+        .map(fileName =>
+          this.deps.ports.files.remove(this.pathOf({ fileName })),
+        ),
+    );
+  }
+}

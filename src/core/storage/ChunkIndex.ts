@@ -1,0 +1,171 @@
+import type { Chunk, Sheet } from '../../ports/records/sheet';
+import type { Change } from '../../ports/SheetStore';
+import type { Foundation } from '../Foundation';
+import { isChunkFileName } from './chunkFiles';
+
+/** A sheet's record and its chunks, as they stood at one moment. */
+export interface StoredSheet {
+  sheet: Sheet;
+  chunks: readonly Chunk[];
+  folder: string;
+}
+
+/** A query that began before a chunk was replaced may still open its old file. */
+const KEEP_REPLACED_MS = 120_000;
+
+/** The row-offset index of every sheet, cached. */
+export class ChunkIndex {
+  private readonly cache = new Map<string, Promise<readonly Chunk[]>>();
+  private readonly replaced = new Map<
+    ReturnType<typeof setTimeout>,
+    string[]
+  >();
+
+  constructor(private readonly deps: Foundation) {
+    deps.library.state.subscribe(() => this.forgetDeleted());
+  }
+
+  async read(sheetId: string): Promise<StoredSheet> {
+    const { library, paths } = this.deps;
+
+    for (;;) {
+      const cached = this.chunksOf(sheetId);
+      const chunks = await cached;
+      const sheet = library.sheet(sheetId);
+
+      if (this.cache.get(sheetId) === cached) {
+        return { sheet, chunks, folder: paths.sheet(sheetId) };
+      }
+    }
+  }
+
+  /** Makes `chunks` the sheet's rows, in one transaction with the rest. */
+  async commit(
+    sheetId: string,
+    chunks: readonly Chunk[],
+    fields: Partial<Sheet>,
+    also: Change[] = [],
+  ): Promise<void> {
+    const before = await this.chunksOf(sheetId);
+    const total = (count: 'rowCount' | 'flaggedCount') =>
+      chunks.reduce((sum, chunk) => sum + chunk[count], 0);
+
+    const saved = this.deps.library.updateSheet(
+      sheetId,
+      ({ dataRevision }) => ({
+        ...fields,
+        rowCount: total('rowCount'),
+        flaggedCount: total('flaggedCount'),
+        dataRevision: dataRevision + 1,
+      }),
+      [...indexChanges(before, chunks), ...also],
+    );
+
+    this.cache.set(
+      sheetId,
+      saved.then(
+        () => chunks,
+        () => before,
+      ),
+    );
+    await saved;
+
+    this.removeLater(
+      before
+        .filter(({ index, fileName }) => chunks[index]?.fileName !== fileName)
+        .map(({ fileName }) => `${this.deps.paths.sheet(sheetId)}/${fileName}`),
+    );
+  }
+
+  /** Drops every row. The files go first, since the disk may be full. */
+  async clear(sheetId: string, fields: Partial<Sheet>): Promise<void> {
+    const { chunks, folder } = await this.read(sheetId);
+
+    await Promise.all(
+      chunks.map(({ fileName }) =>
+        this.deps.ports.files.remove(`${folder}/${fileName}`),
+      ),
+    );
+    await this.commit(sheetId, [], fields);
+  }
+
+  /** Removes replaced files once no query can still need them. */
+  removeLater(paths: string[]): void {
+    if (paths.length > 0) {
+      const timer = setTimeout(() => this.removeNow(timer), KEEP_REPLACED_MS);
+      this.replaced.set(timer, paths);
+    }
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(
+      [...this.replaced.keys()].map(timer => this.removeNow(timer)),
+    );
+  }
+
+  private chunksOf(sheetId: string): Promise<readonly Chunk[]> {
+    let chunks = this.cache.get(sheetId);
+
+    if (!chunks) {
+      chunks = this.loadAndSweep(sheetId);
+      chunks.catch(() => this.cache.delete(sheetId));
+      this.cache.set(sheetId, chunks);
+    }
+    return chunks;
+  }
+
+  /** A kill can leave files that the index never gained, or no longer has. */
+  private async loadAndSweep(sheetId: string): Promise<Chunk[]> {
+    const { files, store } = this.deps.ports;
+    const folder = this.deps.paths.sheet(sheetId);
+    const [chunks, names] = await Promise.all([
+      store.list('chunks', { sheetId }),
+      files.list(folder),
+    ]);
+
+    const indexed = new Set(chunks.map(chunk => chunk.fileName));
+    const strays = names.filter(
+      name => isChunkFileName(name) && !indexed.has(name),
+    );
+    await Promise.all(strays.map(name => files.remove(`${folder}/${name}`)));
+
+    return chunks;
+  }
+
+  private async removeNow(timer: ReturnType<typeof setTimeout>): Promise<void> {
+    const paths = this.replaced.get(timer) ?? [];
+
+    clearTimeout(timer);
+    this.replaced.delete(timer);
+    await Promise.allSettled(
+      paths.map(path => this.deps.ports.files.remove(path)),
+    );
+  }
+
+  private forgetDeleted(): void {
+    for (const sheetId of this.cache.keys()) {
+      if (!this.deps.library.findSheet(sheetId)) {
+        this.cache.delete(sheetId);
+      }
+    }
+  }
+}
+
+function indexChanges(
+  before: readonly Chunk[],
+  after: readonly Chunk[],
+): Change[] {
+  const changed = after.filter(
+    ({ index, fileName }) => before[index]?.fileName !== fileName,
+  );
+
+  return [
+    ...changed.map((record): Change => ({ put: 'chunks', record })),
+    ...before
+      .slice(after.length)
+      .map(({ sheetId, index }): Change => ({
+        remove: 'chunks',
+        where: { sheetId, index },
+      })),
+  ];
+}

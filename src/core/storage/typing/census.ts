@@ -1,0 +1,109 @@
+import type { Notation, NotationFit } from '../../../ports/records/sheet';
+import type { Database, QueryOptions } from '../../engine/Database';
+import { FLAG } from '../rowColumns';
+import { datePrecisionSql } from './dateSql';
+import { numberSizeSql } from './numberSql';
+import { isDateNotation } from './readings';
+import { tellsTypeSql, valueSql } from './valueSql';
+
+/** How the different texts of one column fare under each notation. */
+export interface Census {
+  column: number;
+  texts: number;
+  /** Only the notations that read at least one text. */
+  fits: Partial<Record<Notation, NotationFit & { texts: number }>>;
+  /** A text that two notations read differently. */
+  doubt: string | null;
+}
+
+export interface CensusRequest {
+  from: string;
+  /** Each column's index and the expression for its text. */
+  texts: [column: number, text: string][];
+  notations: readonly Notation[];
+}
+
+type CensusRow = [number, number, string | null, ...number[]];
+
+/** Columns that hold only blanks and placeholders are left out. */
+export async function takeCensus(
+  database: Database,
+  request: CensusRequest,
+  options: QueryOptions,
+): Promise<Census[]> {
+  const rows = await database.rows<CensusRow>(censusSql(request), options);
+
+  return rows.map(([column, texts, doubt, ...measures]) => {
+    const fits: Census['fits'] = {};
+
+    request.notations.forEach((notation, at) => {
+      const [fitting, precision, digits] = measures.slice(at * 3);
+      if (fitting > 0) {
+        fits[notation] = { texts: fitting, precision, digits };
+      }
+    });
+
+    return { column, texts, doubt, fits };
+  });
+}
+
+/** Stacks the columns, so that the patterns are compiled once for them all. */
+function censusSql({ from, texts, notations }: CensusRequest): string {
+  const stacked = `SELECT DISTINCT ${FLAG},
+    unnest([${texts.map(([column]) => column).join(', ')}]) AS col,
+    unnest([${texts.map(([, text]) => text).join(', ')}]) AS cell
+    FROM ${from}`;
+
+  const sorted = String.raw`SELECT col, cell,
+    regexp_matches(cell, '^\D{0,24}\d') AS has_digit,
+    regexp_matches(cell, '(?i)^\D{0,24}\d+(?:[-/.] ?\d+[-/.] ?|[-/.,a-z ]{2,16}|[-/ ])\d') AS has_date_parts
+    FROM (${stacked}) WHERE ${tellsTypeSql('cell')}`;
+
+  const values = notations.map(
+    notation => `${widestSql(notation)} AS as_${notation}`,
+  );
+
+  return `SELECT col, count(*), min(cell) FILTER (${doubtSql(notations)}),
+    ${notations.flatMap(measuresSql).join(', ')}
+    FROM (SELECT col, cell, ${values.join(', ')} FROM (${sorted}))
+    GROUP BY col`;
+}
+
+function widestSql(notation: Notation): string {
+  if (notation === 'bool') {
+    return `CASE WHEN NOT has_digit THEN ${valueSql('cell', notation)} END`;
+  }
+
+  return isDateNotation(notation)
+    ? `CASE WHEN has_date_parts THEN ${valueSql('cell', `${notation}:zoned`)} END`
+    : `CASE WHEN has_digit THEN ${valueSql('cell', `${notation}:float`)} END`;
+}
+
+function measuresSql(notation: Notation): string[] {
+  const { precision, digits } = sizeSql(notation);
+  const most = (measure: string) =>
+    `max(CASE WHEN as_${notation} IS NOT NULL THEN ${measure} END)`;
+
+  return [`count(as_${notation})`, most(precision), most(digits)];
+}
+
+function sizeSql(notation: Notation) {
+  if (notation === 'bool') {
+    return { precision: '0', digits: '0' };
+  }
+
+  return isDateNotation(notation)
+    ? { precision: datePrecisionSql('cell'), digits: '0' }
+    : numberSizeSql('cell', notation);
+}
+
+function doubtSql(notations: readonly Notation[]): string {
+  const differ = (a: Notation, b: Notation) =>
+    notations.includes(a) && notations.includes(b)
+      ? `as_${a} <> as_${b}`
+      : 'false';
+
+  // Everyone who writes dates with dots puts the day first.
+  return String.raw`${differ('point', 'comma')}
+    OR (${differ('dmy', 'mdy')} AND NOT regexp_matches(cell, '^\D*\d+\.'))`;
+}

@@ -1,0 +1,130 @@
+import type {
+  ColumnEvidence,
+  ColumnQuestion,
+  Notation,
+  NotationFit,
+  Reading,
+} from '../../../ports/records/sheet';
+import type { Census } from './census';
+import { readingFor } from './readings';
+
+/**
+ * A column takes the first of these that reads all of its cells. Notations are
+ * only ever ruled out, so the order in which cells are met does not matter.
+ */
+export const NOTATIONS: readonly Notation[] = [
+  'bool',
+  'plain',
+  'point',
+  'comma',
+  'iso',
+  'dmy',
+  'mdy',
+];
+
+const RIVALS: Partial<Record<Notation, Notation>> = {
+  plain: 'comma',
+  point: 'comma',
+  dmy: 'mdy',
+};
+
+export interface Verdict {
+  /** What chunks are stored by, even while a question is open. */
+  reading: Reading;
+  question?: ColumnQuestion;
+}
+
+type DecimalMark = 'point' | 'comma';
+
+export function withCensus(
+  evidence: ColumnEvidence,
+  census: Census,
+): ColumnEvidence {
+  const fits: ColumnEvidence['fits'] = {};
+
+  for (const notation of remainingNotations(evidence)) {
+    const fit = census.fits[notation];
+    if (fit?.texts === census.texts) {
+      fits[notation] = widerFit(fit, evidence.fits?.[notation]);
+    }
+  }
+
+  return {
+    ...evidence,
+    fits,
+    doubt: evidence.doubt ?? census.doubt ?? undefined,
+  };
+}
+
+export function widerFit(a: NotationFit, b: NotationFit = a): NotationFit {
+  return {
+    precision: Math.max(a.precision, b.precision),
+    digits: Math.max(a.digits, b.digits),
+  };
+}
+
+export function remainingNotations({ fits }: ColumnEvidence): Notation[] {
+  return NOTATIONS.filter(notation => !fits || fits[notation]);
+}
+
+/** While two notations are in the running, matches cells that may part them. */
+export function tellingPattern(evidence: ColumnEvidence): string | null {
+  const [first, rival] = candidates(evidence);
+  if (!rival || first === 'plain:0') {
+    return null;
+  }
+
+  return rival.startsWith('mdy') ? String.raw`^\D*\d\d?[-/.] ?\d` : '[.,]';
+}
+
+export function verdictsOn(
+  columns: readonly ColumnEvidence[],
+  mayUseDecimalComma: boolean,
+): Verdict[] {
+  const marks = new Set(columns.flatMap(provenMark));
+  const usualMark = mayUseDecimalComma || marks.has('comma') ? null : 'point';
+  const mark = marks.size === 1 ? [...marks][0] : usualMark;
+
+  return columns.map(evidence => verdictOn(evidence, mark));
+}
+
+function verdictOn(
+  evidence: ColumnEvidence,
+  fileMark: DecimalMark | null,
+): Verdict {
+  const { chosen, given, doubt } = evidence;
+  const fixed = chosen ?? given;
+  const [reading, rival] = candidates(evidence);
+
+  if (fixed || !rival || doubt === undefined) {
+    return { reading: fixed ?? reading };
+  }
+  if (fileMark && rival.startsWith('comma')) {
+    return { reading: fileMark === 'comma' ? rival : reading };
+  }
+
+  return { reading, question: { example: doubt, readings: [reading, rival] } };
+}
+
+function candidates(evidence: ColumnEvidence): [Reading, Reading?] {
+  const { fits } = evidence;
+  if (!fits) {
+    return ['blank'];
+  }
+
+  const readingIn = (notation?: Notation) => {
+    const fit = notation && fits[notation];
+    return fit && readingFor(notation, fit);
+  };
+
+  const [first] = remainingNotations(evidence);
+  return [readingIn(first) ?? 'text', readingIn(RIVALS[first])];
+}
+
+function provenMark({ fits }: ColumnEvidence): DecimalMark[] {
+  if (!fits?.point === !fits?.comma) {
+    return [];
+  }
+
+  return [fits?.point ? 'point' : 'comma'];
+}
