@@ -1,4 +1,5 @@
 import type { Chunk, SqlType } from './sheet';
+import type { View } from './view';
 
 /**
  * A cell's lasting identity, which holds as rows and columns are added. The
@@ -46,8 +47,9 @@ export interface PinnedRows {
   kind: 'pinned';
   fileName: string;
   count: number;
-  /** Where the first of them stood in that view. */
-  position: number;
+  /** How many rows of the margin follow them. */
+  below: number;
+  view: View;
 }
 
 /** A formula as typed, with what each reference in it meant, in order. */
@@ -61,8 +63,8 @@ export interface CellEdit extends Place {
   /** As shown: what was typed, or the formula's result. */
   value: string;
   typed: CellValue;
-  /** The narrowest column type that holds the value. */
-  sqlType: SqlType;
+  /** The value in plain digits or as an ISO date, however it was spelled. */
+  canonical: string;
   formula: string | null;
   references: Reference[];
   /** Stands for the inputs of a formula's result. Null until it has one. */
@@ -80,6 +82,8 @@ export interface FormulaColumn extends BoundFormula {
   sqlType: SqlType;
   /** Its position in working copies, counted from the last imported column. */
   slot: number;
+  /** The sheet's `editRevision` when any of its values last changed. */
+  revision: number;
 }
 
 /** A chunk rewritten with its edits and formula columns. It can be rebuilt. */
@@ -90,8 +94,26 @@ export interface WorkingCopy {
   chunk: Chunk;
   /** Stands for the imported chunk and columns that it was made from. */
   origin: string;
-  /** The edits in it. */
-  edits: (Place & { revision: number })[];
-  /** For each formula column in it, by `col`, the stamp of its inputs. */
-  stamps: Record<number, string>;
+  /** The places of the edits in it, and the latest of their revisions. */
+  edits: string[];
+  revision: number;
+  /** By each formula column's `col`. */
+  fills: Partial<Record<number, ColumnFill>>;
 }
+
+/** A formula column's values in one working copy. */
+export interface ColumnFill {
+  /** Stands for the inputs that they came from. */
+  stamp: string;
+  revision: number;
+  census: ResultCensus;
+}
+
+/** What the column's type is judged by. */
+export type ResultCensus = [
+  numbers: number,
+  texts: number,
+  logicals: number,
+  decimalPlaces: number,
+  largest: number,
+];

@@ -1,0 +1,34 @@
+import type { StoredSheet } from '../storage/ChunkIndex';
+import { EditStore, type EditDeps } from './EditStore';
+import type { Overlay } from './Overlay';
+import { Recalculator } from './recalculation/Recalculator';
+
+export type { MarginCell, Overlay } from './Overlay';
+
+/** Lays edits and formula columns over stored sheets, and keeps formulas current. */
+export class Overlays {
+  readonly store: EditStore;
+  readonly recalculator: Recalculator;
+
+  constructor(deps: EditDeps) {
+    this.store = new EditStore(deps);
+    this.recalculator = new Recalculator({ ...deps, store: this.store });
+  }
+
+  async load(): Promise<void> {
+    this.recalculator.start();
+  }
+
+  over(stored: StoredSheet): Promise<Overlay> {
+    return this.store.over(stored);
+  }
+
+  /** Resolves once no formula is waiting for its value. */
+  settled(signal?: AbortSignal): Promise<void> {
+    return this.recalculator.settled(signal);
+  }
+
+  close(): Promise<void> {
+    return this.recalculator.close();
+  }
+}

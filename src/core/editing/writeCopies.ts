@@ -1,0 +1,121 @@
+import pLimit from 'p-limit';
+import type { WorkingCopy } from '../../ports/records/edit';
+import type { Column } from '../../ports/records/sheet';
+import type { Workspace } from '../sheets/Workspace';
+import { chunkCopy } from '../storage/chunkFiles';
+import { FLAG, LINE, spellingOf, valueOf } from '../storage/rowColumns';
+import { newEditFileName } from './editFiles';
+import type { EditDeps } from './EditStore';
+import { storedIndex, type OverlaidSheet, type Piece } from './Overlay';
+import { latestRevision, placeKey } from './SheetEdits';
+
+/** A column that is computed while the copies are written. */
+export interface ComputedColumn {
+  /** With its stored index. */
+  column: Column;
+  value: string;
+  spelling: string;
+  /** Selects from a piece's rows, in their order, with `value` and `spelling` in reach. */
+  select(list: string, rowsSql: string): string;
+}
+
+export interface CopyOptions {
+  computed?: ComputedColumn;
+  onWritten?(): void;
+}
+
+export function rowsOf(sheet: OverlaidSheet, { chunk }: Piece): string {
+  const rows = { start: chunk.firstRow, end: chunk.firstRow + chunk.rowCount };
+  return sheet.sql({ rows });
+}
+
+/** Writes pieces of a sheet as they read now. A failure leaves no file behind. */
+export async function writeCopies(
+  { ports }: EditDeps,
+  work: Workspace,
+  sheet: OverlaidSheet,
+  pieces: Piece[],
+  { computed, onWritten }: CopyOptions = {},
+): Promise<WorkingCopy[]> {
+  const stored = storedCells(sheet, computed);
+  const cells = stored.flatMap(({ column: { index }, value, spelling }) => [
+    `${value} AS ${valueOf(index)}`,
+    `${spelling} AS ${spellingOf(index)}`,
+  ]);
+  const list = [FLAG, LINE, ...cells].join(', ');
+  const paths: string[] = [];
+
+  async function write(piece: Piece): Promise<WorkingCopy> {
+    const fileName = newEditFileName('copy');
+    const path = `${sheet.folder}/${fileName}`;
+    const rows = rowsOf(sheet, piece);
+    const { sql, layout } = chunkCopy(
+      computed?.select(list, rows) ?? `SELECT ${list} FROM (${rows})`,
+      stored.map(each => each.column),
+      path,
+    );
+
+    paths.push(path);
+    await work.rows(sql, { lane: 'chunk' });
+    await ports.files.sync(path);
+    onWritten?.();
+
+    return {
+      sheetId: sheet.sheet.id,
+      index: piece.chunk.index,
+      chunk: { ...piece.chunk, fileName, layout },
+      origin: piece.origin,
+      edits: piece.edits.map(placeKey),
+      revision: latestRevision(piece.edits),
+      fills: piece.copy?.fills ?? {},
+    };
+  }
+
+  const inTurn = pLimit(ports.device.cores);
+  const writes = pieces.map(piece => inTurn(write, piece));
+
+  try {
+    return await Promise.all(writes);
+  } catch (error) {
+    await work.close();
+    await Promise.allSettled(writes);
+    await Promise.all(paths.map(path => ports.files.remove(path)));
+    throw error;
+  }
+}
+
+/** By stored index. The place of a removed formula column holds blanks. */
+function storedCells(
+  { columns, layout }: OverlaidSheet,
+  computed?: ComputedColumn,
+) {
+  const stored: Omit<ComputedColumn, 'select'>[] = [];
+
+  for (const column of columns) {
+    const index = storedIndex(column.index, layout);
+    stored[index] = {
+      column: { ...column, index },
+      value: valueOf(column.index),
+      spelling: spellingOf(column.index),
+    };
+  }
+  if (computed) {
+    stored[computed.column.index] = computed;
+  }
+
+  return Array.from(stored, (cells, index) => cells ?? blanks(index));
+}
+
+function blanks(index: number): Omit<ComputedColumn, 'select'> {
+  return {
+    column: {
+      index,
+      name: '',
+      type: 'text',
+      sqlType: 'VARCHAR',
+      isFileColumn: false,
+    },
+    value: 'NULL::VARCHAR',
+    spelling: 'NULL::VARCHAR',
+  };
+}

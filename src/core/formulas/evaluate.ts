@@ -1,0 +1,167 @@
+import type { AstExpression } from '@borgar/fx';
+import { t } from '../../i18n';
+import type {
+  BoundFormula,
+  CellEdit,
+  CellValue,
+} from '../../ports/records/edit';
+import { Cancelled, userMessage } from '../common/errors';
+import type { OverlaidSheet } from '../editing/Overlay';
+import type { Workspace } from '../sheets/Workspace';
+import type { Calculation } from './Calculation';
+import { CannotFill, ERROR_CODES, Failure, fault } from './faults';
+import { findFunction } from './functions';
+import type { FunctionDefinition } from './functions/define';
+import { BINARY_OPERATORS, UNARY_OPERATORS } from './functions/operators';
+import {
+  constant,
+  constants,
+  isSingle,
+  numberConstant,
+  type Operand,
+} from './Operand';
+import { referencedCells } from './ranges/referencedCells';
+import { shownSql } from './sql/shown';
+import { literal } from './sql/Value';
+import {
+  calleeName,
+  parseFormula,
+  referenceIndex,
+} from './syntax/parseFormula';
+
+type OpenSheet = (sheetId: string) => Promise<OverlaidSheet | null>;
+
+/** Works out all that is the same in every row. Gives one value, or one for each row. */
+export async function evaluate(
+  { formula, references }: BoundFormula,
+  calculation: Calculation,
+  openSheet: OpenSheet,
+): Promise<Operand> {
+  const cells = await Promise.all(
+    references.map(async reference =>
+      referencedCells(
+        await openSheet(reference.sheetId),
+        reference,
+        calculation,
+      ),
+    ),
+  );
+
+  async function call(
+    name: string,
+    definition: FunctionDefinition | undefined,
+    nodes: (AstExpression | null)[],
+  ): Promise<Operand> {
+    if (!definition) {
+      return constant(
+        fault(/^\w/.test(name) ? 'unknownFunction' : 'unsupported', name),
+      );
+    }
+
+    const args = await Promise.all(nodes.map(visit));
+    try {
+      return await definition.call(args, calculation);
+    } catch (error) {
+      if (error instanceof Failure) {
+        return constant(error.value);
+      }
+      throw error instanceof CannotFill ? new CannotFill(name) : error;
+    }
+  }
+
+  async function visit(node: AstExpression | null): Promise<Operand> {
+    switch (node?.type) {
+      case 'ReferenceIdentifier':
+        return (
+          cells[referenceIndex(node.value)] ??
+          constant(fault('unknownName', node.value))
+        );
+      case 'ArrayExpression':
+        return arrayOf(node.elements.map(row => row.map(valueOf)));
+      case 'UnaryExpression':
+        return call(
+          node.operator,
+          UNARY_OPERATORS[node.operator],
+          node.arguments,
+        );
+      case 'BinaryExpression':
+        return call(
+          node.operator,
+          BINARY_OPERATORS[node.operator],
+          node.arguments,
+        );
+      case 'CallExpression':
+        return call(
+          calleeName(node),
+          findFunction(calleeName(node)),
+          node.arguments,
+        );
+      default:
+        return constant(valueOf(node));
+    }
+  }
+
+  const result = await visit(parseFormula(formula));
+  return isSingle(result)
+    ? withBlankAsZero(result, calculation)
+    : constant(fault('manyValues'));
+}
+
+/** A cell's formula always ends in a value, even when the engine gives up on it. */
+export async function cellResult(
+  work: Workspace,
+  evaluation: Promise<Operand>,
+): Promise<Pick<CellEdit, 'value' | 'typed' | 'canonical'>> {
+  const typed = await evaluation.then(
+    ({ known }) => known ?? fault('manyValues'),
+    (error): CellValue => {
+      if (error instanceof Cancelled) {
+        throw error;
+      }
+      return { kind: 'error', code: '#VALUE!', reason: userMessage(error) };
+    },
+  );
+
+  const [[value]] = await work.rows<[string]>(
+    `SELECT coalesce(${shownSql(literal(typed))}, '')`,
+    { lane: 'page' },
+  );
+  return { typed, value, canonical: value };
+}
+
+/** As in Excel. A formula column keeps its blanks, for filters and averages to see. */
+async function withBlankAsZero(
+  result: Operand,
+  calculation: Calculation,
+): Promise<Operand> {
+  const settled = await calculation.settle(result);
+  return settled.known?.kind === 'blank' ? numberConstant(0) : settled;
+}
+
+function arrayOf(rows: CellValue[][]): Operand {
+  const isRectangle = rows.every(row => row.length === rows[0].length);
+  return isRectangle ? constants(rows) : constant(fault('sizesDiffer'));
+}
+
+function valueOf(node: AstExpression | null): CellValue {
+  if (!node) {
+    return { kind: 'blank' };
+  }
+  if (node.type === 'ErrorLiteral') {
+    const code = ERROR_CODES.find(each => each === node.value) ?? '#VALUE!';
+    return { kind: 'error', code, reason: t('formulas.faults.inFormula') };
+  }
+  if (node.type !== 'Literal') {
+    return fault('unsupported');
+  }
+
+  const { value } = node;
+  if (typeof value === 'number') {
+    return Number.isFinite(value)
+      ? { kind: 'number', value }
+      : fault('tooLarge');
+  }
+  return typeof value === 'string'
+    ? { kind: 'text', value }
+    : { kind: 'bool', value };
+}
