@@ -1,5 +1,13 @@
 import { delimitedFormat } from './delimited/delimitedFormat';
 import type { Format } from './Format';
+import { jsonFormat } from './json/jsonFormat';
+import { parquetFormat } from './parquet/parquetFormat';
+import { workbookFormat } from './workbook/workbookFormat';
 
 /** A file is read by the first format that recognises it. */
-export const FORMATS: Format[] = [delimitedFormat];
+export const FORMATS: Format[] = [
+  workbookFormat,
+  parquetFormat,
+  jsonFormat,
+  delimitedFormat,
+];

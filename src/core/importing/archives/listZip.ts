@@ -1,9 +1,11 @@
 import { Buffer } from 'buffer';
-import type { ByteRange, Compression } from '../../../ports/ByteMover';
-import type { Files, SourceFile } from '../../../ports/Files';
+import type { Compression } from '../../../ports/ByteMover';
+import type { SourceRange } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
 import { formatCount } from '../../common/format';
+import { partOf } from '../sources/ranges';
+import type { SourceReader } from '../sources/SourceReader';
 
 // Offsets follow PKWARE's APPNOTE, section 4.3. The archive library cannot do
 // this job: it lists only copies on disk, and does not say where entries lie.
@@ -38,7 +40,6 @@ export interface ZipEntry {
   name: string;
   /** Once inflated, as the archive claims. */
   size: number;
-  uri: string;
   storedSize: number;
   headerOffset: number;
   method: number;
@@ -46,19 +47,21 @@ export interface ZipEntry {
   isLocked: boolean;
 }
 
-type Archive = Pick<SourceFile, 'uri' | 'size'>;
+export interface Archive {
+  sources: SourceReader;
+  range: SourceRange;
+  /** Of the range, once inflated. */
+  size: number;
+}
 
 /** The files in an archive, read from its directory without copying it. */
-export async function listZip(
-  files: Files,
-  archive: Archive,
-): Promise<ZipEntry[]> {
-  const directory = await readDirectory(files, archive);
+export async function listZip(archive: Archive): Promise<ZipEntry[]> {
+  const directory = await readDirectory(archive);
   const entries: ZipEntry[] = [];
 
   try {
     for (let at = 0; at < directory.length;) {
-      const { entry, end } = parseEntry(directory, at, archive.uri);
+      const { entry, end } = parseEntry(directory, at);
       entries.push(entry);
       at = end;
     }
@@ -71,10 +74,10 @@ export async function listZip(
 
 /** Where an entry's bytes lie. Refuses one that cannot be read. */
 export async function entryRange(
-  files: Files,
+  archive: Archive,
   entry: ZipEntry,
-): Promise<ByteRange> {
-  const { name, uri, headerOffset, crc32 } = entry;
+): Promise<SourceRange> {
+  const { name, headerOffset, crc32 } = entry;
   const compression = METHODS[entry.method];
 
   if (entry.isLocked) {
@@ -84,17 +87,22 @@ export async function entryRange(
     throw new UserError(t('formats.zip.method', { name }));
   }
 
-  const header = await read(files, uri, headerOffset, LOCAL_HEADER_BYTES);
+  const header = await read(archive, headerOffset, LOCAL_HEADER_BYTES);
   expectSignature(header, 0, LOCAL_HEADER);
 
   const nameAndFields = header.readUInt16LE(26) + header.readUInt16LE(28);
   const offset = headerOffset + LOCAL_HEADER_BYTES + nameAndFields;
 
-  return { uri, offset, length: entry.storedSize, compression, crc32 };
+  return partOf(archive.range, {
+    offset,
+    length: entry.storedSize,
+    compression,
+    crc32,
+  });
 }
 
-async function readDirectory(files: Files, archive: Archive): Promise<Buffer> {
-  const { count, length, offset } = await locateDirectory(files, archive);
+async function readDirectory(archive: Archive): Promise<Buffer> {
+  const { count, length, offset } = await locateDirectory(archive);
 
   if (offset + length > archive.size) {
     throw damaged();
@@ -104,15 +112,16 @@ async function readDirectory(files: Files, archive: Archive): Promise<Buffer> {
     throw new UserError(t('formats.zip.tooManyEntries', { limit }));
   }
 
-  return read(files, archive.uri, offset, length);
+  return read(archive, offset, length);
 }
 
-async function locateDirectory(files: Files, { uri, size }: Archive) {
+async function locateDirectory(archive: Archive) {
+  const { size } = archive;
   const tailBytes = Math.min(
     size,
     ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + LONGEST_COMMENT,
   );
-  const tail = await read(files, uri, size - tailBytes, tailBytes);
+  const tail = await read(archive, size - tailBytes, tailBytes);
 
   const at = tail.lastIndexOf(END_RECORD);
   if (at < 0 || at + END_RECORD_BYTES > tail.length) {
@@ -121,7 +130,7 @@ async function locateDirectory(files: Files, { uri, size }: Archive) {
 
   const locator = at - ZIP64_LOCATOR_BYTES;
   if (locator >= 0 && tail.readUInt32LE(locator) === ZIP64_LOCATOR) {
-    const end = await read(files, uri, uint64(tail, locator + 8), 56);
+    const end = await read(archive, uint64(tail, locator + 8), 56);
     expectSignature(end, 0, ZIP64_END_RECORD);
 
     return {
@@ -141,7 +150,7 @@ async function locateDirectory(files: Files, { uri, size }: Archive) {
   };
 }
 
-function parseEntry(directory: Buffer, at: number, uri: string) {
+function parseEntry(directory: Buffer, at: number) {
   expectSignature(directory, at, DIRECTORY_HEADER);
 
   const nameAt = at + DIRECTORY_HEADER_BYTES;
@@ -157,7 +166,6 @@ function parseEntry(directory: Buffer, at: number, uri: string) {
   const entry: ZipEntry = {
     name: directory.toString('utf8', nameAt, fieldsAt).replaceAll('\\', '/'),
     size,
-    uri,
     storedSize,
     headerOffset,
     method: directory.readUInt16LE(at + 10),
@@ -184,8 +192,8 @@ function zip64Values(directory: Buffer, start: number, end: number): number[] {
   return [];
 }
 
-async function read(files: Files, uri: string, offset: number, length: number) {
-  const bytes = await files.readBytes(uri, offset, length);
+async function read(archive: Archive, offset: number, length: number) {
+  const bytes = await archive.sources.readBytes(archive.range, offset, length);
   if (bytes.length < length) {
     throw damaged();
   }
