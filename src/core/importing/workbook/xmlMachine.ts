@@ -167,7 +167,7 @@ function inAttributeValue(state: Tag, char: string): Move<State> {
 }
 
 function inCommentOrSection(
-  state: State & { closers: number },
+  state: Extract<State, { closers: number }>,
   char: string,
 ): Move<State> {
   const isText = state.in === 'section' && state.zone === 'text';

@@ -1,4 +1,4 @@
-import { sqlText } from '../../engine/sql';
+import { replaceAllSql } from '../../engine/replaceAllSql';
 import { MARKS } from './xmlMachine';
 
 const { ampersand, carriageReturn, lineFeed, sectionEnd } = MARKS;
@@ -41,11 +41,4 @@ function withoutNumberedSql(text: string): string {
   return `array_to_string(list_transform(
     regexp_extract_all(${text}, '${NUMBERED}|[^&_]+|.'),
     lambda part: CASE WHEN ${isCharacter} THEN replace(chr(${code}), '&', '&amp;') ELSE part END), '')`;
-}
-
-export function replaceAllSql(text: string, replacements: string[][]): string {
-  return replacements.reduce(
-    (sql, [from, to]) => `replace(${sql}, ${sqlText(from)}, ${sqlText(to)})`,
-    text,
-  );
 }
