@@ -35,6 +35,7 @@ export function PinnedHeaders({
         'aria-rowindex': 1,
         'aria-owns': scrolledRowId(paint, HEADER_ROW),
       })}
+      style={styles.headers}
     >
       <View
         accessible
@@ -55,7 +56,10 @@ export function ScrolledHeaders(props: HeadersProps) {
   const { drawn } = useContext(DrawnContext);
 
   return (
-    <View id={scrolledRowId(props.paint, HEADER_ROW)}>
+    <View
+      id={scrolledRowId(props.paint, HEADER_ROW)}
+      style={props.paint.styles.headers}
+    >
       {headersOf(props, drawn.firstPlace, drawn.endPlace)}
     </View>
   );

@@ -4,8 +4,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { makeStyles } from '../../../theme';
 import type { Controls } from '../input/Controls';
 import type { Bounds } from '../layout/selection';
-import { CLIPPED, inBrowser, SLIDING } from './browserOnly';
+import { CLIPPED, SLIDING } from './browserOnly';
 import { DrawnProvider, useRowShift } from './DrawnProvider';
+import { FocusTarget } from './FocusTarget';
 import { PinnedHeaders, ScrolledHeaders } from './Headers';
 import { ColumnLines, Outlines } from './Outlines';
 import { activeCellId, type Paint } from './Paint';
@@ -83,16 +84,12 @@ export function Panes({
         </Animated.View>
       </View>
 
-      <View
+      <FocusTarget
         ref={focusRef}
-        role="grid"
         aria-label={label}
-        tabIndex={0}
-        {...inBrowser({
-          'aria-rowcount': geometry.rowCount + 1,
-          'aria-colcount': columns.length + 1,
-          'aria-activedescendant': bounds ? activeCellId(paint) : undefined,
-        })}
+        paint={paint}
+        rowCount={geometry.rowCount}
+        active={selection?.anchor}
         style={[styles.pane, styles.pinned]}
       >
         <View style={[styles.gutter, { width: geometry.gutterWidth }]} />
@@ -103,7 +100,7 @@ export function Panes({
             <Rows paint={paint} selection={selection} part={PinnedRow} />
           </Animated.View>
         </View>
-      </View>
+      </FocusTarget>
 
       {geometry.frozenCount > 0 && (
         <View style={[body, { width: pinnedWidth }]}>
@@ -133,7 +130,6 @@ const useStyles = makeStyles(({ grid }) => ({
     ...SLIDING,
     width: '100%',
     height: '100%',
-    pointerEvents: 'box-none',
   },
   gutter: {
     position: 'absolute',

@@ -16,5 +16,7 @@ export const SLIDING: ViewStyle = {
   position: 'absolute',
   top: 0,
   left: 0,
-  ...inBrowser({ willChange: 'transform' }),
+  pointerEvents: 'box-none',
+  // Reanimated writes styles inline, where a browser knows no `box-none`.
+  ...inBrowser({ willChange: 'transform', pointerEvents: 'none' }),
 };

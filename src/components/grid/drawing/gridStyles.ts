@@ -22,8 +22,13 @@ export function gridStyles(
   } as const;
 
   return StyleSheet.create({
-    row: { position: 'absolute', left: 0, height: metrics.rowHeight },
-    pinnedRow: { right: 0, pointerEvents: 'box-none' },
+    row: {
+      position: 'absolute',
+      left: 0,
+      height: metrics.rowHeight,
+      pointerEvents: 'box-none',
+    },
+    pinnedRow: { right: 0 },
     rule: {
       position: 'absolute',
       left: 0,
@@ -82,6 +87,7 @@ export function gridStyles(
     selected: { backgroundColor: grid.headerSelected },
     selectedNumber: { color: colors.text },
 
+    headers: { height: metrics.headerHeight, pointerEvents: 'box-none' },
     header: {
       position: 'absolute',
       top: 0,
