@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise -- Four bytes are handled as one word. */
 
-// Pages of the table that are never touched take no memory.
-const MOST_ENTRIES = 2 ** 24;
+// That makes a row of a megabyte, but pages never touched take no memory.
+const MOST_CLASSES = 16;
 
 const IMPOSSIBLE = -1;
 
@@ -11,9 +11,9 @@ const IMPOSSIBLE = -1;
  * class. A leap is possible where each byte writes one byte and flags nothing.
  */
 export class Leaps {
-  /** A leap's place in its row is the sum of what these give for its halves. */
-  readonly firstPairs: Int32Array;
-  readonly secondPairs: Int32Array;
+  /** The classes of two bytes, as one number below `pairCount`. */
+  readonly pairs: Uint8Array;
+  readonly pairCount: number;
   readonly rowLength: number;
   /**
    * Each leap holds where the next row starts, the bits kept and the bits set.
@@ -28,10 +28,12 @@ export class Leaps {
   ) {
     const count = Math.max(...classes) + 1;
 
-    this.secondPairs = new Int32Array(0x10000).map(
-      (_, pair) => 4 * (classes[pair & 0xff] * count + classes[pair >> 8]),
-    );
-    this.firstPairs = this.secondPairs.map(place => place * count ** 2);
+    this.pairs = new Uint8Array(0x10000);
+    for (let pair = 0; pair < this.pairs.length; pair++) {
+      this.pairs[pair] = classes[pair & 0xff] * count + classes[pair >> 8];
+    }
+
+    this.pairCount = count ** 2;
     this.rowLength = 4 * count ** 4;
     this.entries = new Int32Array(((moves.length >> 8) + 1) * this.rowLength);
   }
@@ -39,9 +41,10 @@ export class Leaps {
   /** Null for a table that tells too many bytes apart. */
   static over(moves: Int32Array, writes: Int32Array): Leaps | null {
     const classes = byteClasses(moves, writes);
-    const size = (moves.length >> 8) * (Math.max(...classes) + 1) ** 4;
 
-    return size <= MOST_ENTRIES ? new Leaps(moves, writes, classes) : null;
+    return Math.max(...classes) < MOST_CLASSES
+      ? new Leaps(moves, writes, classes)
+      : null;
   }
 
   learn(entry: number, word: number): void {
@@ -79,7 +82,9 @@ function copies(writes: Int32Array, step: number): boolean {
 }
 
 function byteClasses(moves: Int32Array, writes: Int32Array): number[] {
-  const effect = (step: number) => (copies(writes, step) ? -1 : writes[step]);
+  // Two-byte writes are all alike here, since no leap takes one.
+  const effect = (step: number) =>
+    copies(writes, step) ? -1 : Math.min(writes[step], 2 << 16);
   const rows = Array.from({ length: moves.length >> 8 }, (_, at) => at << 8);
   const examples: number[] = [];
 

@@ -3,9 +3,13 @@ import { Leaps } from './Leaps';
 
 /* eslint-disable no-bitwise -- Steps are packed so that a byte costs little. */
 
+const { Confirm, Mark } = CutAction;
+
 const ROW_MASK = 0xfff00;
 const LINE_FEED = 1 << 20;
 const ACTION_SHIFT = 21;
+
+const LEAP_AFTER_BYTES = 300_000;
 
 /** A cut table, laid out for the scanner's loops. */
 export interface Steps {
@@ -15,11 +19,12 @@ export interface Steps {
   writes: Int32Array | null;
   /** For a state that only one byte disturbs, that byte. Otherwise -1. */
   awaited: Int16Array;
-  leaps: Leaps | null;
+  /** Made on first use: they take longer to make than a small chunk to scan. */
+  leaps(): Leaps | null;
 }
 
 export function packSteps({ next, action, output }: CutTable): Steps {
-  const moves = Int32Array.from(next).map(
+  const moves = new Int32Array(next).map(
     (state, at) =>
       (state << 8) |
       ((at & 0xff) === 0x0a ? LINE_FEED : 0) |
@@ -28,7 +33,7 @@ export function packSteps({ next, action, output }: CutTable): Steps {
 
   const writes =
     output &&
-    Int32Array.from(output).map(bytes =>
+    new Int32Array(output).map(bytes =>
       bytes < 0 ? 0 : bytes | ((bytes > 0xff ? 2 : 1) << 16),
     );
 
@@ -39,7 +44,15 @@ export function packSteps({ next, action, output }: CutTable): Steps {
     return row.filter(disturbs).length === 1 ? row.findIndex(disturbs) : -1;
   });
 
-  return { moves, writes, awaited, leaps: writes && Leaps.over(moves, writes) };
+  let leaps: Leaps | null | undefined;
+  const makeLeaps = () => (leaps = writes && Leaps.over(moves, writes));
+
+  return {
+    moves,
+    writes,
+    awaited,
+    leaps: () => (leaps === undefined ? makeLeaps() : leaps),
+  };
 }
 
 /** How far a chunk has come. */
@@ -74,7 +87,9 @@ export class Scanner {
 
   /** Stops early at the cut. Gives the bytes to write, which may lie in `output`. */
   scan(input: Buffer, output: DataView): Uint8Array {
-    const { writes, leaps } = this.steps;
+    const { writes } = this.steps;
+    const isLong = Math.min(input.length, this.targetBytes) > LEAP_AFTER_BYTES;
+    const leaps = isLong ? this.steps.leaps() : null;
     const words = new DataView(input.buffer, input.byteOffset, input.length);
 
     this.inputAt = 0;
@@ -142,14 +157,20 @@ export class Scanner {
 
   /** Takes four bytes at a time while it can, and always leaves at least one. */
   private leap(input: DataView, end: number, leaps: Leaps, output: DataView) {
-    const { firstPairs, secondPairs, rowLength, entries } = leaps;
-    let { inputAt, outputAt } = this;
+    const { pairs, entries } = leaps;
+    const pairCount = leaps.pairCount | 0;
+    const rowLength = leaps.rowLength | 0;
+    const last = (end - 4) | 0;
+
+    let inputAt = this.inputAt | 0;
+    let outputAt = this.outputAt | 0;
     let row = Math.imul(this.tally.state + 1, rowLength);
 
-    while (inputAt < end - 4) {
+    while (inputAt < last) {
       const word = input.getInt32(inputAt, true);
-      const column = firstPairs[word & 0xffff] + secondPairs[word >>> 16];
-      const entry = (row + column) | 0;
+      const column =
+        Math.imul(pairs[word & 0xffff], pairCount) + pairs[word >>> 16];
+      const entry = (row + (column << 2)) | 0;
 
       if (entries[entry] <= 0) {
         leaps.learn(entry, word);
@@ -163,7 +184,7 @@ export class Scanner {
       outputAt = (outputAt + 4) | 0;
     }
 
-    this.arrive((row / rowLength - 1) << 8, inputAt, outputAt);
+    this.arrive((((row / rowLength) | 0) - 1) << 8, inputAt, outputAt);
   }
 
   private arrive(move: number, inputAt: number, outputAt: number): void {
@@ -181,14 +202,14 @@ export class Scanner {
   private act(action: CutAction): void {
     const { tally } = this;
 
-    if (action !== CutAction.Confirm) {
+    if (action !== Confirm) {
       this.isMarked = true;
       if (tally.bytes + this.inputAt >= this.targetBytes) {
         this.candidate = { ...this.tallyHere(), records: tally.records + 1 };
       }
     }
 
-    if (action !== CutAction.Mark && this.isMarked) {
+    if (action !== Mark && this.isMarked) {
       this.isMarked = false;
       this.cut = this.candidate;
       tally.records++;
