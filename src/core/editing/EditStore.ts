@@ -38,6 +38,10 @@ export class EditStore {
     return { ...stored, ...(await this.over(stored)) };
   }
 
+  /** Null once the sheet has been deleted. */
+  readonly find = async (sheetId: string): Promise<OverlaidSheet | null> =>
+    this.deps.library.findSheet(sheetId) ? this.open(sheetId) : null;
+
   async over(stored: StoredSheet): Promise<Overlay> {
     const { id, dataRevision } = stored.sheet;
     const edits = await this.read(id);

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { t } from '../../i18n';
 import type { CellEdit, Place } from '../../ports/records/edit';
-import pLimit from 'p-limit';
 import { UserError } from '../common/errors';
 import { Calculation } from '../formulas/Calculation';
 import { cellResult, evaluate } from '../formulas/evaluate';
@@ -74,15 +74,18 @@ export class Editor {
   ): Promise<void> {
     return this.inTurn(async () => {
       const sheet = await this.deps.overlays.store.open(sheetId);
-      const after = await this.read(sheet, cells, writing);
-      const before = await this.write(sheetId, after);
-
-      this.history(sheetId).record({
-        undo: () => this.write(sheetId, before),
-        redo: () => this.write(sheetId, after),
-        place: after[0]?.place,
-      });
+      await this.change(sheetId, await this.read(sheet, cells, writing));
     });
+  }
+
+  /** Rewords a cell's formula. Its references stay, in the same order. */
+  reword(edit: CellEdit, formula: string): Promise<void> {
+    const place = { row: edit.row, col: edit.col };
+    const reworded = { ...edit, ...NO_RESULT, formula, stamp: null };
+
+    return this.inTurn(() =>
+      this.change(edit.sheetId, [{ place, edit: reworded }]),
+    );
   }
 
   /** Gives the place that changed, if it was a cell. */
@@ -110,7 +113,7 @@ export class Editor {
     return Workspace.during(this.deps, undefined, work =>
       cellResult(
         work,
-        evaluate(bound, new Calculation(work, home), recalculator.inputs.sheet),
+        evaluate(bound, new Calculation(work, home), store.find),
       ),
     );
   }
@@ -181,6 +184,16 @@ export class Editor {
     }
 
     return [...contents.values()];
+  }
+
+  private async change(sheetId: string, after: Content[]): Promise<void> {
+    const before = await this.write(sheetId, after);
+
+    this.history(sheetId).record({
+      undo: () => this.write(sheetId, before),
+      redo: () => this.write(sheetId, after),
+      place: after[0]?.place,
+    });
   }
 
   /** Gives what the places held before. */

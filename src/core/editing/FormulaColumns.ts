@@ -116,7 +116,7 @@ export class FormulaColumns {
     rows: number[],
     signal?: AbortSignal,
   ): Promise<SampleResult[]> {
-    const { store, recalculator } = this.deps.overlays;
+    const { store } = this.deps.overlays;
     const { layout, sql } = await store.open(column.sheetId);
     const home = {
       row: null,
@@ -127,7 +127,7 @@ export class FormulaColumns {
       const result = await evaluate(
         column,
         new Calculation(work, home),
-        recalculator.inputs.sheet,
+        store.find,
       );
       const scope = new Scope(sql({ rows }));
       const value = finite(result.read(scope, 0), scope);

@@ -53,6 +53,10 @@ const CODES = {
 
 export type Fault = keyof typeof CODES;
 
+export function isErrorCode(text: string | null): text is ErrorCode {
+  return ERROR_CODES.some(code => code === text);
+}
+
 export function fault(cause: Fault, name = ''): ErrorValue {
   return {
     kind: 'error',

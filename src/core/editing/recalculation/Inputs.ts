@@ -37,10 +37,6 @@ export class Inputs {
 
   constructor(private readonly deps: RecalculationDeps) {}
 
-  /** Null once the sheet has been deleted. */
-  readonly sheet = async (sheetId: string): Promise<OverlaidSheet | null> =>
-    this.deps.library.findSheet(sheetId) ? this.deps.store.open(sheetId) : null;
-
   /** The formulas whose results this one reads. */
   async precedents({ references }: Dependent): Promise<Dependent[]> {
     const covered = await Promise.all(references.map(each => this.cover(each)));
@@ -95,7 +91,7 @@ export class Inputs {
   }
 
   private async cover(reference: Reference): Promise<Covered | null> {
-    const sheet = await this.sheet(reference.sheetId);
+    const sheet = await this.deps.store.find(reference.sheetId);
     const span = sheet && columnSpan(reference, sheet.layout);
     if (!sheet || !span) {
       return null;

@@ -163,7 +163,7 @@ export class Pass {
     return evaluate(
       { formula, references },
       new Calculation(work, home),
-      this.inputs.sheet,
+      this.deps.store.find,
     );
   }
 }

@@ -28,8 +28,8 @@ export class Recalculator {
     filling: null,
     failure: null,
   });
-  readonly inputs: Inputs;
 
+  private readonly inputs: Inputs;
   private readonly inTurn = pLimit(1);
   private job: Job | null = null;
   private isQueued = false;

@@ -70,6 +70,11 @@ export function sheetPrefix(name: string): string {
     : `'${name.replaceAll("'", "''")}'!`;
 }
 
+/** Leaves one quote mark for each text and quoted sheet name. */
+export function withoutQuoted(formula: string): string {
+  return formula.replace(/"[^"]*"?|'[^']*'?/g, '"');
+}
+
 /** The first and last index that the edges span, in whichever order written. */
 export function extent(edges: Edge[]): [number, number] {
   const indexes = edges.map(edge => edge.index);

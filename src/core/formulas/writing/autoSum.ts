@@ -64,13 +64,19 @@ export async function numbersAbove(
     : { first: (await lastBefore(last, false, 0)) + 1, last };
 }
 
-export function autoFormula(
-  name: AutoFunction,
-  col: number,
-  { first, last }: NumberRun,
-): string {
+export function autoFormula(col: number, { first, last }: NumberRun): string {
   const [from, to] = [first, last].map(row => formatAddress({ row, col }));
-  return `=${name}(${from}:${to})`;
+  return `=SUM(${from}:${to})`;
+}
+
+/** The function of a formula that has AutoSum's form. */
+export function autoFunctionOf(formula: string): AutoFunction | undefined {
+  const name = /^=(\w+)\(\w+:\w+\)$/.exec(formula)?.[1].toUpperCase();
+  return AUTO_FUNCTIONS.find(each => each === name);
+}
+
+export function withAutoFunction(formula: string, name: AutoFunction): string {
+  return formula.replace(/\w+/, name);
 }
 
 /** The positions from `start` up to `end` that hold a number typed into a margin. */

@@ -4,8 +4,7 @@ import { UserError } from '../../common/errors';
 import { findFunction } from '../functions';
 import { takes } from '../functions/define';
 import { calleeName, parseFormula } from '../syntax/parseFormula';
-
-const QUOTED = /"[^"]*"?|'[^']*'?/g;
+import { withoutQuoted } from '../syntax/references';
 
 /**
  * A typed formula as it is kept: with the curly quotes of phone keyboards made
@@ -18,7 +17,7 @@ export function checkFormula(typed: string): string {
       curly === undefined ? text : `"${curly}"`,
     );
 
-  const bare = straight.replace(QUOTED, '');
+  const bare = withoutQuoted(straight);
   const unclosed = bare.split('(').length - bare.split(')').length;
   const formula =
     straight.replace(/^=?/, '=') + ')'.repeat(Math.max(unclosed, 0));

@@ -1,0 +1,91 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSameCell } from '../../components/grid/layout/selection';
+import type {
+  CellLook,
+  CellLookup,
+  Selection,
+} from '../../components/grid/types';
+import { typeOfEdit } from '../../core/editing/editTypes';
+import { placeKey } from '../../core/editing/SheetEdits';
+import { isErrorCode } from '../../core/formulas/faults';
+import { extent, findReferences } from '../../core/formulas/syntax/references';
+import type { SheetSnapshot } from '../../core/sheets/SheetSnapshot';
+import type { CellEdit } from '../../ports/records/edit';
+import { useOpenSheet } from '../sheet/SheetContext';
+import type { Draft } from './useDraft';
+
+/** Shows the draft, edits and margin cells without waiting for the table's next page. */
+export function useCellLook(
+  snapshot: SheetSnapshot | undefined,
+  draft: Draft | null,
+): CellLookup {
+  const { t } = useTranslation();
+  const { feed, rowCount } = useOpenSheet();
+
+  const typedCell = draft?.target.kind === 'cell' ? draft.target.cell : null;
+  const typedText = typedCell && draft?.text;
+
+  return useCallback<CellLookup>(
+    cell => {
+      if (typedCell && isSameCell(cell, typedCell)) {
+        return { text: typedText, align: 'left' };
+      }
+      if (!snapshot?.sheet.edited) {
+        return undefined;
+      }
+
+      const { edits, layout } = snapshot;
+      const row = cell.sourceRow ?? rowCount - 1 - cell.row;
+      const edit = edits.cells.get(
+        placeKey({ row, col: layout.lastingCol(cell.column) }),
+      );
+
+      if (edit) {
+        return {
+          text: edit.formula && !edit.stamp ? t('editing.pending') : edit.value,
+          mark: markOf(edit, layout.isInMargin(edit)),
+          align: typeOfEdit(edit) === 'number' ? 'right' : 'left',
+        };
+      }
+
+      const hasFailed =
+        layout.formulaColumnAt(cell.column) &&
+        isErrorCode(feed.pages.text(cell.row, cell.column));
+      return hasFailed ? { mark: 'error' } : undefined;
+    },
+    [snapshot, typedCell, typedText, feed, rowCount, t],
+  );
+}
+
+/** The cells on screen that a formula being typed refers to. */
+export function referencedAreas(
+  draft: Draft | null,
+  rowCount: number,
+): Selection[] | undefined {
+  if (!draft?.text.startsWith('=')) {
+    return undefined;
+  }
+
+  return findReferences(draft.text)
+    .filter(({ sheetName, cols }) => sheetName === null && cols.length > 0)
+    .map(({ rows, cols }) => {
+      const [top, bottom] = rows.length > 0 ? extent(rows) : [0, rowCount - 1];
+      const [left, right] = extent(cols);
+
+      return {
+        anchor: { row: top, column: left },
+        focus: { row: bottom, column: right },
+      };
+    });
+}
+
+function markOf(edit: CellEdit, isInMargin: boolean): CellLook['mark'] {
+  if (edit.typed.kind === 'error') {
+    return 'error';
+  }
+  if (isInMargin) {
+    return edit.formula ? 'total' : undefined;
+  }
+  return 'edited';
+}
