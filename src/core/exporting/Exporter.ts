@@ -10,7 +10,7 @@ import { PLAIN_VIEW } from '../sheets/viewSql';
 import { Workspace } from '../sheets/Workspace';
 import { exportedTable } from './ExportedTable';
 import { Output, type ExportProgress } from './Output';
-import { writeWorkbook } from './workbook/writeWorkbook';
+import { tabsFor, writeWorkbook } from './workbook/writeWorkbook';
 import { writeCsv } from './writeCsv';
 
 export type ExportFormat = 'csv' | 'xlsx';
@@ -82,6 +82,24 @@ export class Exporter {
       throwIfCancelled(options.signal);
       throw error;
     }
+  }
+
+  /** How much an export would hold, and how many of Excel's tabs it would take. */
+  async measure(
+    { sheetId, view = PLAIN_VIEW, columns }: Omit<ExportRequest, 'format'>,
+    signal?: AbortSignal,
+  ) {
+    const snapshot = await this.deps.sheets.snapshot(sheetId);
+    const table = await Workspace.during(this.deps, signal, work =>
+      exportedTable(work, snapshot, view, columns),
+    );
+
+    return {
+      rows: table.rowCount,
+      columns: table.columns.length,
+      sheetColumns: snapshot.columns.length,
+      tabs: tabsFor(table.rowCount),
+    };
   }
 
   discard(file: ExportedFile): Promise<void> {

@@ -25,7 +25,7 @@ export async function writeCsv(
   );
 
   const [header, needsMark] = await Promise.all([
-    headerLine(table, work),
+    headerLine(table, rowCells.length, work),
     hasAccents(table, work),
     output.expect(
       table.rowCount,
@@ -72,6 +72,7 @@ function named(cells: string[]): string {
 
 async function headerLine(
   { columns }: ExportedTable,
+  width: number,
   work: Workspace,
 ): Promise<string> {
   const names = await work.rows<[string]>(
@@ -82,6 +83,7 @@ async function headerLine(
     .map(([name]) =>
       /[",\r\n]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name,
     )
+    .concat(new Array(width - names.length).fill(''))
     .join(',');
 }
 

@@ -25,7 +25,7 @@ import {
 } from './packageParts';
 
 /** Excel's limit, less the header that every tab repeats. */
-export const ROWS_PER_TAB = 1_048_575;
+const ROWS_PER_TAB = 1_048_575;
 
 const NARROWEST = 10;
 const WIDEST = 60;
@@ -44,6 +44,10 @@ interface Contents {
   rowsAt(range: RowRange): string;
 }
 
+export function tabsFor(rowCount: number): number {
+  return Math.max(Math.ceil(rowCount / ROWS_PER_TAB), 1);
+}
+
 export async function writeWorkbook(
   table: ExportedTable,
   path: string,
@@ -52,7 +56,7 @@ export async function writeWorkbook(
   try {
     const contents = await gather(table, output);
     const rowCount = table.rowCount + contents.margin.rowsBelow;
-    const tabCount = Math.max(Math.ceil(rowCount / ROWS_PER_TAB), 1);
+    const tabCount = tabsFor(rowCount);
 
     for (const [part, xml] of packageParts(
       table.snapshot.sheet.name,
