@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, Stack } from '../../components';
 import { isSameCell } from '../../components/grid/layout/selection';
 import { makeStyles } from '../../theme';
-import { useEditing } from './tempEditing';
+import { EditingBar } from '../editing/EditingBar';
+import { useEditing } from '../editing/useEditing';
 import { CellButtons } from './bars/CellButtons';
 import { ImportBar } from './bars/ImportBar';
 import { Notices, type ViewFailure } from './bars/Notices';
@@ -65,12 +66,11 @@ export function SheetBody(failure: ViewFailure) {
       </Stack>
 
       <View style={[styles.dock, { paddingBottom }]}>
-        {selection &&
-          (isRange && !editing.isTyping ? (
-            <RangeBar selection={selection} />
-          ) : (
-            editing.renderBar(<CellButtons cell={selection.anchor} />)
-          ))}
+        <EditingBar
+          editing={editing}
+          trailing={selection && <CellButtons cell={selection.anchor} />}
+        />
+        {isRange && !editing.isTyping && <RangeBar selection={selection} />}
         {!editing.isTyping &&
           !areToolsAbove &&
           (isSearching ? (
@@ -81,7 +81,6 @@ export function SheetBody(failure: ViewFailure) {
       </View>
 
       <Panels editing={editing} />
-      {editing.overlays}
     </Screen>
   );
 }

@@ -11,10 +11,9 @@ import type {
   MatchFinder,
 } from '../../components/grid/types';
 import { useCopyCells } from '../../components/grid/useCopyCells';
-import type { Editing } from './tempEditing';
+import type { Editing } from '../editing/useEditing';
 import { useOpenSheet } from './SheetContext';
-
-const MARGINS = { rows: 20, columns: 3 };
+import { useMargins } from './state/useMargins';
 
 interface SheetGridProps {
   editing: Editing;
@@ -34,6 +33,7 @@ export function SheetGrid({ editing, findMatches, onSearch }: SheetGridProps) {
     select,
     openPanel,
   } = open;
+  const margins = useMargins();
   const onKey = useSheetKeys(editing, onSearch);
 
   function pressCell(cell: CellPosition) {
@@ -78,7 +78,7 @@ export function SheetGrid({ editing, findMatches, onSearch }: SheetGridProps) {
       columns={columns}
       frozenCount={frozen.length}
       widths={arrangement.widths}
-      margins={open.isPartial || rowCount === 0 ? undefined : MARGINS}
+      margins={margins}
       showsLetters
       leavesFocus={editing.isTyping}
       initialPosition={arrangement.getPosition()}
@@ -91,8 +91,10 @@ export function SheetGrid({ editing, findMatches, onSearch }: SheetGridProps) {
       onCellPress={pressCell}
       onCellLongPress={holdCell}
       onHeaderPress={pressHeader}
-      onRowPress={row => row < rowCount && openPanel({ kind: 'row', row })}
-      onCornerPress={() => openPanel({ kind: 'goTo' })}
+      onRowPress={row =>
+        !editing.isTyping && row < rowCount && openPanel({ kind: 'row', row })
+      }
+      onCornerPress={() => !editing.isTyping && openPanel({ kind: 'goTo' })}
       onResize={arrangement.setWidth}
       onScroll={arrangement.setPosition}
       onKey={onKey}

@@ -21,6 +21,8 @@ interface OutlinesProps {
 export function Outlines({ paint, bounds, references = [] }: OutlinesProps) {
   const { drawn } = useContext(DrawnContext);
   const styles = useStyles();
+  const isRange =
+    bounds && (bounds.top < bounds.bottom || bounds.left < bounds.right);
   const [, ...inks] = useTheme().chart.series;
 
   return (
@@ -39,10 +41,10 @@ export function Outlines({ paint, bounds, references = [] }: OutlinesProps) {
         ))}
       {bounds && (
         <View
-          testID="selection"
           style={[
             styles.outline,
             styles.selection,
+            isRange && styles.range,
             boxWithin(drawn, bounds, paint),
           ]}
         >
@@ -104,8 +106,8 @@ const useStyles = makeStyles(({ colors, grid, radii }) => ({
   outline: { position: 'absolute', borderWidth: BORDER, pointerEvents: 'none' },
   selection: {
     borderColor: grid.selectionBorder,
-    backgroundColor: grid.selection,
   },
+  range: { backgroundColor: grid.selection },
   handle: {
     position: 'absolute',
     width: HANDLE,

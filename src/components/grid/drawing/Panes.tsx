@@ -22,7 +22,7 @@ interface PanesProps extends Controls {
 
 /**
  * The scrolling columns lie beneath the gutter and the frozen ones. Scrolling
- * moves three layers on the UI thread, however many cells they hold.
+ * moves a few layers on the UI thread, however many cells they hold.
  */
 export function Panes({
   props,
@@ -78,7 +78,6 @@ export function Panes({
           <View style={body}>
             <Animated.View style={[styles.layer, down]}>
               <Rows paint={paint} selection={selection} part={ScrolledRow} />
-              {outlines}
             </Animated.View>
           </View>
         </Animated.View>
@@ -102,8 +101,13 @@ export function Panes({
         </View>
       </FocusTarget>
 
+      <View style={[body, styles.overlay, { left: pinnedWidth }]}>
+        <Animated.View style={[styles.layer, { left: -pinnedWidth }, across]}>
+          <Animated.View style={[styles.layer, down]}>{outlines}</Animated.View>
+        </Animated.View>
+      </View>
       {geometry.frozenCount > 0 && (
-        <View style={[body, { width: pinnedWidth }]}>
+        <View style={[body, styles.overlay, { width: pinnedWidth }]}>
           <Animated.View style={[styles.layer, down]}>{outlines}</Animated.View>
         </View>
       )}
@@ -126,6 +130,7 @@ const useStyles = makeStyles(({ grid }) => ({
   // The selection shows where the keys act, so the grid needs no focus ring.
   pinned: { outlineWidth: 0, outlineStyle: 'solid' },
   body: { ...FILL, ...CLIPPED },
+  overlay: { pointerEvents: 'none' },
   layer: {
     ...SLIDING,
     width: '100%',

@@ -79,6 +79,7 @@ export const PinnedRow = memo(function PinnedRowView(props: RowProps) {
   const { paint, row, top, isFlagged, isSelected } = props;
   const { styles, edges } = paint;
   const isLoading = props.sourceRow === undefined;
+  const isMargin = props.sourceRow === null;
   const isMatched = hasMatch(paint, row);
 
   return (
@@ -105,7 +106,7 @@ export const PinnedRow = memo(function PinnedRowView(props: RowProps) {
           { width: edges[0] },
         ]}
       >
-        {formatCount(row + 1)}
+        {isMargin && !isSelected ? '+' : formatCount(row + 1)}
       </Text>
       {cellsOf(props, isMatched)}
       {isFlagged && <View style={styles.flag} />}

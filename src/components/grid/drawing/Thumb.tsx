@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 import { makeStyles } from '../../../theme';
 import { Icon } from '../../Icon';
 import { Text } from '../../Text';
@@ -10,7 +13,12 @@ import { THUMB_LENGTH, trackOf, useThumb, type Axis } from '../input/useThumb';
 import { inBrowser } from './browserOnly';
 
 const TAB_DEPTH = 30;
-const TUCKED_DEPTH = 6;
+const TUCKED_BY = 20;
+const MARKER_DEPTH = 4;
+
+/** In screens. A shorter way is quicker to fling than to drag. */
+const LONG_SCROLL = 10;
+
 const PAGE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ThumbProps {
@@ -28,21 +36,28 @@ export function Thumb({ axis, scroll, describe }: ThumbProps) {
   const { gesture, draggedIndex, prominence } = useThumb(scroll, axis);
   const isDragged = draggedIndex !== null;
 
+  // Tucked in, it leaves a narrow strip to grab, so scrolling rarely catches it.
+  const emergence = useDerivedValue(() => {
+    if (isDragged) {
+      return 1;
+    }
+    const { length, max } = trackOf(geometry.get(), axis);
+    return max > LONG_SCROLL * length ? prominence.get() : 0;
+  });
+
   const place = useAnimatedStyle(() => {
     const { start, length, max } = trackOf(geometry.get(), axis);
     const along = Math.round(start + (offset.get() / max) * length);
-    const tucked = isDragged
-      ? 0
-      : (1 - prominence.get()) * (TAB_DEPTH - TUCKED_DEPTH);
+    const tucked = (1 - emergence.get()) * TUCKED_BY;
 
     return {
-      opacity: 1 - (0.5 * tucked) / (TAB_DEPTH - TUCKED_DEPTH),
       transform: [
         { translateX: axis === 'y' ? tucked : along },
         { translateY: axis === 'y' ? along : tucked },
       ],
     };
   });
+  const fade = useAnimatedStyle(() => ({ opacity: emergence.get() }));
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent) {
     const sign = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -62,20 +77,22 @@ export function Thumb({ axis, scroll, describe }: ThumbProps) {
         {...inBrowser({ 'aria-hidden': true })}
         style={[styles.thumb, styles[axis], place]}
       >
-        <View
+        <View style={[styles.marker, styles[`${axis}Marker`]]} />
+        <Animated.View
           style={[
             styles.tab,
             styles[`${axis}Tab`],
             isDragged && styles.dragged,
+            fade,
           ]}
         >
           <Icon
             name={
               axis === 'y' ? 'unfold-more-horizontal' : 'unfold-more-vertical'
             }
-            tone="onSolid"
+            tone={isDragged ? 'onSolid' : 'primary'}
           />
-        </View>
+        </Animated.View>
         {isDragged && (
           <View style={[styles.beside, styles[`${axis}Beside`]]}>
             <View style={styles.bubble}>
@@ -98,7 +115,17 @@ export function Thumb({ axis, scroll, describe }: ThumbProps) {
 const BUBBLE_ROOM = 220;
 
 const useStyles = makeStyles(
-  ({ fonts, radii, shadows, sizes, spacing, tones, typography }) => ({
+  ({
+    colors,
+    fonts,
+    grid,
+    radii,
+    shadows,
+    sizes,
+    spacing,
+    tones,
+    typography,
+  }) => ({
     thumb: {
       position: 'absolute',
       cursor: 'pointer',
@@ -123,7 +150,28 @@ const useStyles = makeStyles(
     tab: {
       alignItems: 'center',
       justifyContent: 'center',
-      backgroundColor: tones.neutral.solid,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
+    marker: {
+      position: 'absolute',
+      borderRadius: radii.pill,
+      opacity: 0.55,
+      backgroundColor: grid.thumb,
+    },
+    yMarker: {
+      top: spacing.xs,
+      bottom: spacing.xs,
+      right: TUCKED_BY + 2,
+      width: MARKER_DEPTH,
+    },
+    xMarker: {
+      left: spacing.xs,
+      right: spacing.xs,
+      bottom: TUCKED_BY + 2,
+      height: MARKER_DEPTH,
     },
     yTab: {
       width: TAB_DEPTH,

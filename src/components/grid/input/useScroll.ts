@@ -10,6 +10,9 @@ import {
 import { clamp } from '../layout/numbers';
 import type { ScrollPosition, ScrollTarget } from '../types';
 
+/** Kept clear past a revealed cell, for the selection's handle. */
+const HANDLE_ROOM = 16;
+
 type Alignment = NonNullable<ScrollTarget['align']>;
 
 /** The offsets live on the UI thread, as doubles, and are never laid out. */
@@ -28,7 +31,7 @@ export interface Scroll {
 function yShowing(grid: Geometry, y: number, row: number, align: Alignment) {
   'worklet';
   const top = row * grid.rowHeight;
-  const room = Math.max(0, grid.bodyHeight - grid.rowHeight);
+  const room = Math.max(0, grid.bodyHeight - grid.rowHeight - HANDLE_ROOM);
   const rowsAbove = Math.floor(room / 2 / grid.rowHeight);
   const nearest = clamp(y, top - room, top);
   const wanted = {
@@ -46,7 +49,10 @@ function xShowing(grid: Geometry, x: number, place: number) {
     return x;
   }
 
-  const showsRight = Math.max(x, grid.edges[place + 1] - grid.width);
+  const showsRight = Math.max(
+    x,
+    grid.edges[place + 1] + HANDLE_ROOM - grid.width,
+  );
   const showsLeft = Math.min(showsRight, grid.edges[place] - grid.pinnedWidth);
   return clamp(showsLeft, 0, grid.maxX);
 }

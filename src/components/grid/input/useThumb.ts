@@ -19,7 +19,7 @@ import type { Scroll } from './useScroll';
 export const THUMB_LENGTH = 52;
 
 // Leaves the corner free, where the two thumbs would meet.
-const TRACK_END = 12;
+const TRACK_END = 30;
 const STAYS_OUT_MS = 1800;
 const RENEWED_AFTER_MS = 300;
 

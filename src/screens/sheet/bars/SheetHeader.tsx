@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Header, IconButton } from '../../../components';
-import type { Editing } from '../tempEditing';
+import type { Editing } from '../../editing/useEditing';
 import { useOpenSheet } from '../SheetContext';
 import type { Tool } from './useTools';
 

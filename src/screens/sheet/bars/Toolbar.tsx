@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 import type { Tool } from './useTools';
 
 /** All eight fit 360 points. With larger text, the bar scrolls. */
 export function Toolbar({ tools }: { tools: Tool[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useTheme();
 
   return (
     <ScrollView
@@ -19,7 +20,7 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
       style={styles.bar}
       contentContainerStyle={styles.tools}
     >
-      {tools.map(({ label, icon, tone = 'neutral', isOn, onPress }) => (
+      {tools.map(({ label, icon, tone, isOn, onPress }) => (
         <Touchable
           key={label}
           aria-label={label}
@@ -27,7 +28,12 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
           style={styles.tool}
         >
           <View style={[styles.icon, isOn && styles.on]}>
-            <Icon name={icon} size={22} tone={isOn ? 'primary' : tone} />
+            <Icon
+              name={icon}
+              size={22}
+              tone={isOn ? 'primary' : 'neutral'}
+              color={tone && tones[tone].solid}
+            />
           </View>
           <Text
             variant="micro"

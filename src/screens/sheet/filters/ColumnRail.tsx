@@ -79,7 +79,9 @@ export function ColumnRail({
           renderItem={renderItem}
           keyExtractor={column => String(column.index)}
           initialScrollIndex={
-            firstShown > 0 && text === '' ? firstShown : undefined
+            firstShown > ROWS_ABOVE_CHOSEN && text === ''
+              ? firstShown
+              : undefined
           }
           contentContainerStyle={undefined}
         />

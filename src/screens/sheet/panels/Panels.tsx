@@ -1,4 +1,5 @@
-import type { Editing } from '../tempEditing';
+import type { Editing } from '../../editing/useEditing';
+import { ExportSheet } from '../../export/ExportSheet';
 import { FilterPanel } from '../filters/FilterPanel';
 import { useOpenSheet } from '../SheetContext';
 import { CellMenu } from './CellMenu';
@@ -12,7 +13,7 @@ import { SheetMenu } from './SheetMenu';
 import { SortPanel } from './SortPanel';
 
 export function Panels({ editing }: { editing: Editing }) {
-  const { panel, table } = useOpenSheet();
+  const { panel, sheet, table, view, columns, closePanel } = useOpenSheet();
 
   switch (panel?.kind) {
     case 'menu':
@@ -46,6 +47,17 @@ export function Panels({ editing }: { editing: Editing }) {
       );
     case 'row':
       return <RowCard row={panel.row} />;
+    case 'export':
+    case 'share':
+      return (
+        <ExportSheet
+          sheetId={sheet.id}
+          view={view}
+          shownColumns={columns.map(({ index }) => index)}
+          action={panel.kind === 'share' ? 'share' : 'save'}
+          onClose={closePanel}
+        />
+      );
     default:
       return null;
   }

@@ -6,10 +6,10 @@ import {
   BottomSheet,
   Button,
   Icon,
-  IconButton,
   Skeleton,
   Stack,
   Text,
+  Touchable,
 } from '../../../components';
 import { columnIcon } from '../../../components/grid/columnIcon';
 import { FeedFailure } from '../../../components/grid/TableGrid';
@@ -170,17 +170,19 @@ function Field({
         )}
       </Stack>
       {!!text && (
-        <IconButton
-          icon="content-copy"
-          label={t('sheet.row.copy', { name: column.name })}
+        <Touchable
+          aria-label={t('sheet.row.copy', { name: column.name })}
           onPress={() => copy(text)}
-        />
+          style={styles.copy}
+        >
+          <Icon name="content-copy" size={16} />
+        </Touchable>
       )}
     </Stack>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
   field: {
     alignItems: 'flex-start',
     paddingTop: spacing.sm,
@@ -190,4 +192,10 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderColor: colors.border,
   },
   name: { flexShrink: 1 },
+  copy: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));
