@@ -43,24 +43,26 @@ export function collectLicences() {
       ? readFileSync(join(ROOT, 'node_modules', from), 'utf8')
       : '',
   }));
-  const all = [...bundled, ...dependenciesOf(ROOT).values()].sort((a, b) =>
+  const packages = [...dependenciesOf(ROOT).values()].sort((a, b) =>
     a.name.localeCompare(b.name, 'en', { ignorePunctuation: true }),
   );
   const texts: Record<string, string> = {};
 
-  const projects = all.map(({ name, licence, fullText }) => {
-    const notice = (fullText.match(COPYRIGHT_LINE) ?? [])
-      .map(line => line.trim())
-      .join('\n');
-    const terms = unwrap(fullText.replace(COPYRIGHT_LINE, ''));
-    const text =
-      terms && createHash('sha256').update(terms).digest('hex').slice(0, 8);
+  const projects = [...bundled, ...packages].map(
+    ({ name, licence, fullText }) => {
+      const notice = (fullText.match(COPYRIGHT_LINE) ?? [])
+        .map(line => line.trim())
+        .join('\n');
+      const terms = unwrap(fullText.replace(COPYRIGHT_LINE, ''));
+      const text =
+        terms && createHash('sha256').update(terms).digest('hex').slice(0, 8);
 
-    if (text) {
-      texts[text] = terms;
-    }
-    return { name, licence, notice, text };
-  });
+      if (text) {
+        texts[text] = terms;
+      }
+      return { name, licence, notice, text };
+    },
+  );
 
   return { projects, texts };
 }

@@ -4,7 +4,6 @@ import { useToast } from '../context/ToastContext';
 import { formatSize } from '../core/common/format';
 import type { Download } from '../core/downloads/Download';
 import { Banner } from './Banner';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ListCard } from './ListCard';
 import { ProgressBar } from './ProgressBar';
@@ -68,22 +67,18 @@ export function DownloadCard({ download }: { download: Download }) {
       }
     >
       {setback ? (
-        <>
-          <Banner
-            icon={setback.icon}
-            tone={setback.tone}
-            title={t(setback.title)}
-            message={
-              status === 'offline' ? t('common.offlineHint') : (message ?? '')
-            }
-          />
-          <Button
-            compact
-            variant="soft"
-            label={t(setback.action)}
-            onPress={() => downloads.retry(id)}
-          />
-        </>
+        <Banner
+          icon={setback.icon}
+          tone={setback.tone}
+          title={t(setback.title)}
+          message={
+            status === 'offline' ? t('common.offlineHint') : (message ?? '')
+          }
+          action={{
+            label: t(setback.action),
+            onPress: () => downloads.retry(id),
+          }}
+        />
       ) : (
         status === 'running' && (
           <ProgressBar

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineError, userMessage } from '../core/common/errors';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { radii, sizes, spacing, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
@@ -29,11 +30,13 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps) {
+  const isShort = useIsShortWindow();
+
   return (
     <View style={styles.frame}>
       <Card style={styles.card}>
         <Stack center gap="md">
-          <IconTile icon={icon} tone={tone} size={80} round />
+          {!isShort && <IconTile icon={icon} tone={tone} size={80} round />}
           <Stack gap="xs" aria-live="polite">
             <Text role="heading" variant="heading" align="center">
               {title}

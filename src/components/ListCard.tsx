@@ -68,7 +68,9 @@ export function ListCard({
         {props.onPress ? (
           <Touchable
             aria-label={title}
-            accessibilityHint={[figure, subtitle].filter(Boolean).join(', ')}
+            accessibilityValue={{
+              text: [figure, subtitle].filter(Boolean).join(', '),
+            }}
             {...props}
             style={mainStyle}
           >

@@ -109,7 +109,9 @@ export function Row({
   return (
     <Touchable
       aria-label={label}
-      accessibilityHint={[value, description].filter(Boolean).join(', ')}
+      accessibilityValue={{
+        text: [value, description].filter(Boolean).join(', '),
+      }}
       {...props}
       style={[styles.row, style]}
     >

@@ -17,7 +17,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.frame, { bottom: insets.bottom + sizes.tabBarInset }]}>
+    <View
+      style={[
+        styles.frame,
+        { paddingBottom: insets.bottom + sizes.tabBarInset },
+      ]}
+    >
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
         {TABS.map((tab, index) => {
           const selected = index === state.index;
@@ -58,10 +64,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({
   frame: {
     position: 'absolute',
-    left: sizes.tabBarInset,
-    right: sizes.tabBarInset,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: sizes.tabBarInset,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // Keeps slivers of scrolled content from showing below the bar.
+  ground: {
+    position: 'absolute',
+    top: sizes.tabBar / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 20px 16px ${colors.background}`,
   },
   bar: {
     flexDirection: 'row',

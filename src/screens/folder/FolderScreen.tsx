@@ -5,6 +5,7 @@ import { EmptyState, IconButton, Screen, SearchBar } from '../../components';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { Folder } from '../../ports/records/folder';
 import { useAppSelector } from '../../redux/store';
+import { FolderLinks } from '../ask/components/FolderLinks';
 import { useImports } from '../importing/useImports';
 import { AddButton } from '../library/AddButton';
 import { FolderMenu } from '../library/FolderMenu';
@@ -82,6 +83,7 @@ function FolderContents({ folder }: { folder: Folder }) {
       ) : (
         <ShelfList
           shelf={shelf}
+          footer={shelf.search === '' && <FolderLinks folderId={folder.id} />}
           header={
             <>
               {sheets.length > 0 && (

@@ -6,7 +6,7 @@ import { Label, Panel, Pill, SheetShape } from './shapes';
 export const PICTURE_BOX = '0 0 320 220';
 
 const QUERY = [
-  ['SELECT', 'Borough, avg(tip)'],
+  ['SELECT', 'Borough, sum(total)'],
   ['FROM', 'Trips'],
   ['JOIN', 'Zones ON …'],
   ['GROUP BY', 'Borough'],

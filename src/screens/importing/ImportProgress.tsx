@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ProgressBar, Stack, Text } from '../../components';
 import type { ImportJob } from '../../core/importing/Importer';
 
+/** Before this share is read, the time left is too wild a guess to show. */
+const ESTIMATE_FROM = 0.03;
+
 export function ImportProgress({
   job: { name, progress, secondsLeft },
 }: {
@@ -32,7 +35,7 @@ export function ImportProgress({
           </Text>
         </Stack>
         <Text variant="caption" tone="secondary">
-          {secondsLeft === null
+          {secondsLeft === null || progress < ESTIMATE_FROM
             ? t('library.status.importing')
             : timeLeft(secondsLeft)}
         </Text>

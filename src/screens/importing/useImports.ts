@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
-import type { ImportRequest } from '../../core/importing/Importer';
+import type {
+  ImportOutcome,
+  ImportRequest,
+} from '../../core/importing/Importer';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { SourceFile } from '../../ports/Files';
 import { openImported, whenOpenable } from './openImported';
@@ -19,12 +22,20 @@ export function useImports(folderId: string | null) {
       source: ImportRequest['source'],
       isAwaited: () => boolean,
     ) {
-      const imported = await whenOpenable(
-        services,
-        imports.start({ source, folderId }),
-      );
-      if (imported && isAwaited()) {
+      const started = imports.start({ source, folderId });
+      const imported = await whenOpenable(services, started);
+
+      if (!imported) {
+        reportFailedSheet(await started.finished);
+      } else if (isAwaited()) {
         openImported(navigation, imported);
+      }
+    }
+
+    /** Its card may be far down the list, out of sight. */
+    function reportFailedSheet({ sheetIds, message }: ImportOutcome) {
+      if (message && sheetIds.length > 0) {
+        toast.show(message, { tone: 'danger' });
       }
     }
 

@@ -8,18 +8,22 @@ import {
   TintedCard,
   TintedCards,
 } from '../../components';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useWaysIn } from './useWaysIn';
 
 export function FirstRun() {
   const { t } = useTranslation();
   const ways = useWaysIn(null);
+  const isShort = useIsShortWindow();
 
   return (
     <Stack gap="md">
-      <HeroCard
-        title={t('library.hero.title')}
-        message={t('library.hero.message')}
-      />
+      {!isShort && (
+        <HeroCard
+          title={t('library.hero.title')}
+          message={t('library.hero.message')}
+        />
+      )}
 
       <EmptyState
         icon="table-large-plus"

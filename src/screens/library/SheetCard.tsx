@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
@@ -11,6 +11,7 @@ import {
 import { formatSize } from '../../core/common/format';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Sheet, SourceType } from '../../ports/records/sheet';
+import { SwipingContext } from './SwipeToDelete';
 
 const ICONS: Record<SourceType, IconName> = {
   file: 'table-large',
@@ -38,6 +39,7 @@ export const SheetCard = memo(function ({
 }: SheetCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const swiping = useContext(SwipingContext);
 
   const { id, name, status } = sheet;
   const failed = status === 'failed';
@@ -85,7 +87,9 @@ export const SheetCard = memo(function ({
           onPress={() => onMenu(sheet)}
         />
       }
-      onPress={() => navigation.navigate('Sheet', { sheetId: id })}
+      onPress={() =>
+        swiping.current || navigation.navigate('Sheet', { sheetId: id })
+      }
       onLongPress={() => onMenu(sheet)}
     >
       {failed && (

@@ -1,6 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -8,6 +13,9 @@ import { Icon, Stack, Text } from '../../components';
 import type { Sheet } from '../../ports/records/sheet';
 import { makeStyles } from '../../theme';
 import { useLibraryActions } from './useLibraryActions';
+
+/** Lets the card ignore the click that a mouse makes as it ends a swipe. */
+export const SwipingContext = createContext({ current: false });
 
 /** A swipe to the left asks to delete. The card's menu does the same by tap. */
 export function SwipeToDelete({
@@ -21,7 +29,13 @@ export function SwipeToDelete({
   const styles = useStyles();
   const { deleteSheets } = useLibraryActions();
   const row = useRef<SwipeableMethods>(null);
-  const [swiping, setSwiping] = useState(false);
+  const swiping = useRef(false);
+  const [signShown, setSignShown] = useState(false);
+
+  function setSwiping(value: boolean) {
+    swiping.current = value;
+    setSignShown(value);
+  }
 
   // The list reuses this row for other sheets.
   useEffect(() => {
@@ -35,7 +49,11 @@ export function SwipeToDelete({
   }
 
   const sign = (
-    <Stack aria-hidden center style={[styles.sign, !swiping && styles.unseen]}>
+    <Stack
+      aria-hidden
+      center
+      style={[styles.sign, !signShown && styles.unseen]}
+    >
       <Icon name="trash-can-outline" tone="onSolid" />
       <Text variant="captionStrong" tone="onSolid">
         {t('common.delete')}
@@ -52,7 +70,7 @@ export function SwipeToDelete({
       onSwipeableWillOpen={askToDelete}
       onSwipeableClose={() => setSwiping(false)}
     >
-      <View style={swiping && styles.unpressable}>{children}</View>
+      <SwipingContext value={swiping}>{children}</SwipingContext>
     </Swipeable>
   );
 }
@@ -65,6 +83,4 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
     backgroundColor: tones.danger.solid,
   },
   unseen: { opacity: 0 },
-  // A mouse that lets go over the card would otherwise click it.
-  unpressable: { pointerEvents: 'box-only' },
 }));

@@ -45,6 +45,7 @@ export function TierTable({ highlighted }: { highlighted: Tier }) {
                 role={line === 'tier' ? 'columnheader' : 'cell'}
                 style={[
                   styles.cell,
+                  tier === 'unlimited' && styles.wideCell,
                   tier === highlighted && styles.highlighted,
                 ]}
               >
@@ -104,6 +105,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: colors.border },
   label: { flex: 1, paddingLeft: spacing.gap, paddingVertical: 10 },
-  cell: { width: '21%' },
+  cell: { width: '19%' },
+  wideCell: { width: '25%' },
   highlighted: { backgroundColor: colors.highlight },
 }));
