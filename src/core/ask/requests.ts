@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { t } from '../../i18n';
+import type { ModelQuestion } from '../../ports/ModelRunner';
+import type { AskRequest } from '../../ports/records/ask';
+import type { Sheet } from '../../ports/records/sheet';
+import { uniqueName } from '../library/names';
+import type { Answer } from './Answers';
+
+/** What is asked, about what, and in which conversation. */
+export type Asking = Pick<
+  AskRequest,
+  'threadId' | 'subject' | 'scopeSheetIds' | 'question'
+>;
+
+export const MAX_QUESTION_LENGTH = 1000;
+
+export const ownQuerySchema = z.object({
+  sql: z.string().trim().min(1, t('ask.editor.empty')),
+});
+
+const MAX_SHEET_NAME_LENGTH = 60;
+
+export function newRequest(id: string, asking: Asking): AskRequest {
+  return {
+    ...asking,
+    id,
+    createdAt: new Date().toISOString(),
+    proposedQuery: '',
+    originalQuery: null,
+    outline: null,
+    unfitSheets: [],
+    state: 'drafting',
+    failure: null,
+    resultSheetId: null,
+    answerText: null,
+  };
+}
+
+/** The last question of the thread that a follow-up can build on. */
+export function earlierInThread(
+  requests: AskRequest[],
+  { threadId }: Pick<Asking, 'threadId'>,
+): ModelQuestion['earlier'] {
+  const last = requests
+    .filter(request => request.threadId === threadId && request.proposedQuery)
+    .at(-1);
+
+  return last?.originalQuery
+    ? { question: last.question, query: last.originalQuery }
+    : undefined;
+}
+
+/** Each conversation's requests in order, the latest conversation first. */
+export function threadsOf(requests: AskRequest[]): AskRequest[][] {
+  const threads = new Map<string, AskRequest[]>();
+
+  for (const request of [...requests].reverse()) {
+    const later = threads.get(request.threadId) ?? [];
+    threads.set(request.threadId, [request, ...later]);
+  }
+
+  return [...threads.values()];
+}
+
+/** A pivot or summary opens as a sheet of its own, unless something is amiss. */
+export function opensAsSheet(
+  { question, answerText }: AskRequest,
+  answer: Answer,
+): boolean {
+  const isTable = answerText === null && answer.rowCount > 0;
+
+  return (
+    isTable &&
+    !answer.correction &&
+    /\b(pivot|cross-?tab|summar(y|ise|ize))/i.test(question)
+  );
+}
+
+export function sheetNameFor({ question }: AskRequest, siblings: Sheet[]) {
+  const letters = [...question.replace(/\s+/g, ' ').replace(/(.)\?+$/, '$1')];
+  const name =
+    letters.length > MAX_SHEET_NAME_LENGTH
+      ? `${letters.slice(0, MAX_SHEET_NAME_LENGTH).join('').trim()}…`
+      : letters.join('');
+
+  return uniqueName(
+    name,
+    siblings.map(sheet => sheet.name),
+  );
+}

@@ -1,0 +1,78 @@
+import { t } from '../../../i18n';
+import { singular, wordsOf } from '../knowledge/words';
+import { readableName } from '../scope/identifiers';
+import type { ScopeColumn, ScopeTable } from '../scope/Scope';
+import { isAdditive, type Ingredients } from './ingredients';
+
+/** A part of a question, in words and as an output column. */
+export interface Term {
+  words: string;
+  sql: string;
+}
+
+/** `total_amount` reads as `total amount`, and `qSpecies` as `species`. */
+export function spoken(name: string): string {
+  const isAcronym = /^[A-Z]{2,4}$/.test(name) || /^(ip|url)$/.test(name);
+  const words = wordsOf(name.replace(/^[a-z](?=[A-Z][a-z])/, ''));
+
+  return isAcronym ? name.toUpperCase() : words.join(' ') || name;
+}
+
+/** The figure that suits a sheet: amounts add up, and prices do not. */
+export function figureOf(sheet: Ingredients, prefix = ''): Term {
+  const [measure] = sheet.measures;
+
+  // In a log, the rows themselves are what people count.
+  if (!measure || !isAdditive(measure) || sheet.status) {
+    return rowCount(sheet);
+  }
+
+  const name = spoken(measure.name);
+  const words = /\btot(al)?\b/.test(name)
+    ? name
+    : t('ask.suggest.total', { name });
+
+  return named(words, `sum(${prefix}${readableName(measure.name)})`);
+}
+
+export function average(measure: ScopeColumn): Term {
+  return named(
+    t('ask.suggest.average', { name: spoken(measure.name) }),
+    `round(avg(${readableName(measure.name)}), ${measure.sqlType === 'DOUBLE' ? 6 : 2})`,
+  );
+}
+
+/** A sheet called "Street trees" has a number of street trees. */
+export function rowCount({ table, status }: Ingredients): Term {
+  const name = spoken(table.name).replace(/^all /, '');
+  const isPlural =
+    /^([a-z]+ )?[a-z]{3,}$/.test(name) && singular(name) !== name;
+
+  const rows = isPlural ? name : t('ask.suggest.rows');
+  const things = status ? t('ask.suggest.requests') : rows;
+
+  return {
+    ...named(things, 'count(*)'),
+    words: t('ask.suggest.count', { things }),
+  };
+}
+
+export function groupOf(
+  column: ScopeColumn,
+  table: ScopeTable,
+  prefix = '',
+): Term {
+  // In a sheet of customers, "name" means "customer".
+  const words = /^(name|title)$/i.test(column.name)
+    ? singular(spoken(table.name))
+    : spoken(column.name).replace(/^(?!last|full)(.+) name$/, '$1');
+
+  return { words, sql: prefix + readableName(column.name) };
+}
+
+function named(words: string, sql: string): Term {
+  return {
+    words,
+    sql: `${sql} AS ${readableName(words.replaceAll(' ', '_'))}`,
+  };
+}
