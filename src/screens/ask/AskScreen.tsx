@@ -1,0 +1,98 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { IconButton, LockedState, Screen } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { usePlanAllows } from '../../hooks/usePlanAllows';
+import { useRouteParams } from '../../navigation/hooks';
+import { spacing } from '../../theme';
+import { Composer } from './components/Composer';
+import { DisclosureSheet } from './components/DisclosureSheet';
+import { Intro } from './components/Intro';
+import { QueryEditor } from './components/QueryEditor';
+import { ReadingCard } from './components/ReadingCard';
+import { Suggestions } from './components/Suggestions';
+import { Turn } from './components/Turn';
+import { useConversation } from './useConversation';
+
+export function AskScreen() {
+  const { t } = useTranslation();
+  const { queries } = useServices().ask;
+  const conversation = useConversation(useRouteParams<'Ask'>());
+  const isAllowed = usePlanAllows({ feature: 'ask' });
+  const [isWriting, setWriting] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+
+  const { name, turns, scope, scopeSheetIds } = conversation;
+  const latest = turns.at(-1);
+
+  function reveal({ nativeEvent }: LayoutChangeEvent): void {
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
+  }
+
+  async function offerOwn(sql: string): Promise<void> {
+    await queries.check(scopeSheetIds, sql);
+    await conversation.offer(t('ask.editor.ownQuestion'), sql, null);
+  }
+
+  if (!isAllowed) {
+    return (
+      <Screen title={t('ask.title')} subtitle={name}>
+        <LockedState feature="ask" />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('ask.title')}
+      subtitle={name}
+      scrollRef={scroller}
+      actions={
+        <>
+          {latest && (
+            <IconButton
+              icon="message-plus-outline"
+              label={t('ask.newQuestion')}
+              onPress={conversation.restart}
+            />
+          )}
+          <IconButton
+            icon="code-tags"
+            label={t('ask.editor.write')}
+            onPress={() => setWriting(true)}
+          />
+        </>
+      }
+      footer={<Composer conversation={conversation} />}
+    >
+      {!latest && (
+        <Intro
+          headline={t('ask.intro.headline')}
+          message={t('ask.intro.promise')}
+        />
+      )}
+
+      <ReadingCard conversation={conversation} />
+
+      {turns.map(turn => (
+        <View key={turn.id} onLayout={turn === latest ? reveal : undefined}>
+          <Turn request={turn} conversation={conversation} />
+        </View>
+      ))}
+
+      <Suggestions conversation={conversation} />
+
+      {isWriting && (
+        <QueryEditor
+          title={t('ask.editor.write')}
+          sql=""
+          scope={scope.data}
+          onSubmit={offerOwn}
+          onClose={() => setWriting(false)}
+        />
+      )}
+      {latest?.state === 'drafting' && <DisclosureSheet />}
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Banner,
+  Card,
+  Checkbox,
+  Icon,
+  Text,
+  Touchable,
+} from '../../../components';
+import { useServices } from '../../../context/ServicesContext';
+import { useWatched } from '../../../hooks/useWatched';
+import { useAppNavigation } from '../../../navigation/hooks';
+import { makeStyles } from '../../../theme';
+import type { Conversation } from '../useConversation';
+
+/** With more sheets than this, the open list would bury the suggestions. */
+const MAX_OPEN_SHEETS = 4;
+
+/** What a question will draw on: the sheets, and the model. */
+export function ReadingCard({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { sheets, scopeSheetIds, turns, setRead } = conversation;
+
+  const [toggled, setToggled] = useState<boolean>();
+  const isOpen =
+    toggled ?? (turns.length === 0 && sheets.length <= MAX_OPEN_SHEETS);
+
+  const read = sheets.filter(sheet => scopeSheetIds.includes(sheet.id));
+  const notReady = sheets.filter(sheet => sheet.status !== 'ready');
+  const namesOf = (some: typeof sheets) =>
+    some.map(({ name }) => name).join(', ');
+
+  const rows = read.reduce((sum, sheet) => sum + sheet.rowCount, 0);
+  const summary =
+    isOpen || read.length > MAX_OPEN_SHEETS || read.length === 0
+      ? `${t('common.sheets', { count: read.length })} · ${t('common.rows', { count: rows })}`
+      : namesOf(read);
+
+  return (
+    <>
+      <Card flush>
+        <Touchable
+          aria-expanded={isOpen}
+          style={styles.line}
+          onPress={() => setToggled(!isOpen)}
+        >
+          <Text variant="captionStrong">{t('ask.reading.label')}</Text>
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.value}
+          >
+            {summary}
+          </Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+        </Touchable>
+
+        {isOpen && (
+          <View style={styles.sheets}>
+            {sheets.map(({ id, name, status, rowCount }) => (
+              <Checkbox
+                key={id}
+                label={name}
+                checked={scopeSheetIds.includes(id)}
+                disabled={status !== 'ready'}
+                onChange={checked => setRead(id, checked)}
+                trailing={
+                  <Text variant="caption" tone="secondary">
+                    {status === 'ready'
+                      ? t('common.rows', { count: rowCount })
+                      : t(`ask.reading.${status}`)}
+                  </Text>
+                }
+              />
+            ))}
+          </View>
+        )}
+
+        <ModelLine />
+      </Card>
+
+      {notReady.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('ask.reading.notReady', { names: namesOf(notReady) })}
+        />
+      )}
+      {read.length === 0 && <Banner message={t('ask.reading.empty')} />}
+    </>
+  );
+}
+
+function ModelLine() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { models, ports } = useServices();
+  const { kind, modelName } = useWatched(models.config);
+
+  const names = {
+    system: ports.models.system.name,
+    downloaded: ports.models.downloadable.name,
+    server: modelName ?? t('models.kind.server'),
+  };
+
+  return (
+    <Touchable
+      accessibilityHint={t('models.title')}
+      style={[styles.line, styles.divided]}
+      onPress={() => navigation.navigate('ModelSettings')}
+    >
+      <Text variant="captionStrong">{t('ask.reading.model')}</Text>
+      <Text
+        variant="caption"
+        tone="secondary"
+        numberOfLines={1}
+        style={styles.value}
+      >
+        {names[kind]}
+      </Text>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.target,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.gap,
+  },
+  divided: { borderTopWidth: 1, borderColor: colors.border },
+  value: { flex: 1 },
+  sheets: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+}));
