@@ -27,15 +27,19 @@ async function addFiles(zip: ZipFile, folder: string, signal?: AbortSignal) {
     const found = await stat(path);
 
     if (found.isFile()) {
-      zip.addReadStreamLazy(
-        name,
-        { size: found.size, compressionLevel: constants.Z_BEST_SPEED },
-        give =>
-          give(
-            null,
-            createReadStream(path, { highWaterMark: READ_BYTES, signal }),
-          ),
-      );
+      const options = {
+        size: found.size,
+        compressionLevel: constants.Z_BEST_SPEED,
+      };
+
+      zip.addReadStreamLazy(name, options, give => {
+        const input = createReadStream(path, {
+          highWaterMark: READ_BYTES,
+          signal,
+        });
+        input.on('error', error => zip.emit('error', error));
+        give(null, input);
+      });
     }
   }
 

@@ -49,11 +49,9 @@ type Deps = Foundation & { overlays: Overlays; sheets: Sheets };
 
 /** Writes a sheet, with its edits, to a file that can then be saved or shared. */
 export class Exporter {
-  private latest: ExportedFile | null = null;
-
   constructor(private readonly deps: Deps) {}
 
-  /** The file is whole or absent. It stays until it is discarded or another is written. */
+  /** The file is whole or absent. It stays until it is discarded or the app restarts. */
   async write(
     request: ExportRequest,
     options: ExportOptions = {},
@@ -64,10 +62,6 @@ export class Exporter {
       throw new UserError(t(`export.notReady.${status}`));
     }
 
-    if (this.latest) {
-      await this.discard(this.latest);
-    }
-
     const { format } = request;
     const path = paths.newScratch(`.${format}`);
 
@@ -75,8 +69,8 @@ export class Exporter {
       const rowCount = await this.writeTo(path, request, options);
       const { mimeType } = FORMATS[format];
 
-      this.latest = { path, name: fileName(name, format), mimeType, rowCount };
-      return this.latest;
+      throwIfCancelled(options.signal);
+      return { path, name: fileName(name, format), mimeType, rowCount };
     } catch (error) {
       await ports.files.remove(path);
       throwIfCancelled(options.signal);

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { throwIfCancelled } from '../../core/common/cancellation';
 import { Cancelled } from '../../core/common/errors';
 import type {
   ExportedFile,
@@ -46,14 +45,11 @@ export function useExport(
     const file =
       kept.current ??
       (await exporter.write(request, { signal, onProgress: setStatus }));
-    throwIfCancelled(signal);
 
     kept.current = file;
     setStatus({ stage: 'handingOver', fraction: 1 });
 
     if (await ports.documents[action](file)) {
-      // An app may read a shared file long after the share sheet has closed.
-      kept.current = action === 'share' ? null : file;
       onDone(file);
     }
   }

@@ -87,6 +87,9 @@ async function findStart(
   if (!/^[{[]/.test(text)) {
     throw new UserError(t('formats.json.broken', { line: whole.firstLine }));
   }
+  if (/^(\[\s*\]|\{\s*\})\s*$/.test(text)) {
+    throw new UserError(t('formats.json.empty'));
+  }
   return { whole, text };
 }
 

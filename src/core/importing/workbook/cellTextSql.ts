@@ -76,7 +76,7 @@ function momentSql(kind: NumberStyle, is1904: boolean): string {
   return `CASE
     WHEN NOT (${SERIAL} >= 0 AND ${SERIAL} < ${end}) THEN ${NUMBER}
     WHEN ${!hasDayZero} AND ${SERIAL} < 1 THEN ${DURATION}
-    WHEN ${!is1904} AND floor(${SERIAL}) = 60 THEN '1900-02-29'
+    WHEN ${!is1904} AND floor(${SERIAL}) = 60 THEN '1900-02-29 ' || CAST(${moment} AS TIME)
     WHEN ${kind === 'date'} AND ${MILLISECONDS} % ${DAY_MS} = 0 THEN CAST(CAST(${moment} AS DATE) AS VARCHAR)
     ELSE CAST(${moment} AS VARCHAR) END`;
 }

@@ -1,4 +1,3 @@
-import type { Cut } from '../../../ports/ByteMover';
 import type {
   ReadOptions,
   SourceRange,
@@ -8,23 +7,34 @@ import { findHeader } from '../findHeader';
 import type { ImportTools } from '../Format';
 import { MAX_RECORD_BYTES } from '../limits';
 import type { Segment } from '../sources/Segment';
-import { withTabRows, type Workbook } from './tabRows';
+import {
+  rowNumbersSql,
+  withTabRows,
+  type Lines,
+  type Workbook,
+} from './tabRows';
 import { damagedWorkbook } from './WorkbookParts';
-import { hasFinished, xmlMachine } from './xmlMachine';
+import { xmlMachine } from './xmlMachine';
 
 /** One tab, and where its table lies in it. */
 export interface Tab extends Segment {
   workbook: Workbook;
-  /** As Excel numbers its rows. */
+  /** Lines count the rows that are saved, which leaves out most blank ones. */
   firstDataLine: number;
   firstColumn: number;
   /** From `firstColumn` on. */
   names: string[];
 }
 
-type Cell = [line: number, column: number, text: string];
+interface Row {
+  line: number;
+  /** As Excel shows it. */
+  number: number;
+  /** By column, with holes for blanks. */
+  cells: string[];
+}
 
-const HEAD_BYTES = 500_000;
+const HEAD_BYTES = 200_000;
 const HEAD_ROWS = 100;
 const LONGEST_NAME = 1000;
 
@@ -36,55 +46,72 @@ export async function surveyTab(
   { headerRow: chosen }: ReadOptions,
 ): Promise<Omit<TablePlan<Tab>, 'name'> | null> {
   const segment: Segment = { range, encoding: 'utf-8', skip: 0, firstLine: 1 };
-  const cells = await firstCells(segment, chosen || 1, workbook, tools);
-  if (cells.length === 0 && !chosen) {
+  const rows = await firstRows(segment, chosen ?? 0, workbook, tools);
+  if (rows.length === 0 && !chosen) {
     return null;
   }
 
-  // The table may start far from A1, so rows count from the first that is filled.
-  const above = (chosen || cells[0][0]) - 1;
-  const left = span(cells).first;
-  const header = findHeader(rowsOf(cells, above, left), chosen && 1);
+  const { headerRow, start } =
+    chosen === undefined
+      ? findTable(rows)
+      : { headerRow: chosen, start: chosen };
+  const table = rows.filter(row => row.number >= start);
+  const header = table.find(row => row.number === headerRow);
+  const firstDataLine = header
+    ? header.line + 1
+    : (table[0]?.line ?? Number.MAX_SAFE_INTEGER);
 
-  const headerRow = header.headerRow && above + header.headerRow;
-  const firstDataLine = above + header.firstDataRow + 1;
-  const { first, count } = span(
-    cells.filter(([line]) => line >= (headerRow || firstDataLine)),
+  const firstColumn = leftEdge(table);
+  const width = Math.max(
+    0,
+    ...table.map(({ cells }) => cells.length - firstColumn),
   );
   const names = Array.from(
-    { length: count },
-    (_, at) => header.names[first - left + at] ?? '',
+    { length: width },
+    (_, at) => header?.cells[firstColumn + at] ?? '',
   );
 
   return {
-    settings: {
-      ...segment,
-      workbook,
-      firstDataLine,
-      firstColumn: first,
-      names,
-    },
+    settings: { ...segment, workbook, firstDataLine, firstColumn, names },
     detected: { headerRow },
   };
 }
 
-export function checkTabEnd({ stop, state }: Cut): void {
-  if (stop === 'end' && !hasFinished(state)) {
-    throw damagedWorkbook();
-  }
+/** The numbers of the header row, or 0, and of the table's first row. */
+function findTable(rows: Row[]) {
+  // The table may lie far from A1, so each gap counts as one blank row.
+  const spaced = rows.flatMap((row, at) =>
+    at > 0 && row.number > rows[at - 1].number + 1
+      ? [{ ...row, cells: [] }, row]
+      : [row],
+  );
+  const left = leftEdge(rows);
+  const { headerRow, firstDataRow } = findHeader(
+    spaced.map(({ cells }) => [...cells].slice(left)),
+  );
+
+  const start = spaced[headerRow ? headerRow - 1 : firstDataRow].number;
+  return { headerRow: headerRow && start, start };
 }
 
-/** The filled cells of the first rows that have any, from `fromLine` on. */
-async function firstCells(
+function leftEdge(rows: Row[]): number {
+  return rows.length > 0
+    ? Math.min(...rows.map(({ cells }) => cells.findIndex(Boolean)))
+    : 0;
+}
+
+/** The first rows that hold anything, from Excel's row `from` on. */
+async function firstRows(
   segment: Segment,
-  fromLine: number,
+  from: number,
   workbook: Workbook,
   tools: ImportTools,
-): Promise<Cell[]> {
-  const { database, signal, sources } = tools;
-  const stream = await sources.openStream({
+): Promise<Row[]> {
+  const { table } = xmlMachine();
+  const stream = await tools.sources.openStream({
     ...segment,
-    table: xmlMachine().table,
+    encoding: 'utf-8-repaired',
+    table,
   });
   const path = tools.newScratch();
   let firstLine = 1;
@@ -100,22 +127,15 @@ async function firstCells(
         throw damagedWorkbook();
       }
 
-      const cells = await withTabRows(
+      const rows = await rowsIn(
         { path, cut, firstLine },
-        fromLine,
+        from,
         workbook,
         tools,
-        ({ cellsSql }) =>
-          database.rows<Cell>(
-            `SELECT line, col, left(text, ${LONGEST_NAME}) FROM (${cellsSql}) WHERE text IS NOT NULL
-          QUALIFY line < min(line) OVER () + ${HEAD_ROWS} ORDER BY line, col`,
-            { lane: 'chunk', signal },
-          ),
       );
-      if (cells.length > 0 || cut.stop === 'end') {
-        return cells;
+      if (rows.length > 0 || cut.stop === 'end') {
+        return rows;
       }
-
       firstLine += cut.records;
     }
   } finally {
@@ -123,29 +143,27 @@ async function firstCells(
   }
 }
 
-function span(cells: Cell[]) {
-  const columns = [...new Set(cells.map(([, column]) => column))];
-  const first = columns.length > 0 ? Math.min(...columns) : 0;
+async function rowsIn(
+  lines: Lines,
+  from: number,
+  workbook: Workbook,
+  tools: ImportTools,
+): Promise<Row[]> {
+  const cells = await withTabRows(lines, 0, workbook, tools, ({ cellsSql }) =>
+    tools.database.rows<[number, number, number, string]>(
+      `SELECT line, number, col, left(text, ${LONGEST_NAME})
+      FROM (${cellsSql}) JOIN (${rowNumbersSql(lines)}) USING (line)
+      WHERE text IS NOT NULL AND number >= ${from}
+      QUALIFY dense_rank() OVER (ORDER BY line) <= ${HEAD_ROWS} ORDER BY line`,
+      { lane: 'chunk', signal: tools.signal },
+    ),
+  );
 
-  return { first, count: Math.max(-1, ...columns) - first + 1 };
-}
-
-function rowsOf(
-  cells: Cell[],
-  above: number,
-  left: number,
-): (string | null)[][] {
-  const rows: (string | null)[][] = [];
-  const width = span(cells).count;
-
-  for (const [line, column, text] of cells.filter(
-    cell => cell[0] <= above + HEAD_ROWS,
-  )) {
-    while (rows.length < line - above) {
-      rows.push(new Array(width).fill(null));
-    }
-    rows[line - above - 1][column - left] = text;
+  const rows = new Map<number, Row>();
+  for (const [line, number, column, text] of cells) {
+    const row = rows.get(line) ?? { line, number, cells: [] };
+    row.cells[column] = text;
+    rows.set(line, row);
   }
-
-  return rows;
+  return [...rows.values()];
 }

@@ -19,15 +19,15 @@ export interface Workbook {
 }
 
 export interface TabRows {
-  /** A SELECT of the filled cells: `line` (Excel's row number), `col` from 0, and `text`. */
+  /** A SELECT of the filled cells: `line`, which counts saved rows, `col` from 0, and `text`. */
   cellsSql: string;
   /** The columns that hold a cell, in order. */
   columns: number[];
 }
 
-type Lines = Pick<Piece, 'path' | 'cut' | 'firstLine'>;
+export type Lines = Pick<Piece, 'path' | 'cut' | 'firstLine'>;
 
-/** Lends `work` the cells of a piece, from row `firstLine` of the tab on. */
+/** Lends `work` the cells of a piece, from line `firstLine` of the tab on. */
 export async function withTabRows<T>(
   piece: Lines,
   firstLine: number,
@@ -49,6 +49,15 @@ export async function withTabRows<T>(
   }
 }
 
+/** Excel's `number` for each `line`. A row that names none follows the row before it. */
+export function rowNumbersSql({ path, cut, firstLine }: Lines): string {
+  return `
+    SELECT line, line + coalesce(max(named - line) OVER (ORDER BY line), 0) AS number FROM (
+      SELECT ${firstLine} + row_number() OVER () - 1 AS line,
+        TRY_CAST(split_part(written, ${sqlText(MARKS.cell)}, 1) AS INTEGER) AS named
+      FROM ${readLinesSql(path, cut.bytes)} AS lines(written))`;
+}
+
 /** Where a cell has both a value and inline text, the text comes last and counts. */
 function savedCellsSql(
   { path, cut, firstLine }: Lines,
@@ -61,7 +70,7 @@ function savedCellsSql(
         string_split(unnest(cells), ${sqlText(MARKS.value)}) AS parts
       FROM (
         SELECT string_split(written, ${sqlText(MARKS.cell)}) AS cells,
-          coalesce(TRY_CAST(cells[1] AS INTEGER), ${firstLine} + row_number() OVER () - 1)::INTEGER AS line
+          (${firstLine} + row_number() OVER () - 1)::INTEGER AS line
         FROM ${readLinesSql(path, cut.bytes)} AS lines(written)))
     WHERE position >= 0 AND line >= ${wantedLine}`;
 }

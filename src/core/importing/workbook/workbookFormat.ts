@@ -6,10 +6,11 @@ import { hasSignature, isZip } from '../archives/signatures';
 import type { Format, ImportTools, Input } from '../Format';
 import type { SegmentRules } from '../sources/Segment';
 import { SegmentReader } from '../sources/SegmentReader';
-import { checkTabEnd, type Tab } from './surveyTab';
+import type { Tab } from './surveyTab';
 import { surveyWorkbook } from './surveyWorkbook';
 import { withTabRows, type TabRows } from './tabRows';
-import { xmlMachine } from './xmlMachine';
+import { damagedWorkbook } from './WorkbookParts';
+import { hasFinished, xmlMachine } from './xmlMachine';
 
 /** The container of an old workbook, and of a new one that has a password. */
 const COMPOUND_FILE = '\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1';
@@ -39,7 +40,12 @@ function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
   return {
     table: () => xmlMachine().table,
     countLines: cut => cut.records,
-    check: ({ cut }) => checkTabEnd(cut),
+
+    check({ cut }) {
+      if (cut.stop === 'end' && !hasFinished(cut.state)) {
+        throw damagedWorkbook();
+      }
+    },
 
     async convert([piece], write) {
       await withTabRows(piece, tab.firstDataLine, tab.workbook, tools, rows =>
