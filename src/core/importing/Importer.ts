@@ -223,7 +223,10 @@ export class Importer {
             signal: build.signal,
           })));
 
-      build.writer.judge.choose(column, reading ?? undefined);
+      build.writer.judge.note(column, {
+        chosen: reading ?? undefined,
+        isSpelled: true,
+      });
       await build.settle();
       await build.publish(null);
     });

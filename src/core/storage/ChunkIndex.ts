@@ -79,13 +79,7 @@ export class ChunkIndex {
 
   /** Drops every row. The files go first, since the disk may be full. */
   async clear(sheetId: string, fields: Partial<Sheet>): Promise<void> {
-    const { chunks, folder } = await this.read(sheetId);
-
-    await Promise.all(
-      chunks.map(({ fileName }) =>
-        this.deps.ports.files.remove(`${folder}/${fileName}`),
-      ),
-    );
+    await this.sweep(sheetId, []);
     await this.commit(sheetId, [], fields);
   }
 
@@ -116,20 +110,22 @@ export class ChunkIndex {
 
   /** A kill can leave files that the index never gained, or no longer has. */
   private async loadAndSweep(sheetId: string): Promise<Chunk[]> {
-    const { files, store } = this.deps.ports;
-    const folder = this.deps.paths.sheet(sheetId);
-    const [chunks, names] = await Promise.all([
-      store.list('chunks', { sheetId }),
-      files.list(folder),
-    ]);
+    const chunks = await this.deps.ports.store.list('chunks', { sheetId });
 
-    const indexed = new Set(chunks.map(chunk => chunk.fileName));
+    await this.sweep(sheetId, chunks);
+    return chunks;
+  }
+
+  private async sweep(sheetId: string, kept: readonly Chunk[]): Promise<void> {
+    const { files } = this.deps.ports;
+    const folder = this.deps.paths.sheet(sheetId);
+    const indexed = new Set(kept.map(chunk => chunk.fileName));
+
+    const names = await files.list(folder);
     const strays = names.filter(
       name => isChunkFileName(name) && !indexed.has(name),
     );
     await Promise.all(strays.map(name => files.remove(`${folder}/${name}`)));
-
-    return chunks;
   }
 
   private async removeNow(timer: ReturnType<typeof setTimeout>): Promise<void> {
@@ -161,11 +157,9 @@ function indexChanges(
 
   return [
     ...changed.map((record): Change => ({ put: 'chunks', record })),
-    ...before
-      .slice(after.length)
-      .map(({ sheetId, index }): Change => ({
-        remove: 'chunks',
-        where: { sheetId, index },
-      })),
+    ...before.slice(after.length).map(({ sheetId, index }): Change => ({
+      remove: 'chunks',
+      where: { sheetId, index },
+    })),
   ];
 }

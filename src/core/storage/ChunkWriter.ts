@@ -1,23 +1,24 @@
-import type { Files } from '../../ports/Files';
-import type { Chunk, Reading } from '../../ports/records/sheet';
 import type { EngineValue } from '../../ports/Engine';
+import type { Files } from '../../ports/Files';
+import type { Chunk } from '../../ports/records/sheet';
 import type { Database } from '../engine/Database';
 import { sqlText } from '../engine/sql';
-import type { CellColumn, Cells } from './Cells';
-import {
-  chunkCopy,
-  newChunkFileName,
-  readFilesSql,
-  writeFileSql,
-} from './chunkFiles';
-import { layoutOf } from './layouts';
-import { FLAG, spellingOf, valueOf } from './rowColumns';
+import type { Cells } from './Cells';
+import { newChunkFileName, readFilesSql, writeFileSql } from './chunkFiles';
+import { layoutOf, slotsOf } from './layouts';
+import { FLAG, LINE, valueOf } from './rowColumns';
 import { storedTextSql } from './storedCellSql';
-import { storedRowsSql } from './storedRowsSql';
-import { typedRowsSql } from './typedRowsSql';
+import {
+  isSurprise,
+  surprisesSql,
+  typedRowsSql,
+  type Expectation,
+  type PlacedCells,
+} from './typedRowsSql';
 import { takeCensus } from './typing/census';
-import { columnReadAs, type ColumnJudge } from './typing/ColumnJudge';
-import { tellsTypeSql } from './typing/valueSql';
+import type { ColumnJudge } from './typing/ColumnJudge';
+import { sqlTypeOf } from './typing/readings';
+import { valueSql } from './typing/valueSql';
 import { remainingNotations, tellingPattern } from './typing/verdict';
 
 export type ChunkFile = Pick<
@@ -25,16 +26,27 @@ export type ChunkFile = Pick<
   'fileName' | 'rowCount' | 'flaggedCount' | 'layout'
 >;
 
+/** Sees a chunk stored as plain text, while its types are still being judged. */
+export type DraftListener = (draft: ChunkFile) => Promise<void>;
+
 interface Deps {
   database: Database;
   files: Files;
   folder: string;
-  signal?: AbortSignal;
+  signal: AbortSignal;
 }
 
+const COLUMNS_AT_ONCE = 1200;
+
+const AS_TEXT: Expectation = {
+  reading: 'text',
+  isSpelled: false,
+  isJudged: false,
+};
+
 /**
- * Writes chunk files in one pass, by the types known so far. A cell that does
- * not fit keeps its text, and only such cells make the judge look again.
+ * Writes a chunk in one pass, by the types known so far. When a cell does not
+ * fit them, the chunk is stored as text, judged, and written again from that.
  */
 export class ChunkWriter {
   /** Every file begun, so that those left unused can be removed. */
@@ -46,129 +58,154 @@ export class ChunkWriter {
   ) {}
 
   /** New columns are admitted before this returns, so calls fix their order. */
-  write(cells: Cells): Promise<ChunkFile> {
-    const placed: CellColumn[] = [];
+  async write(cells: Cells, onDraft?: DraftListener): Promise<ChunkFile> {
+    const placed: PlacedCells = { ...cells, columns: [] };
     for (const column of cells.columns) {
-      placed[this.judge.admit(column)] = column;
+      placed.columns[this.judge.admit(column)] = column;
     }
 
-    const readings = this.judge.readings();
-    return this.store(readings, path =>
-      writeFileSql(typedRowsSql(cells, placed, readings), path),
+    const expected = this.judge.expectations();
+    const typed =
+      !this.judge.knowsNothing() &&
+      (await this.storeIfFitting(placed, expected));
+    if (typed) {
+      return this.finish(typed);
+    }
+
+    const draft = await this.store(
+      placed,
+      expected.map(slot => (slot.isJudged ? AS_TEXT : slot)),
     );
+    await onDraft?.(draft);
+    await this.judgeSurprises(draft);
+
+    const file = await this.rewrite(draft);
+    if (!onDraft) {
+      await this.deps.files.remove(this.pathOf(draft));
+    }
+    return file;
   }
 
-  /** A copy of a chunk, stored by the types known now. */
-  rewrite(chunk: Chunk): Promise<ChunkFile> {
-    const readings = this.judge.readings();
-    const columns = readings.map((reading, index) =>
-      columnReadAs(index, reading),
-    );
-    const rows = storedRowsSql({
-      sheet: { columns },
-      chunks: [chunk],
-      folder: this.deps.folder,
-    });
+  /** A copy of a chunk, stored by types that fit all of its cells. */
+  async rewrite(source: ChunkFile): Promise<ChunkFile> {
+    for (;;) {
+      const typed = await this.storeIfFitting(
+        this.cellsOf(source),
+        this.judge.expectations(),
+      );
+      if (typed) {
+        return this.finish(typed);
+      }
 
-    return this.store(readings, path => chunkCopy(rows, columns, path).sql);
+      await this.judgeSurprises(source);
+    }
+  }
+
+  /** The engine's memory for a chunk grows with its columns. */
+  chunksAtOnce(cores: number): number {
+    const fitting = Math.floor(COLUMNS_AT_ONCE / this.judge.evidence.length);
+    return Math.max(1, Math.min(cores, fitting));
+  }
+
+  pathOf({ fileName }: { fileName: string }): string {
+    return `${this.deps.folder}/${fileName}`;
+  }
+
+  private storeIfFitting(
+    cells: PlacedCells,
+    expected: Expectation[],
+  ): Promise<ChunkFile | null> {
+    return this.store(cells, expected).catch(error =>
+      isSurprise(error) ? null : Promise.reject(error),
+    );
   }
 
   private async store(
-    readings: Reading[],
-    copySql: (path: string) => string,
+    cells: PlacedCells,
+    expected: Expectation[],
   ): Promise<ChunkFile> {
     const fileName = newChunkFileName();
-    const path = `${this.deps.folder}/${fileName}`;
+    const path = this.pathOf({ fileName });
 
     this.fileNames.push(fileName);
-    const [[rowCount]] = await this.rows<[number]>(copySql(path));
+    const [rowCount] = await this.row<[number]>(
+      writeFileSql(typedRowsSql(cells, expected), path, expected.length),
+    );
+    const [flaggedCount] = cells.flag
+      ? await this.row<[number]>(
+          `SELECT count(${FLAG}) FROM ${readFilesSql([path])}`,
+        )
+      : [0];
 
-    const filled = await this.countFilled(path);
-    const surprising = await this.findSurprises(path, readings, filled);
+    return { fileName, rowCount, flaggedCount, layout: layoutOf(expected) };
+  }
+
+  private async finish(file: ChunkFile): Promise<ChunkFile> {
     await Promise.all([
-      this.examine(path, readings, surprising),
-      this.deps.files.sync(path),
+      this.judgeRivals(file),
+      this.deps.files.sync(this.pathOf(file)),
     ]);
-
-    const stored = readings.map((reading, index) =>
-      reading === 'blank' && surprising.has(index) ? 'text' : reading,
-    );
-    return {
-      fileName,
-      rowCount,
-      flaggedCount: filled.get(FLAG) ?? 0,
-      layout: layoutOf(stored),
-    };
+    return file;
   }
 
-  /** How many cells each stored column holds, from the file's footer alone. */
-  private async countFilled(path: string): Promise<Map<string, number>> {
-    return new Map(
-      await this.rows<[string, number]>(`
-        SELECT path_in_schema, sum(num_values - coalesce(stats_null_count, 0))::DOUBLE AS filled
-        FROM parquet_metadata(${sqlText(path)}) GROUP BY ALL HAVING filled > 0`),
+  /** First the types give way, then spellings are kept, and last a column is text. */
+  private async judgeSurprises(file: ChunkFile): Promise<void> {
+    const surprising = await this.findSurprises(
+      file,
+      this.judge.expectations(),
     );
+    await this.examine(file, surprising);
+
+    const expected = this.judge
+      .expectations()
+      .map((slot, index) => (surprising.includes(index) ? slot : AS_TEXT));
+
+    for (const index of await this.findSurprises(file, expected)) {
+      this.judge.note(
+        index,
+        expected[index].isSpelled ? { fits: {} } : { isSpelled: true },
+      );
+    }
   }
 
-  /** The columns with a cell that could change their verdict. */
   private async findSurprises(
-    path: string,
-    readings: Reading[],
-    filled: Map<string, number>,
-  ): Promise<Set<number>> {
-    const tests = readings.flatMap((reading, index) =>
-      this.surpriseTests(index, reading, filled).map(test => ({ index, test })),
-    );
-    if (tests.length === 0) {
-      return new Set();
-    }
-
-    const [found] = await this.rows(
-      `SELECT ${tests.map(({ test }) => `bool_or(${test})`).join(', ')} FROM ${readFilesSql([path])}`,
-    );
-    return new Set(
-      tests.filter((_, at) => found[at]).map(({ index }) => index),
-    );
+    file: ChunkFile,
+    expected: Expectation[],
+  ): Promise<number[]> {
+    const found = await this.row(surprisesSql(this.cellsOf(file), expected));
+    return [...expected.keys()].filter(index => found[index]);
   }
 
-  private surpriseTests(
-    index: number,
-    reading: Reading,
-    filled: Map<string, number>,
-  ): string[] {
-    const evidence = this.judge.evidence[index];
-    const [v, s] = [valueOf(index), spellingOf(index)];
+  /** A cell that fits can still decide between day first and month first. */
+  private async judgeRivals(file: ChunkFile): Promise<void> {
+    const tests = slotsOf(file).flatMap((slot, index) => {
+      const pattern = tellingPattern(this.judge.evidence[index]);
+      const text = storedTextSql(index, slot);
 
-    if (evidence.chosen || evidence.given || reading === 'text') {
-      return [];
+      return pattern
+        ? {
+            index,
+            sql: `bool_or(regexp_matches(${text}, ${sqlText(pattern)}))`,
+          }
+        : [];
+    });
+
+    if (tests.length > 0) {
+      const found = await this.row(
+        `SELECT ${tests.map(({ sql }) => sql).join(', ')} FROM ${this.cellsOf(file).from}`,
+      );
+      await this.examine(
+        file,
+        tests.filter((_, at) => found[at]).map(({ index }) => index),
+      );
     }
-    if (reading === 'blank') {
-      return filled.has(v) ? [`${tellsTypeSql(v)}`] : [];
-    }
-
-    const telling = tellingPattern(evidence);
-    const isMisfit = `CASE WHEN ${v} IS NULL THEN ${tellsTypeSql(s)} END`;
-
-    return [
-      ...(filled.has(s) ? [isMisfit] : []),
-      ...(telling
-        ? [
-            `regexp_matches(${storedTextSql(index, reading)}, ${sqlText(telling)})`,
-          ]
-        : []),
-    ];
   }
 
-  private async examine(
-    path: string,
-    readings: Reading[],
-    columns: Set<number>,
-  ): Promise<void> {
+  private async examine(file: ChunkFile, columns: number[]): Promise<void> {
     const { database, signal } = this.deps;
+    const slots = slotsOf(file);
     const notations = new Set(
-      [...columns].flatMap(index =>
-        remainingNotations(this.judge.evidence[index]),
-      ),
+      columns.flatMap(index => remainingNotations(this.judge.evidence[index])),
     );
     if (notations.size === 0) {
       return;
@@ -177,10 +214,10 @@ export class ChunkWriter {
     const censuses = await takeCensus(
       database,
       {
-        from: readFilesSql([path]),
-        texts: [...columns].map(index => [
+        from: this.cellsOf(file).from,
+        texts: columns.map(index => [
           index,
-          storedTextSql(index, readings[index]),
+          storedTextSql(index, slots[index]),
         ]),
         notations: [...notations],
       },
@@ -189,10 +226,25 @@ export class ChunkWriter {
     censuses.forEach(census => this.judge.weigh(census));
   }
 
-  private rows<Row extends EngineValue[]>(sql: string): Promise<Row[]> {
-    return this.deps.database.rows<Row>(sql, {
-      lane: 'chunk',
-      signal: this.deps.signal,
+  private cellsOf(file: ChunkFile): PlacedCells {
+    const columns = slotsOf(file).map((slot, index) => {
+      const { given = 'text' } = this.judge.evidence[index];
+      const text = storedTextSql(index, slot);
+      const sql =
+        given === slot.reading ? valueOf(index) : valueSql(text, given);
+
+      return { text, value: { sql, sqlType: sqlTypeOf(given) } };
     });
+
+    return {
+      from: readFilesSql([this.pathOf(file)]),
+      columns,
+      ...(file.flaggedCount > 0 && { flag: FLAG, line: LINE }),
+    };
+  }
+
+  private async row<Row extends EngineValue[]>(sql: string): Promise<Row> {
+    const { database, signal } = this.deps;
+    return (await database.rows<Row>(sql, { lane: 'chunk', signal }))[0];
   }
 }

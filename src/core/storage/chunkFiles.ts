@@ -8,6 +8,10 @@ import { readingOf } from './typing/readings';
 /** Fetching one row inflates its whole group. */
 export const ROWS_PER_GROUP = 16_384;
 
+const DICTIONARY_ENTRIES = 2048;
+const ALL_DICTIONARY_ENTRIES = 100_000;
+const BYTES_PER_ENTRY = 100;
+
 const PREFIX = 'chunk-';
 
 /** A name is never used twice, since the engine caches what it read by name. */
@@ -23,9 +27,21 @@ export function readFilesSql(paths: readonly string[]): string {
   return `read_parquet(${sqlTextList(paths)}, hive_partitioning = false)`;
 }
 
-export function writeFileSql(select: string, path: string): string {
-  return `COPY (${select}) TO ${sqlText(path)}
-    (FORMAT parquet, COMPRESSION lz4_raw, ROW_GROUP_SIZE ${ROWS_PER_GROUP})`;
+export function writeFileSql(
+  select: string,
+  path: string,
+  columnCount: number,
+): string {
+  // The writer sets a whole dictionary aside for each column, needed or not.
+  const entries = Math.min(
+    DICTIONARY_ENTRIES,
+    Math.ceil(ALL_DICTIONARY_ENTRIES / columnCount),
+  );
+
+  return `COPY (${select}) TO ${sqlText(path)} (FORMAT parquet, PARQUET_VERSION v2,
+    COMPRESSION lz4_raw, ROW_GROUP_SIZE ${ROWS_PER_GROUP}, WRITE_BLOOM_FILTER false,
+    DICTIONARY_SIZE_LIMIT ${entries},
+    STRING_DICTIONARY_PAGE_SIZE_LIMIT ${entries * BYTES_PER_ENTRY})`;
 }
 
 /** Stores a query that has the `rowColumns` as a chunk, judging no types. */
@@ -34,17 +50,19 @@ export function chunkCopy(
   columns: readonly Column[],
   path: string,
 ) {
+  const slots = columns.map(column => ({
+    reading: readingOf(column),
+    isSpelled: column.sqlType !== 'VARCHAR',
+  }));
   const stored = columns.flatMap(({ index, sqlType }) =>
     sqlType === 'VARCHAR'
       ? [valueOf(index)]
       : [valueOf(index), spellingOf(index)],
   );
+  const select = `SELECT ${[FLAG, LINE, ...stored].join(', ')} FROM (${rowsSql})`;
 
   return {
-    sql: writeFileSql(
-      `SELECT ${[FLAG, LINE, ...stored].join(', ')} FROM (${rowsSql})`,
-      path,
-    ),
-    layout: layoutOf(columns.map(readingOf)),
+    sql: writeFileSql(select, path, columns.length),
+    layout: layoutOf(slots),
   };
 }

@@ -1,4 +1,5 @@
-import type { Column, Reading } from '../../ports/records/sheet';
+import type { Column } from '../../ports/records/sheet';
+import type { Slot } from './layouts';
 import { spellingOf, textOf, valueOf } from './rowColumns';
 import {
   columnTypeOf,
@@ -11,66 +12,60 @@ import { spellingSql, valueSql } from './typing/valueSql';
 
 const NO_TEXT = 'NULL::VARCHAR';
 
-/** A chunk file's cell as it was written. Text has no spelling beside it. */
-export function storedTextSql(index: number, stored: Reading): string {
-  return sqlTypeOf(stored) === 'VARCHAR'
-    ? valueOf(index)
-    : `coalesce(${spellingOf(index)}, CAST(${valueOf(index)} AS VARCHAR))`;
+/** A chunk file's cell as it was written. */
+export function storedTextSql(
+  index: number,
+  { reading, isSpelled }: Slot,
+): string {
+  if (sqlTypeOf(reading) === 'VARCHAR') {
+    return valueOf(index);
+  }
+
+  const printed = `CAST(${valueOf(index)} AS VARCHAR)`;
+  return isSpelled ? `coalesce(${spellingOf(index)}, ${printed})` : printed;
 }
 
-/** A column's three `rowColumns`, from files that store it by `stored`. */
-export function storedCellSql(
-  column: Column,
-  stored: Reading | undefined,
-): string {
+/** A column's three `rowColumns`, from files that store it in `slot`. */
+export function storedCellSql(column: Column, slot: Slot | undefined): string {
   const { index } = column;
-  const [value, spelling] = valueAndSpelling(column, stored);
-  const text = stored ? storedTextSql(index, stored) : NO_TEXT;
+  const text = slot ? storedTextSql(index, slot) : NO_TEXT;
+  const [value, spelling] = valueAndSpelling(column, slot, text);
 
   return `${value} AS ${valueOf(index)}, ${text} AS ${textOf(index)}, ${spelling} AS ${spellingOf(index)}`;
 }
 
 function valueAndSpelling(
   column: Column,
-  stored: Reading | undefined,
+  slot: Slot | undefined,
+  text: string,
 ): [string, string] {
   const { index, sqlType } = column;
-  if (!stored) {
-    return [`NULL::${sqlType}`, NO_TEXT];
-  }
 
-  const text = storedTextSql(index, stored);
   if (sqlType === 'VARCHAR') {
     return [text, NO_TEXT];
   }
-  if (stored === 'blank') {
+  if (!slot || slot.reading === 'blank') {
     return [`NULL::${sqlType}`, text];
   }
-  if (stored === readingOf(column)) {
-    return [valueOf(index), spellingOf(index)];
+
+  const isAsStored = keepsValues(column, slot);
+  if (isAsStored && sqlTypeOf(slot.reading) === sqlType) {
+    return [valueOf(index), slot.isSpelled ? spellingOf(index) : NO_TEXT];
   }
 
-  const value = `TRY_CAST(${rereadSql(column, stored)} AS ${sqlType})`;
+  // The chunk was stored before its column's type changed.
+  const read = isAsStored
+    ? valueOf(index)
+    : valueSql(text, column.reading ?? readingOf(column));
+  const value = `TRY_CAST(${read} AS ${sqlType})`;
+
   return [value, spellingSql(value, text)];
 }
 
-/** For a chunk that was stored before its column's type changed. */
-function rereadSql(column: Column, stored: Reading): string {
-  const { index, reading = readingOf(column) } = column;
-  const isGiven = [stored, reading].some(
-    either => partsOf(either).kind === 'given',
-  );
+function keepsValues(column: Column, { reading: stored }: Slot): boolean {
+  const { reading = readingOf(column) } = column;
 
-  if (
-    stored === reading ||
-    (isGiven && columnTypeOf(sqlTypeOf(stored)) === column.type)
-  ) {
-    return valueOf(index);
-  }
-  if (widensTo(stored, reading)) {
-    const widened = `CAST(${valueOf(index)} AS ${sqlTypeOf(reading)})`;
-    return `coalesce(${widened}, ${valueSql(spellingOf(index), reading)})`;
-  }
-
-  return valueSql(storedTextSql(index, stored), reading);
+  return [stored, reading].some(either => partsOf(either).kind === 'given')
+    ? columnTypeOf(sqlTypeOf(stored)) === column.type
+    : widensTo(stored, reading);
 }

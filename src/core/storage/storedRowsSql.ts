@@ -1,6 +1,6 @@
 import type { Chunk, Column } from '../../ports/records/sheet';
 import { readFilesSql, ROWS_PER_GROUP } from './chunkFiles';
-import { readingsOf } from './layouts';
+import { layoutOf, slotsOf } from './layouts';
 import { FLAG, LINE, ROW } from './rowColumns';
 import { storedCellSql } from './storedCellSql';
 
@@ -49,8 +49,11 @@ export function storedRowsSql(
     return noRowsSql(columns);
   }
 
-  const union = unionSql(scans.map(scan => scanSql(scan, columns, folder)));
-  return isRange || scans.length === 1 ? union : `${union} ORDER BY ${ROW}`;
+  // The engine keeps the order of a flat union, but not of a nested one or of IN.
+  const union = scans
+    .map(scan => scanSql(scan, columns, folder))
+    .join(' UNION ALL ');
+  return `SELECT * FROM (${union})${isRange ? '' : ` ORDER BY ${ROW}`}`;
 }
 
 function rangeScans(
@@ -134,8 +137,8 @@ function layoutKey(columns: readonly Column[]): LayoutKey {
   return chunk => {
     let key = keys.get(chunk.layout);
     if (key === undefined) {
-      const readings = readingsOf(chunk);
-      key = columns.map(({ index }) => readings[index]).join(' ');
+      const slots = slotsOf(chunk);
+      key = layoutOf(columns.flatMap(({ index }) => slots[index] ?? []));
       keys.set(chunk.layout, key);
     }
     return key;
@@ -147,7 +150,7 @@ function scanSql(
   columns: readonly Column[],
   folder: string,
 ): string {
-  const readings = readingsOf(chunks[0]);
+  const slots = slotsOf(chunks[0]);
   const firstRow =
     chunks.length === 1
       ? chunks[0].firstRow
@@ -157,23 +160,13 @@ function scanSql(
     `${firstRow} + file_row_number AS ${ROW}`,
     FLAG,
     LINE,
-    ...columns.map(column => storedCellSql(column, readings[column.index])),
+    ...columns.map(column => storedCellSql(column, slots[column.index])),
   ];
   const files = readFilesSql(
     chunks.map(chunk => `${folder}/${chunk.fileName}`),
   );
 
   return `SELECT ${selected.join(', ')} FROM ${files}${where ? ` WHERE ${where}` : ''}`;
-}
-
-/** Balanced, since the engine limits how deeply a query may nest. */
-function unionSql(selects: string[]): string {
-  if (selects.length === 1) {
-    return selects[0];
-  }
-
-  const half = Math.ceil(selects.length / 2);
-  return `SELECT * FROM (${unionSql(selects.slice(0, half))} UNION ALL ${unionSql(selects.slice(half))})`;
 }
 
 function noRowsSql(columns: readonly Column[]): string {

@@ -88,7 +88,7 @@ export interface Chunk {
   flaggedCount: number;
   firstByte: number;
   firstLine: number;
-  /** The reading that each column is stored by, with spaces between. */
+  /** Each column's reading, with `+` where spellings are stored too. */
   layout: string;
 }
 
@@ -171,6 +171,8 @@ export interface ColumnEvidence {
   given?: Reading;
   /** The notations that fit every cell examined. Unset while all are blank. */
   fits?: Partial<Record<Notation, NotationFit>>;
+  /** Set once a cell is written otherwise than its value prints. */
+  isSpelled?: boolean;
   /** A cell that two notations would read differently. */
   doubt?: string;
 }

@@ -27,14 +27,17 @@ const SAMPLE_ROWS = 120;
 
 /** Compressed and other binary data is about one tenth control characters. */
 const BINARY_SHARE = 0.04;
-const STRAY_CONTROLS = 4;
+const STRAY_CONTROLS = 2;
+
+// eslint-disable-next-line no-control-regex -- Escape and the separators occur in text.
+const TEXT_CHARACTERS = /[\s\x1b-\uffff]/g;
 
 /** The last format to be tried: any text that is nothing else. */
 export const delimitedFormat: Format<Settings> = {
   name: 'delimited',
 
   recognises({ headText }) {
-    const controls = headText.replace(/[\s -\uffff]/g, '').length;
+    const controls = headText.replace(TEXT_CHARACTERS, '').length;
 
     return (
       controls <= Math.max(STRAY_CONTROLS, headText.length * BINARY_SHARE) &&

@@ -10,12 +10,14 @@ export type JobFields = Pick<ImportJob, 'name' | 'byteSize' | 'folderId'> &
 
 /** The first moments say little about the pace. */
 const SECONDS_BEFORE_ESTIMATE = 1;
+const WARM_UP_CHUNKS = 4;
 
 /** The running side of one entry in the list of imports. */
 export class Job {
   shown: ImportJob;
   private readonly controller = new AbortController();
-  private firstProgress?: { at: number; progress: number };
+  private warmedUp = { at: 0, progress: 0 };
+  private reports = 0;
   private onChosen?: (names: string[]) => void;
 
   constructor(
@@ -58,10 +60,12 @@ export class Job {
   }
 
   showProgress(progress: number, rowCount: number): void {
-    this.firstProgress ??= { at: Date.now(), progress };
+    if (this.reports++ < WARM_UP_CHUNKS) {
+      this.warmedUp = { at: Date.now(), progress };
+    }
 
-    const seconds = (Date.now() - this.firstProgress.at) / 1000;
-    const gained = progress - this.firstProgress.progress;
+    const seconds = (Date.now() - this.warmedUp.at) / 1000;
+    const gained = progress - this.warmedUp.progress;
     const canEstimate = seconds >= SECONDS_BEFORE_ESTIMATE && gained > 0;
 
     this.show({

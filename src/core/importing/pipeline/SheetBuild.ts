@@ -46,9 +46,15 @@ export class SheetBuild {
     signal: AbortSignal,
     work: (build: SheetBuild) => Promise<T>,
   ): Promise<T> {
-    const { chunks } = await deps.chunks.read(sheetId);
+    const { sheet, chunks } = await deps.chunks.read(sheetId);
     const [recipe] = await deps.ports.store.list('importRecipes', { sheetId });
-    const build = new SheetBuild(deps, recipe, chunks, signal);
+    const hasOnlyPreview = sheet.status === 'importing' && !recipe.next;
+    const build = new SheetBuild(
+      deps,
+      recipe,
+      hasOnlyPreview ? [] : chunks,
+      signal,
+    );
 
     return work(build).finally(() => build.removeUnpublished());
   }
@@ -58,23 +64,21 @@ export class SheetBuild {
     return last ? last.firstRow + last.rowCount : 0;
   }
 
-  pathOf({ fileName }: { fileName: string }): string {
-    return `${this.deps.paths.sheet(this.recipe.sheetId)}/${fileName}`;
+  add(file: ChunkFile, start: SourcePosition): void {
+    if (file.rowCount > 0) {
+      this.chunks = [...this.chunks, this.nextChunk(file, start)];
+    }
   }
 
-  add(file: ChunkFile, start: SourcePosition): void {
-    const chunk = {
-      ...file,
-      sheetId: this.recipe.sheetId,
-      index: this.chunks.length,
-      firstRow: this.rowCount,
-      firstByte: start.offset,
-      firstLine: start.line,
-    };
+  /** Shows a sheet's first rows before their types are known. */
+  async preview(draft: ChunkFile, start: SourcePosition): Promise<void> {
+    const { sheetId } = this.recipe;
+    const columns = this.writer.judge.columns();
 
-    if (file.rowCount > 0) {
-      this.chunks = [...this.chunks, chunk];
-    }
+    await this.deps.chunks.commit(sheetId, [this.nextChunk(draft, start)], {
+      columns,
+    });
+    this.published.add(draft.fileName);
   }
 
   async settle(): Promise<void> {
@@ -104,12 +108,23 @@ export class SheetBuild {
     chunks.forEach(({ fileName }) => this.published.add(fileName));
   }
 
+  private nextChunk(file: ChunkFile, start: SourcePosition): Chunk {
+    return {
+      ...file,
+      sheetId: this.recipe.sheetId,
+      index: this.chunks.length,
+      firstRow: this.rowCount,
+      firstByte: start.offset,
+      firstLine: start.line,
+    };
+  }
+
   private async removeUnpublished(): Promise<void> {
     await Promise.allSettled(
       this.writer.fileNames
         .filter(fileName => !this.published.has(fileName))
         .map(fileName =>
-          this.deps.ports.files.remove(this.pathOf({ fileName })),
+          this.deps.ports.files.remove(this.writer.pathOf({ fileName })),
         ),
     );
   }

@@ -1,6 +1,10 @@
 import type { SourcePosition } from '../../../ports/records/sheet';
 import { throwIfCancelled } from '../../common/cancellation';
-import type { ChunkFile, ChunkWriter } from '../../storage/ChunkWriter';
+import type {
+  ChunkFile,
+  ChunkWriter,
+  DraftListener,
+} from '../../storage/ChunkWriter';
 import type { Batch, TableReader } from '../Format';
 import { checkColumnCount } from '../limits';
 
@@ -10,6 +14,8 @@ export interface Conversion {
   signal: AbortSignal;
   /** How much source to put in the nth batch of this run. */
   batchBytes(index: number): number;
+  /** Asked of the first batch. */
+  previewOf(batch: Batch): DraftListener | undefined;
   /** Called for each batch in order. A batch that wrote nothing has no file. */
   store(batch: Batch, file: ChunkFile | null): Promise<void>;
 }
@@ -31,7 +37,7 @@ export async function convertBatches(
   reader: TableReader,
   conversion: Conversion,
 ): Promise<SourcePosition | null> {
-  const { writer, cores, signal, batchBytes, store } = conversion;
+  const { signal, batchBytes, store } = conversion;
   const started: Started[] = [];
   const stored: Promise<unknown>[] = [];
   const failures: { error: unknown; batch?: Batch }[] = [];
@@ -52,12 +58,12 @@ export async function convertBatches(
         break;
       }
 
-      const converting = startBatch(batch, writer, started[index - 1]);
+      const converting = startBatch(batch, conversion, started[index - 1]);
       started.push(converting);
       storeInTurn(async () => store(batch, await converting.file), batch);
 
       // The first batch shows the user rows, and the others what types to try.
-      await stored[index === 0 ? 0 : index - cores - SPARE_BATCHES + 1];
+      await stored[index === 0 ? 0 : index + 1 - batchesAtOnce(conversion)];
     }
   } catch (error) {
     storeInTurn(() => Promise.reject(error));
@@ -74,9 +80,14 @@ export async function convertBatches(
   );
 }
 
+function batchesAtOnce({ cores, writer }: Conversion): number {
+  const atOnce = writer.chunksAtOnce(cores);
+  return atOnce < cores ? atOnce : cores + SPARE_BATCHES;
+}
+
 function startBatch(
   batch: Batch,
-  writer: ChunkWriter,
+  { writer, previewOf }: Conversion,
   previous?: Started,
 ): Started {
   let written: ChunkFile | null = null;
@@ -87,7 +98,10 @@ function startBatch(
     await previous?.admitted;
     checkColumnCount(writer.judge.countWith(cells.columns));
 
-    const writing = writer.write(cells);
+    const writing = writer.write(
+      cells,
+      previous ? undefined : previewOf(batch),
+    );
     markAdmitted();
     return (written = await writing);
   });

@@ -63,13 +63,18 @@ function conversionInto(
       source.chunkBytes ??
       Math.min(FIRST_BATCH_BYTES * BATCH_GROWTH ** index, FULL_BATCH_BYTES),
 
+    previewOf: ({ start, progress }) =>
+      source.isLive && build.rowCount === 0 && progress < 1
+        ? draft => build.preview(draft, start)
+        : undefined,
+
     async store({ start, end, progress }, file) {
       throwIfCancelled(build.signal);
       if (file) {
         build.add(file, start);
         await checkSpace(
           ports,
-          build.pathOf(file),
+          build.writer.pathOf(file),
           build.chunks.length - chunksBefore,
           progress,
         );

@@ -1,10 +1,7 @@
-import type {
-  Column,
-  ColumnEvidence,
-  Reading,
-} from '../../../ports/records/sheet';
+import type { Column, ColumnEvidence } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import type { CellColumn } from '../Cells';
+import type { Expectation } from '../typedRowsSql';
 import type { Census } from './census';
 import { columnTypeOf, givenReading, sqlTypeOf } from './readings';
 import { verdictsOn, withCensus, type Verdict } from './verdict';
@@ -23,7 +20,7 @@ export class ColumnJudge {
   }
 
   /** The column's index, which is new if its key is. */
-  admit({ key, name, value, isFileColumn, isUtc }: CellColumn): number {
+  admit({ key, name, text, value, isFileColumn, isUtc }: CellColumn): number {
     const given = value && givenReading(value.sqlType);
     const index = this.indexByKey.get(key) ?? this.evidence.length;
     const known = this.evidence[index] ?? { key, name, isFileColumn, given };
@@ -33,6 +30,7 @@ export class ColumnJudge {
       ...known,
       given: known.given === given ? given : 'text',
       isUtc: known.isUtc || isUtc,
+      ...(value && text && { isSpelled: true }),
     };
 
     return index;
@@ -53,28 +51,41 @@ export class ColumnJudge {
     );
   }
 
-  /** Overrules the cells, or with nothing lets them decide again. */
-  choose(column: number, chosen: Reading | undefined): void {
-    this.evidence[column] = { ...this.evidence[column], chosen };
+  note(column: number, facts: Partial<ColumnEvidence>): void {
+    this.evidence[column] = { ...this.evidence[column], ...facts };
+  }
+
+  /** Whether there are columns to judge, and no cell of any has been seen. */
+  knowsNothing(): boolean {
+    const judged = this.evidence.filter(isJudged);
+    return judged.length > 0 && judged.every(({ fits }) => !fits);
   }
 
   /** What a chunk written now is stored by. */
-  readings(): Reading[] {
-    return this.verdicts().map(({ reading }) => reading);
+  expectations(): Expectation[] {
+    return this.verdicts().map(({ reading }, index) => ({
+      reading,
+      isSpelled: reading !== 'text' && Boolean(this.evidence[index].isSpelled),
+      isJudged: isJudged(this.evidence[index]),
+    }));
   }
 
   columns(): Column[] {
     const names = uniqueNames(this.evidence.map(({ name }) => name));
 
-    return this.verdicts().map(({ reading, question }, index) => {
+    return this.verdicts().map(({ question, ...verdict }, index) => {
       const { isFileColumn = false, isUtc } = this.evidence[index];
-      const column = columnReadAs(index, question ? 'text' : reading);
-      const isZoned =
-        column.type === 'date' && (isUtc || reading.endsWith(':zoned'));
+      const reading = question ? 'text' : verdict.reading;
+      const sqlType = sqlTypeOf(reading);
+      const type = columnTypeOf(sqlType);
+      const isZoned = type === 'date' && (isUtc || reading.endsWith(':zoned'));
 
       return {
-        ...column,
+        index,
         name: names[index],
+        type,
+        sqlType,
+        reading,
         isFileColumn,
         ...(isZoned && { isUtc: true }),
         ...(question && { question }),
@@ -87,31 +98,32 @@ export class ColumnJudge {
   }
 }
 
-/** A nameless column: enough to read stored rows by. */
-export function columnReadAs(index: number, reading: Reading): Column {
-  const sqlType = sqlTypeOf(reading);
-  const type = columnTypeOf(sqlType);
-
-  return { index, name: '', type, sqlType, reading, isFileColumn: false };
+function isJudged({ chosen, given }: ColumnEvidence): boolean {
+  return !chosen && !given;
 }
 
 /** The first holder of a name keeps it, and no made-up name takes a real one. */
 function uniqueNames(written: string[]): string[] {
   const names = written.map(name => name.replace(/[\s\0]+/g, ' ').trim());
   const reserved = new Set(names.map(name => name.toLowerCase()));
-  const uses = new Map<string, number>();
+  const claimed = new Set<string>();
+  const copies = new Map<string, number>();
 
   return names.map((name, index) => {
+    if (name && !claimed.has(name.toLowerCase())) {
+      claimed.add(name.toLowerCase());
+      return name;
+    }
+
     const base = name || t('importing.unnamedColumn', { number: index + 1 });
-    let copy = uses.get(base.toLowerCase()) ?? 0;
-    let candidate;
+    let copy = copies.get(base) ?? 1;
+    let candidate = base;
 
-    do {
-      copy++;
-      candidate = copy === 1 ? base : `${base} ${copy}`;
-    } while (candidate !== name && reserved.has(candidate.toLowerCase()));
+    while (reserved.has(candidate.toLowerCase())) {
+      candidate = `${base} ${++copy}`;
+    }
 
-    uses.set(base.toLowerCase(), copy);
+    copies.set(base, copy);
     reserved.add(candidate.toLowerCase());
     return candidate;
   });

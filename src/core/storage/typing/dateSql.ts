@@ -8,6 +8,8 @@ const WEEKDAY = raw`(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(
 const MONTH_NAME = raw`(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\.?`;
 const DAY = raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
 
+const OFFSET = raw`[-+]\d\d(?::?\d\d)?`;
+
 const CLOCKS = [
   '%H:%M:%S',
   '%H:%M',
@@ -45,14 +47,15 @@ export function dateSql(
   const branches = [isoBranch(text, precision)];
 
   if (notation !== 'iso') {
+    const spelled = spellings(notation).map(spelling =>
+      spelledBranch(text, spelling, precision),
+    );
+    const toUtc = precision === 'zoned' ? `+ ${zoneShiftSql(text)}` : '';
+
     branches.unshift(
       ...['/', '.'].map(mark => shortcut(text, notation, precision, mark)),
     );
-    branches.push(
-      ...spellings(notation).map(spelling =>
-        spelledBranch(text, spelling, precision),
-      ),
-    );
+    branches.push(`ELSE CASE ${spelled.join(' ')} END ${toUtc}`);
   }
 
   const moment = `CASE ${branches.join(' ')} END`;
@@ -66,7 +69,7 @@ export function datePrecisionSql(text: string): string {
 }
 
 function isoBranch(text: string, precision: DatePrecision): string {
-  const zone = precision === 'zoned' ? raw`(?:Z|[-+]\d\d(?::?\d\d)?)?` : '';
+  const zone = precision === 'zoned' ? `(?:Z|${OFFSET})?` : '';
   const time =
     precision === 'date'
       ? ''
@@ -106,9 +109,9 @@ function spelledBranch(
   precision: DatePrecision,
 ): string {
   const pattern = raw`(?i)^\s*${WEEKDAY}${day}${timePattern(precision)}\s*$`;
-  const groups = { date: '', time: raw`\4\5`, zoned: raw`\4\5\6` }[precision];
-  const tidied = raw`regexp_replace(${text}, ${sqlText(pattern)}, '\1 \2 \3;${groups}')`;
-  const formats = clockFormats(precision).map(clock => `${fields};${clock}`);
+  const [time, clocks] = precision === 'date' ? ['', []] : [raw`\4\5`, CLOCKS];
+  const tidied = raw`regexp_replace(${text}, ${sqlText(pattern)}, '\1 \2 \3;${time}')`;
+  const formats = [...clocks, ''].map(clock => `${fields};${clock}`);
 
   return `WHEN ${matchesSql(text, pattern)}
     THEN try_strptime(replace(${tidied}, ',', '.'), ${sqlTextList(formats)})`;
@@ -116,15 +119,13 @@ function spelledBranch(
 
 function timePattern(precision: DatePrecision): string {
   const clock = raw`(\d\d?:\d\d(?::\d\d(?:[.,]\d{1,6})?)?)\d{0,3}(?:[ \x{202f}]?([ap]m))?`;
-  const zone =
-    precision === 'zoned' ? raw` ?(?:z|utc|gmt)?([-+]\d\d(?::?\d\d)?)?` : '';
+  const zone = precision === 'zoned' ? ` ?(?:z|utc|gmt)?(?:${OFFSET})?` : '';
 
   return precision === 'date' ? '' : `(?:(?:[T:]|,? +|,? at )${clock}${zone})?`;
 }
 
-function clockFormats(precision: DatePrecision): string[] {
-  const local = precision === 'date' ? [] : CLOCKS;
-  const zoned = precision === 'zoned' ? CLOCKS.map(clock => `${clock}%z`) : [];
-
-  return [...zoned, ...local, ''];
+/** Not left to `%z`, with which one row's zone leaks into later rows that have none. */
+function zoneShiftSql(text: string): string {
+  const offset = raw`regexp_extract(${text}, ':.*(${OFFSET})\s*$', 1)`;
+  return `to_microseconds(epoch_us(TRY_CAST('1970-01-01 00:00:00' || ${offset} AS TIMESTAMPTZ)))`;
 }

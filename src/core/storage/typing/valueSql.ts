@@ -1,16 +1,21 @@
 import type { Reading } from '../../../ports/records/sheet';
+import { sqlText } from '../../engine/sql';
 import { FLAG } from '../rowColumns';
 import { dateSql } from './dateSql';
-import { anyOf, matchesSql } from './matchesSql';
+import { matchesSql } from './matchesSql';
 import { numberSql } from './numberSql';
 import { partsOf } from './readings';
 
-const NO_VALUE = anyOf(
-  String.raw`n/?a|n\.a\.?|<na>|nan|nat|\(?null\)?|\\n|none|nil|\(blank\)`,
-  'missing|unknown|undefined|tb[acd]|-?inf(?:inity)?|(?:grand |sub)?totals?:?',
-  String.raw`(?:[$£€] *)?-{1,3}|[–—.?]|0000-00-00(?: 00:00:00)?`,
-  String.raw`#(?:n/a|name\?|(?:div/0|value|ref|num|null|spill|calc)!)`,
-);
+const PLACEHOLDERS = [
+  '',
+  '0000-00-00 00:00:00',
+  ...String.raw`n/a na n.a. <na> nan nat null (null) \n none nil (blank) missing
+    unknown undefined tba tbc tbd inf -inf infinity -infinity - -- --- – — . ? $-
+    0000-00-00 total totals total: subtotal
+    #n/a #name? #div/0! #value! #ref! #num! #null! #spill! #calc!`.split(/\s+/),
+  'grand total',
+  '$ -',
+];
 
 /** The value that a reading finds in `text`, or NULL when it finds none. */
 export function valueSql(text: string, reading: Reading): string {
@@ -33,13 +38,13 @@ export function valueSql(text: string, reading: Reading): string {
 
 /** False for `N/A` and the like, and for stray words in flagged rows. */
 export function tellsTypeSql(text: string): string {
-  const isPlaceholder = matchesSql(
-    text,
-    String.raw`(?i)[\s\x{a0}]*${NO_VALUE}?\s*`,
-  );
+  // One literal binds much sooner than a list of them, in a thousand columns.
+  const placeholders = `string_split(${sqlText(PLACEHOLDERS.join('|'))}, '|')`;
 
-  return `(NOT ${isPlaceholder}
-    AND (${FLAG} IS NULL OR regexp_matches(${text}, '(?i)[0-9]|true|false')))`;
+  return `CASE WHEN ${text} IS NULL THEN false
+    WHEN list_contains(${placeholders}, lower(trim(${text}))) THEN false
+    WHEN ${FLAG} IS NULL THEN true
+    ELSE regexp_matches(lower(${text}), '[0-9]|true|false') END`;
 }
 
 /** The text, but only where the value would print differently. */

@@ -70,7 +70,7 @@ export function remainingNotations({ fits }: ColumnEvidence): Notation[] {
 /** While two notations are in the running, matches cells that may part them. */
 export function tellingPattern(evidence: ColumnEvidence): string | null {
   const [first, rival] = candidates(evidence);
-  if (!rival || first === 'plain:0') {
+  if (!rival || first === 'plain:0' || evidence.chosen) {
     return null;
   }
 
