@@ -32,7 +32,10 @@ export function loadChart(
     const table =
       source.kind === 'result'
         ? await resultChartTable(work, source)
-        : await pivotChartTable(work, await services.pivots.prepare(source));
+        : await pivotChartTable(
+            work,
+            await services.pivots.prepare(work, source),
+          );
 
     if (table.series.length === 0) {
       throw new UserError(t('chart.noNumbers'));

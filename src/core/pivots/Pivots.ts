@@ -6,6 +6,7 @@ import { onAbort, throwIfCancelled } from '../common/cancellation';
 import type { Overlays } from '../editing/Overlays';
 import type { Foundation } from '../Foundation';
 import type { Importer } from '../importing/Importer';
+import { checkStrays } from '../sheets/checkStrays';
 import type { Sheets } from '../sheets/Sheets';
 import { filteredSql } from '../sheets/viewSql';
 import { Workspace } from '../sheets/Workspace';
@@ -30,22 +31,26 @@ export class Pivots {
   constructor(private readonly deps: Deps) {}
 
   /** The request's plan, and a SELECT of the rows that it covers. */
-  async prepare({ sheetId, filters, layout }: PivotRequest) {
+  async prepare(work: Workspace, { sheetId, filters, layout }: PivotRequest) {
     await this.deps.overlays.settled();
 
     const snapshot = await this.deps.sheets.snapshot(sheetId);
-    const plan = planPivot(layout, snapshot.columns);
+    const { rows, cols } = planPivot(layout, snapshot.columns);
+    const grouped = [...rows, ...cols].map(({ index }) => index);
+
+    const { columns } = await checkStrays(work, snapshot, grouped);
+    const plan = planPivot(layout, columns);
 
     return { plan, rowsSql: filteredSql(snapshot, filters, columnsRead(plan)) };
   }
 
   /** The table is the caller's to close. */
   async open(request: PivotRequest, signal?: AbortSignal): Promise<PivotTable> {
-    const { plan, rowsSql } = await this.prepare(request);
     const work = new Workspace(this.deps);
     const unlink = onAbort(signal, () => work.close());
 
     try {
+      const { plan, rowsSql } = await this.prepare(work, request);
       const pivot = await computePivot(work, plan, rowsSql);
       throwIfCancelled(signal);
       return new PivotTable(work, pivot, request.filters);

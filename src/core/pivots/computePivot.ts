@@ -7,11 +7,11 @@ import {
   type ResultField,
   type ResultRows,
 } from '../sheets/resultRows';
-import type { Workspace } from '../sheets/Workspace';
+import type { ScratchFile, Workspace } from '../sheets/Workspace';
 import { measureType } from './measureSql';
 import { measureName } from './names';
 import type { Measure, PivotPlan } from './PivotPlan';
-import { cellOf, PivotSql, TOTAL_SLOT } from './PivotSql';
+import { cellOf, PivotSteps, TOTAL_SLOT } from './PivotSteps';
 
 export const MAX_COLUMN_GROUPS = 50;
 
@@ -39,22 +39,22 @@ export async function computePivot(
   plan: PivotPlan,
   rowsSql: string,
 ): Promise<Pivot> {
-  const sql = new PivotSql(plan, rowsSql);
+  const steps = new PivotSteps(work, plan, rowsSql);
 
-  const pairs = await work.write(sql.pairs());
+  const pairs = await steps.pairs();
   const slots =
-    plan.cols.length > 0 ? await findSlots(work, sql, pairs.sql) : null;
-  const wide = await work.write(sql.wide(pairs.sql, slots));
+    plan.cols.length > 0 ? await steps.slots(pairs, MAX_COLUMN_GROUPS) : null;
+  const groups = slots ? await readGroups(work, steps, slots) : [];
+  const wide = await steps.wide(pairs, slots);
 
-  const labels = labelFields(plan, sql);
-  const figures = [...(slots?.groups ?? []), 'all' as const].flatMap(
-    (group, slot) =>
-      plan.measures.map((measure, at) => ({
-        index: labels.length + slot * plan.measures.length + at,
-        measure,
-        group,
-        cell: cellOf(group === 'all' ? TOTAL_SLOT : slot, at),
-      })),
+  const labels = labelFields(plan, steps);
+  const figures = [...groups, 'all' as const].flatMap((group, slot) =>
+    plan.measures.map((measure, at) => ({
+      index: labels.length + slot * plan.measures.length + at,
+      measure,
+      group,
+      cell: cellOf(group === 'all' ? TOTAL_SLOT : slot, at),
+    })),
   );
 
   const fields = figures.map(figure => figureField(plan, figure, figure.cell));
@@ -73,33 +73,34 @@ export function isTotalColumn(plan: PivotPlan, figure: FigureColumn): boolean {
   return figure.group === 'all' && plan.cols.length > 0;
 }
 
-async function findSlots(work: Workspace, sql: PivotSql, pairs: string) {
-  const file = await work.write(sql.slots(pairs, MAX_COLUMN_GROUPS));
-
-  const labels = sql.colKeys.fields.map(({ label }) => label);
+async function readGroups(
+  work: Workspace,
+  steps: PivotSteps,
+  slots: ScratchFile,
+) {
+  const labels = steps.colKeys.fields.map(({ label }) => label);
   const found = await work.rows<Labels>(
-    `SELECT ${labels.join(', ')} FROM ${file.sql} ORDER BY own_slot`,
+    `SELECT ${labels.join(', ')} FROM ${slots.sql} ORDER BY own_slot`,
   );
 
-  const groups = found.map((group, slot) =>
+  return found.map((group, slot) =>
     slot === MAX_COLUMN_GROUPS ? ('other' as const) : group,
   );
-  return { sql: file.sql, count: groups.length, groups };
 }
 
-function labelFields(plan: PivotPlan, sql: PivotSql): ResultField[] {
+function labelFields(plan: PivotPlan, steps: PivotSteps): ResultField[] {
   if (plan.rows.length === 0) {
     const text = sqlText(t('pivot.allRows'));
     const name = t('pivot.zones.rows');
-    return [{ name, engineType: 'VARCHAR', value: text, text }];
+    return [{ name, sqlType: 'VARCHAR', value: text, text }];
   }
 
   return plan.rows.map(({ name, sqlType }, at) => {
-    const { value, label } = sql.rowKeys.fields[at];
+    const { value, label } = steps.rowKeys.fields[at];
     const total = at === 0 ? sqlText(t('pivot.total')) : 'NULL';
-    const text = `if(is_total = 1, ${total}, ${label})`;
+    const text = `if(is_total, ${total}, ${label})`;
 
-    return { name, engineType: sqlType, value, text };
+    return { name, sqlType, value, text };
   });
 }
 
@@ -108,10 +109,10 @@ function figureField(
   figure: FigureColumn,
   value: string,
 ): ResultField {
-  const engineType = measureType(figure.measure);
-  const text = resultTextSql(value, engineType);
+  const sqlType = measureType(figure.measure);
+  const text = resultTextSql(value, sqlType);
 
-  return { name: figureName(plan, figure), engineType, value, text };
+  return { name: figureName(plan, figure), sqlType, value, text };
 }
 
 function figureName(plan: PivotPlan, { measure, group }: FigureColumn) {

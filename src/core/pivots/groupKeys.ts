@@ -1,6 +1,11 @@
 import type { DateBucket } from '../../ports/records/pivot';
 import type { Column } from '../../ports/records/sheet';
-import { groupLabelSql, groupValueSql, straySql } from '../sheets/cellSql';
+import {
+  groupLabelSql,
+  groupValueSql,
+  mayHaveStrays,
+  straySql,
+} from '../sheets/cellSql';
 
 /** The fields of one side of a pivot, as SQL. */
 export interface GroupKeys {
@@ -37,18 +42,19 @@ function keysOfField(
   bucket: DateBucket,
 ): GroupKeys {
   const selected = `${groupValueSql(column, bucket)} AS ${value}`;
+  const printed = groupLabelSql(column, bucket, value);
 
-  if (column.type === 'text') {
+  if (!mayHaveStrays(column)) {
     return {
       selected: [selected],
       names: [value],
-      order: [`lower(${value})`, value],
-      fields: [{ value, label: value }],
+      order: column.type === 'text' ? [`lower(${value})`, value] : [value],
+      fields: [{ value, label: printed }],
     };
   }
 
   const stray = `${value}_stray`;
-  const label = `coalesce(${groupLabelSql(column, bucket, value)}, ${stray})`;
+  const label = `coalesce(${printed}, ${stray})`;
 
   return {
     selected: [selected, `${straySql(column)} AS ${stray}`],

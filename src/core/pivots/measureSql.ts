@@ -8,8 +8,8 @@ import type { Measure } from './PivotPlan';
 export interface MergeableSql {
   /** Aggregates over the sheet's rows, each with its alias. */
   parts: string[];
-  /** The figure, as an aggregate over the parts. */
-  merged: string;
+  /** The figure, as an aggregate over the parts that `pick` keeps. */
+  merged(pick: (part: string) => string): string;
 }
 
 export function measureType({ agg, column }: Measure): SqlType {
@@ -28,30 +28,31 @@ export function mergeableSql(
   name: string,
 ): MergeableSql | null {
   if (!column) {
-    return { parts: [], merged: 'sum(amount)::BIGINT' };
+    return { parts: [], merged: pick => `sum(${pick('amount')})::BIGINT` };
   }
 
+  const [part, count] = [`${name}_part`, `${name}_count`];
   const value = valueOf(column.index);
-  const total = `sum(${value})::${sumType(column)} AS ${name}_part`;
+  const total = `sum(${value})::${sumType(column)} AS ${part}`;
 
   switch (agg) {
     case 'count':
       return {
-        parts: [`count(${value}) + count(${straySql(column)}) AS ${name}_part`],
-        merged: `sum(${name}_part)::BIGINT`,
+        parts: [`count(${value}) + count(${straySql(column)}) AS ${part}`],
+        merged: pick => `sum(${pick(part)})::BIGINT`,
       };
     case 'sum':
-      return { parts: [total], merged: `sum(${name}_part)` };
+      return { parts: [total], merged: pick => `sum(${pick(part)})` };
     case 'avg':
       return {
-        parts: [total, `count(${value}) AS ${name}_count`],
-        merged: `sum(${name}_part) / sum(${name}_count)`,
+        parts: [total, `count(${value}) AS ${count}`],
+        merged: pick => `sum(${pick(part)}) / sum(${pick(count)})`,
       };
     case 'min':
     case 'max':
       return {
-        parts: [`${agg}(${value}) AS ${name}_part`],
-        merged: `${agg}(${name}_part)`,
+        parts: [`${agg}(${value}) AS ${part}`],
+        merged: pick => `${agg}(${pick(part)})`,
       };
     default:
       return null;

@@ -86,6 +86,6 @@ export class Workspace {
     await Promise.allSettled([...this.running]);
 
     const { files } = this.deps.ports;
-    await Promise.all(this.paths.splice(0).map(path => files.remove(path)));
+    await Promise.all(this.paths.map(path => files.remove(path)));
   }
 }

@@ -8,11 +8,22 @@ const BUCKET_FORMATS = {
   month: '%Y-%m',
 };
 
+export interface CheckedColumn extends Column {
+  /** Whether any cell is not of the column's type. Absent until that is known. */
+  hasStrays?: boolean;
+}
+
+export function mayHaveStrays({ type, hasStrays }: CheckedColumn): boolean {
+  return hasStrays ?? type !== 'text';
+}
+
 /** The text of a cell that is not of its column's type, such as `N/A`. */
-export function straySql({ index, type }: Column): string {
-  return type === 'text'
-    ? 'NULL::VARCHAR'
-    : `CASE WHEN ${valueOf(index)} IS NULL THEN ${spellingOf(index)} END`;
+export function straySql(column: Column): string {
+  const { index } = column;
+
+  return mayHaveStrays(column)
+    ? `CASE WHEN ${valueOf(index)} IS NULL THEN ${spellingOf(index)} END`
+    : 'NULL::VARCHAR';
 }
 
 /** What a cell is grouped by: its value, or for a date the start of its bucket. */

@@ -4,10 +4,11 @@ import type { Filter } from '../../ports/records/view';
 import { valueOf } from '../storage/rowColumns';
 import { straySql } from './cellSql';
 import { groupDigits, roundedText, timeText } from './figures';
-import { percentileSql } from './percentileSql';
+import { writePercentiles } from './percentiles';
 import { resultTextSql } from './resultRows';
 import type { Rows } from './SheetSnapshot';
 import { filteredSql } from './viewSql';
+import { withinMemory } from './withinMemory';
 import type { Workspace } from './Workspace';
 
 const BINS = 12;
@@ -43,9 +44,11 @@ export async function profileColumn(
 ): Promise<ColumnProfile> {
   const column = sheet.columns[request.column];
 
-  const { sql: counts } = await work.write(`
+  const { sql: counts } = await withinMemory(feed =>
+    work.write(`
     SELECT ${valueOf(column.index)} AS value, ${straySql(column)} AS stray, count(*) AS amount
-    FROM (${filteredSql(sheet, request.filters, [column.index])}) GROUP BY 1, 2`);
+    FROM ${feed(filteredSql(sheet, request.filters, [column.index]))} GROUP BY 1, 2`),
+  );
 
   const [[rows, blanks, mistyped, distinct, min, max]] =
     await work.rows<Totals>(`
@@ -95,9 +98,9 @@ async function measureSpread(
     SELECT ${isDate ? 'epoch_ms(value)' : 'value'}::DOUBLE AS value, amount
     FROM ${counts} WHERE value IS NOT NULL`;
 
+  const middle = await writePercentiles(work, numbers, [], 0.5);
   const [[low, high, mean, median]] = await work.rows<number[]>(`
-    SELECT min(value), max(value), fsum(value * amount) / sum(amount),
-      (${percentileSql(numbers, [], 0.5)})
+    SELECT min(value), max(value), fsum(value * amount) / sum(amount), (FROM ${middle.sql})
     FROM (${numbers})`);
 
   const edges = binEdges(column, low, high);

@@ -1,4 +1,4 @@
-import type { Column, ColumnType, SqlType } from '../../ports/records/sheet';
+import type { Column, SqlType } from '../../ports/records/sheet';
 import { sqlText } from '../engine/sql';
 import {
   FLAG,
@@ -9,6 +9,8 @@ import {
   valueOf,
 } from '../storage/rowColumns';
 import type { SheetPart } from '../storage/storedRowsSql';
+import { typedColumn } from '../storage/typedColumn';
+import { columnTypeOf } from '../storage/typing/readings';
 import type { Rows } from './SheetSnapshot';
 import type { Workspace } from './Workspace';
 
@@ -20,19 +22,10 @@ export interface ResultRows extends Rows {
 /** A column, and its cells as expressions over the file's own columns. */
 export interface ResultField {
   name: string;
-  engineType: string;
+  sqlType: SqlType;
   value: string;
   text: string;
 }
-
-const KINDS: [RegExp, ColumnType, SqlType][] = [
-  [/^(U?(TINY|SMALL)INT|U?INTEGER|BIGINT)$/, 'number', 'BIGINT'],
-  [/^UBIGINT$/, 'number', 'DECIMAL(38,0)'],
-  [/^(FLOAT|DOUBLE)$/, 'number', 'DOUBLE'],
-  [/^DATE$/, 'date', 'DATE'],
-  [/^TIMESTAMP[\w ]*$/, 'date', 'TIMESTAMP'],
-  [/^BOOLEAN$/, 'bool', 'BOOLEAN'],
-];
 
 /** Reads a file's columns as they are. */
 export async function describeResult(
@@ -47,9 +40,16 @@ export async function describeResult(
   ]);
 
   const fields = described.map(([name, engineType], index) => {
-    const { sqlType } = kindOf(engineType);
-    const value = `field${index}::${sqlType}`;
-    return { name, engineType, value, text: resultTextSql(value, sqlType) };
+    const column = typedColumn(name, `field${index}`, engineType);
+    const sqlType = column.value?.sqlType ?? 'VARCHAR';
+    const value = `(${column.value?.sql ?? column.text})::${sqlType}`;
+
+    return {
+      name,
+      sqlType,
+      value,
+      text: column.text ?? resultTextSql(value, sqlType),
+    };
   });
 
   // Renamed by position, so that no name in the file can stand for one of ours.
@@ -62,11 +62,12 @@ export function resultRows(
   rowCount: number,
   fields: ResultField[],
 ): ResultRows {
-  const columns = fields.map(({ name, engineType }, index): Column => ({
+  const columns = fields.map(({ name, sqlType }, index): Column => ({
     index,
     name,
     isFileColumn: false,
-    ...kindOf(engineType),
+    type: columnTypeOf(sqlType),
+    sqlType,
   }));
 
   function sql(part: SheetPart = {}): string {
@@ -86,8 +87,8 @@ export function resultRows(
 }
 
 /** Fifteen digits, as in a spreadsheet, hide a double's binary noise. */
-export function resultTextSql(value: string, engineType: string): string {
-  return engineType === 'DOUBLE'
+export function resultTextSql(value: string, sqlType: SqlType): string {
+  return sqlType === 'DOUBLE'
     ? `printf('%.15g', ${value})`
     : `(${value})::VARCHAR`;
 }
@@ -96,13 +97,4 @@ function rowsSql(rows: NonNullable<SheetPart['rows']>): string {
   return 'start' in rows
     ? `file_row_number >= ${rows.start} AND file_row_number < ${rows.end}`
     : `file_row_number IN [${rows.join(', ')}]`;
-}
-
-function kindOf(engineType: string): Pick<Column, 'type' | 'sqlType'> {
-  if (/^DECIMAL\(\d+,\d+\)$/.test(engineType)) {
-    return { type: 'number', sqlType: engineType as SqlType };
-  }
-
-  const kind = KINDS.find(([pattern]) => pattern.test(engineType));
-  return { type: kind?.[1] ?? 'text', sqlType: kind?.[2] ?? 'VARCHAR' };
 }

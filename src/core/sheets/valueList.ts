@@ -1,10 +1,9 @@
 import type { Filter } from '../../ports/records/view';
-import { sqlText } from '../engine/sql';
-import { textOf } from '../storage/rowColumns';
+import { spellingOf, valueOf } from '../storage/rowColumns';
 import { setAllTicked } from './filters/editFilters';
-import { foldCase } from './search/foldCase';
 import type { Rows } from './SheetSnapshot';
 import { filteredSql } from './viewSql';
+import { withinMemory } from './withinMemory';
 import type { Workspace } from './Workspace';
 
 export const MAX_LISTED_VALUES = 1000;
@@ -28,30 +27,69 @@ export async function listValues(
   rows: Rows,
   request: ValueListRequest,
 ): Promise<ValueList> {
-  const isWanted = request.search
-    ? `contains(lower(shown), ${sqlText(foldCase(request.search))})`
-    : 'true';
+  const found: ValueList['values'] = [];
 
-  // Blanks keep their place among the listed, since no search can reach them.
-  const found = await work.rows<[string | null, number]>(`
-    SELECT shown, amount FROM (${countsSql(rows, request)})
-    WHERE ${isWanted}
-    ORDER BY if(shown IS NULL, ${Number.MAX_SAFE_INTEGER}, amount) DESC, shown
-    LIMIT ${MAX_LISTED_VALUES + 1}`);
+  for (const cells of cellGroupsSql(rows, request)) {
+    const counted = await withinMemory(feed =>
+      work.rows<[string | null, number]>(commonestSql(feed(cells))),
+    );
+    found.push(...counted.map(([value, count]) => ({ value, count })));
+  }
+
+  // Blanks keep their place in the list, since no search can reach them.
+  const blanks = found.filter(({ value }) => value === null);
+  const filled = found.filter(({ value }) => value !== null).sort(byCount);
 
   return {
-    values: found
-      .slice(0, MAX_LISTED_VALUES)
-      .map(([value, count]) => ({ value, count }))
-      .sort((a, b) => b.count - a.count),
+    values: [...blanks, ...filled].slice(0, MAX_LISTED_VALUES).sort(byCount),
     hasMore: found.length > MAX_LISTED_VALUES,
   };
 }
 
-function countsSql(rows: Rows, { column, filters }: ValueListRequest): string {
-  const others = setAllTicked(filters, column, true);
-  const cells = filteredSql(rows, others, [column]);
+/**
+ * SELECTs of `cell` that share no text. Numbers and dates are counted as values
+ * and printed afterwards, which is several times faster, unless spelled otherwise.
+ */
+function cellGroupsSql(rows: Rows, request: ValueListRequest): string[] {
+  const { column, filters, search } = request;
+  const [value, spelling] = [valueOf(column), spellingOf(column)];
 
-  return `SELECT ${textOf(column)} AS shown, count(*) AS amount
-    FROM (${cells}) GROUP BY ALL`;
+  const wanted: Filter[] = search
+    ? [
+        {
+          kind: 'condition',
+          column,
+          test: 'contains',
+          negated: false,
+          operands: [search],
+        },
+      ]
+    : [];
+  const kept = filteredSql(
+    rows,
+    [...setAllTicked(filters, column, true), ...wanted],
+    [column],
+  );
+
+  if (rows.columns[column].type === 'text') {
+    return [`SELECT ${value} AS cell FROM (${kept})`];
+  }
+
+  const isSpelled = `CASE WHEN ${spelling} IS NULL THEN false
+    ELSE ${spelling} IS DISTINCT FROM ${value}::VARCHAR END`;
+
+  return [
+    `SELECT ${value} AS cell FROM (${kept}) WHERE NOT ${isSpelled}`,
+    `SELECT ${spelling} AS cell FROM (${kept}) WHERE ${spelling} IS NOT NULL AND ${isSpelled}`,
+  ];
+}
+
+function commonestSql(cells: string): string {
+  return `SELECT cell::VARCHAR, amount FROM (
+    SELECT cell, count(*) AS amount FROM ${cells} GROUP BY cell
+    ORDER BY cell IS NOT NULL, amount DESC, cell LIMIT ${MAX_LISTED_VALUES + 1})`;
+}
+
+function byCount(a: { count: number }, b: { count: number }): number {
+  return b.count - a.count;
 }

@@ -10,7 +10,7 @@ import {
   valueOf,
 } from '../storage/rowColumns';
 import type { SheetPart } from '../storage/storedRowsSql';
-import { straySql } from './cellSql';
+import { mayHaveStrays, straySql } from './cellSql';
 import { filtersSql } from './filters/filterSql';
 import type { Rows } from './SheetSnapshot';
 
@@ -35,7 +35,16 @@ export function viewSql(
     SELECT ${[ROW, FLAG, LINE, ...cells].join(', ')}
     FROM (${rows.sql({ columns: [...new Set([...columns, ...used])] })})
     WHERE ${filtersSql(filters, rows.columns)}
-    ${orderSql(sort, rows.columns)}`;
+    ${orderSql(sort, rows.columns, ROW)}`;
+}
+
+/** Just the ROW of `viewSql`, as a narrow number, which sorts faster. */
+export function viewOrderSql(rows: Rows, view: View): string {
+  const { sort, filters } = usableView(view, rows.columns);
+
+  return `SELECT ${ROW}::UINTEGER AS ${ROW}
+    FROM (${filteredSql(rows, filters, sort.flatMap(columnsOf))})
+    ${orderSql(sort, rows.columns, '1')}`;
 }
 
 /** The rows that pass the filters, in file order. */
@@ -75,18 +84,23 @@ function columnsOf(part: SortKey | Filter): number[] {
 }
 
 /** Values first, then cells of another type, then blanks. Ties keep file order. */
-function orderSql(sort: SortKey[], columns: Column[]): string {
+function orderSql(sort: SortKey[], columns: Column[], row: string): string {
   const keys = sort.flatMap(({ column, descending }) =>
     sortValues(columns[column]).map(
       value => `${value} ${descending ? 'DESC' : 'ASC'} NULLS LAST`,
     ),
   );
 
-  return keys.length > 0 ? `ORDER BY ${keys.join(', ')}, ${ROW}` : '';
+  return keys.length > 0 ? `ORDER BY ${keys.join(', ')}, ${row}` : '';
 }
 
 function sortValues(column: Column): string[] {
-  return column.type === 'text'
-    ? [`lower(${textOf(column.index)})`]
-    : [valueOf(column.index), `lower(${straySql(column)})`];
+  const value = valueOf(column.index);
+  if (column.type === 'text') {
+    return [`lower(${value})`];
+  }
+
+  return mayHaveStrays(column)
+    ? [value, `lower(${straySql(column)})`]
+    : [value];
 }

@@ -30,8 +30,14 @@ const PERIOD_FORMATS: [string, keyof Duration][] = [
   ]),
 ];
 
-/** A typed number as digits, so that none is lost. `1,500` and `1,5` both work. */
+/** A typed number as digits, so that none is lost: `1,500`, `1,5` or `15%`. */
 export function parseNumber(typed: string): string | null {
+  const percent = /^([^%e]+)%\s*$/i.exec(typed);
+  if (percent) {
+    const hundredths = parseNumber(percent[1]);
+    return hundredths && String(Number(`${hundredths}e-2`));
+  }
+
   const bare = typed.replace(/[\s$€£¥]/g, '').replace('−', '-');
   const digits = GROUPED_NUMBER.test(bare)
     ? bare.replaceAll(',', '')

@@ -1,9 +1,10 @@
 import type { View } from '../../../ports/records/view';
 import { ROW } from '../../storage/rowColumns';
+import { checkStrays } from '../checkStrays';
 import { sharedWork } from '../sharedWork';
 import type { Rows, SheetSnapshot } from '../SheetSnapshot';
 import type { CellRange, RowRange } from '../Table';
-import { filteredSql, viewSql } from '../viewSql';
+import { filteredSql, viewOrderSql } from '../viewSql';
 import type { Workspace } from '../Workspace';
 import { POSITION, type RowOrder } from './RowOrder';
 
@@ -39,7 +40,7 @@ export class ViewOrder implements RowOrder {
 
   private readonly head = sharedWork(async () => {
     const rows = await this.work.rows<[number]>(
-      `SELECT ${ROW} FROM (${this.viewRowsSql()} LIMIT ${HEAD_ROWS})`,
+      `${viewOrderSql(this.snapshot, this.view)} LIMIT ${HEAD_ROWS}`,
     );
     return rows.map(([row]) => row);
   });
@@ -54,9 +55,11 @@ export class ViewOrder implements RowOrder {
         unnest(range(${head.length})) AS ${POSITION}`;
     }
 
-    const file = await this.work.write(
-      `SELECT ${ROW} FROM (${this.viewRowsSql()})`,
-    );
+    const { snapshot, view, work } = this;
+    const sorted = view.sort.map(({ column }) => column);
+    const rows = await checkStrays(work, snapshot, sorted);
+
+    const file = await work.write(viewOrderSql(rows, view));
     return `SELECT ${ROW}, file_row_number AS ${POSITION} FROM ${file.sql}`;
   });
 
@@ -101,9 +104,5 @@ export class ViewOrder implements RowOrder {
 
   close(): Promise<void> {
     return this.work.close();
-  }
-
-  private viewRowsSql(): string {
-    return viewSql(this.snapshot, this.view, []);
   }
 }
