@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { charactersIn } from '../layout/measure';
 import type { CellLook } from '../types';
 import { inBrowser } from './browserOnly';
-import { oneLine, piecesOf } from './cellText';
+import { oneLine, piecesOf, surelyFits } from './cellText';
 import { activeCellId, type Paint } from './Paint';
 
 interface CellProps extends CellLook {
@@ -31,6 +31,8 @@ export const Cell = memo(function CellView(props: CellProps) {
       numberOfLines={1}
       style={[
         styles.cell,
+        surelyFits(props.text ?? '', charactersIn(box.width, paint.metrics)) &&
+          styles.unclipped,
         isRight && styles.right,
         isInMatchedRow && styles.matchRow,
         mark && styles[mark],

@@ -9,7 +9,7 @@ import { DrawnProvider, useRowShift } from './DrawnProvider';
 import { FocusTarget } from './FocusTarget';
 import { PinnedHeaders, ScrolledHeaders } from './Headers';
 import { ColumnLines, Outlines } from './Outlines';
-import { activeCellId, type Paint } from './Paint';
+import type { Paint } from './Paint';
 import { PinnedRow, Rows, ScrolledRow } from './Rows';
 
 interface PanesProps extends Controls {
@@ -59,6 +59,7 @@ export function Panes({
   const outlines = (
     <Outlines paint={paint} bounds={bounds} references={references} />
   );
+  const hasOutlines = !!bounds || !!references?.length;
   const body = [styles.body, { top: headerHeight }];
 
   return (
@@ -101,12 +102,16 @@ export function Panes({
         </View>
       </FocusTarget>
 
-      <View style={[body, styles.overlay, { left: pinnedWidth }]}>
-        <Animated.View style={[styles.layer, { left: -pinnedWidth }, across]}>
-          <Animated.View style={[styles.layer, down]}>{outlines}</Animated.View>
-        </Animated.View>
-      </View>
-      {geometry.frozenCount > 0 && (
+      {hasOutlines && (
+        <View style={[body, styles.overlay, { left: pinnedWidth }]}>
+          <Animated.View style={[styles.layer, { left: -pinnedWidth }, across]}>
+            <Animated.View style={[styles.layer, down]}>
+              {outlines}
+            </Animated.View>
+          </Animated.View>
+        </View>
+      )}
+      {hasOutlines && geometry.frozenCount > 0 && (
         <View style={[body, styles.overlay, { width: pinnedWidth }]}>
           <Animated.View style={[styles.layer, down]}>{outlines}</Animated.View>
         </View>

@@ -45,9 +45,13 @@ export function Thumb({ axis, scroll, describe }: ThumbProps) {
     return max > LONG_SCROLL * length ? prominence.get() : 0;
   });
 
-  const place = useAnimatedStyle(() => {
+  const position = useDerivedValue(() => {
     const { start, length, max } = trackOf(geometry.get(), axis);
-    const along = Math.round(start + (offset.get() / max) * length);
+    return Math.round(start + (offset.get() / max) * length);
+  });
+
+  const place = useAnimatedStyle(() => {
+    const along = position.get();
     const tucked = (1 - emergence.get()) * TUCKED_BY;
 
     return {

@@ -42,3 +42,8 @@ export function piecesOf(
 
   return pieces.filter(piece => piece.text !== '');
 }
+
+/** Only plain ASCII is known to take one place for each character. */
+export function surelyFits(text: string, capacity: number): boolean {
+  return text.length <= capacity && /^[ -~]*$/.test(text);
+}

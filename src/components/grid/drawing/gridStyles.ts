@@ -56,6 +56,8 @@ export function gridStyles(
       color: colors.text,
       ...inBrowser({ maxWidth: 'none', whiteSpace: 'pre' }),
     },
+    // Each clipped box costs a browser time in every frame.
+    unclipped: inBrowser({ overflow: 'visible' }),
     right: { textAlign: 'right' },
     edited: {
       backgroundColor: grid.edited,

@@ -9,12 +9,7 @@ import { handleKey } from './keyboard';
 import { useGestures } from './useGestures';
 import { useGripDrag } from './useGripDrag';
 import { useStableCallback } from './useStableCallback';
-
-interface WheelTurn {
-  deltaX: number;
-  deltaY: number;
-  shiftKey: boolean;
-}
+import { useWheel } from './useWheel';
 
 /** Turns touches, the mouse and keys into the grid's events. */
 export function useInput(
@@ -66,13 +61,10 @@ export function useInput(
   });
 
   const listeners = {
+    ref: useWheel(scroll),
+
     onPointerDown({ nativeEvent }: PointerEvent) {
       isShiftDown.current = nativeEvent.shiftKey;
-    },
-
-    onWheel({ nativeEvent }: NativeSyntheticEvent<WheelTurn>) {
-      const { deltaX, deltaY, shiftKey } = nativeEvent;
-      scroll.by(shiftKey ? deltaX + deltaY : deltaX, shiftKey ? 0 : deltaY);
     },
 
     onKeyDown(event: NativeSyntheticEvent<KeyPress>) {

@@ -1,8 +1,11 @@
 import { placeAt, type Geometry, type Point } from './geometry';
 import { clamp } from './numbers';
 
-const SPARE_ROWS = 6;
-const SPARE_WIDTH = 120;
+const SPARE_ROWS = 5;
+const SPARE_WIDTH = 100;
+
+// A column touches every row, so columns come and go together, at these steps.
+const SIDEWAYS_STEP = 240;
 
 // Keeps a row's top under a million pixels, where a 32-bit float is still exact.
 const FARTHEST_FROM_ORIGIN = 4096;
@@ -26,8 +29,12 @@ export interface DrawnWindow extends Omit<Viewport, 'topRow'> {
 
 export function viewportAt(grid: Geometry, scroll: Point): Viewport {
   'worklet';
-  const first = placeAt(grid.edges, scroll.x + grid.pinnedWidth - SPARE_WIDTH);
-  const last = placeAt(grid.edges, scroll.x + grid.width + SPARE_WIDTH);
+  const x = Math.floor(scroll.x / SIDEWAYS_STEP) * SIDEWAYS_STEP;
+  const first = placeAt(grid.edges, x + grid.pinnedWidth - SPARE_WIDTH);
+  const last = placeAt(
+    grid.edges,
+    x + SIDEWAYS_STEP + grid.width + SPARE_WIDTH,
+  );
 
   return {
     topRow: Math.floor(scroll.y / grid.rowHeight),
