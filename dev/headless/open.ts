@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { UserError } from '../../src/core/common/errors';
+import { openQuestions } from '../../src/core/importing/questions';
 import type { Services } from '../../src/core/services';
-import { partsOf } from '../../src/core/storage/typing/readings';
 import type { Sheet } from '../../src/ports/records/sheet';
 import { importPath } from './importPath';
 import { flaggedRows, plainSheet } from './plainSheet';
@@ -35,17 +35,12 @@ export async function openCommand(services: Services, args: string[]) {
 }
 
 function reportQuestions(sheet: Sheet): void {
-  for (const { name, question } of sheet.columns) {
-    if (question) {
-      const doubt =
-        partsOf(question.readings[0]).kind === 'date'
-          ? 'the day or the month may come first'
-          : 'its mark may be for decimals or for thousands';
+  for (const { wording, answers } of openQuestions(sheet.columns)) {
+    const either = answers.map(({ label }) => label).join(' or ');
 
-      console.error(
-        `${sheet.name}: column "${name}" is kept as text because ${question.example} is ambiguous: ${doubt}. Choose its type in Import settings.`,
-      );
-    }
+    console.error(
+      `${sheet.name}: ambiguous, so kept as text. ${wording} (${either}.) Choose the type in Import settings.`,
+    );
   }
 }
 

@@ -6,7 +6,7 @@ import type {
   Sheet,
 } from '../../ports/records/sheet';
 import type { Plans } from '../plans/Plans';
-import { choiceOf, chooseReading, type TypeChoice } from './chooseReading';
+import { choiceOf, type TypeChoice } from './chooseReading';
 import type { ImportTools } from './Format';
 import { admit } from './jobs/admit';
 import { createSheets } from './jobs/createSheets';
@@ -20,6 +20,7 @@ import { readTable } from './pipeline/readTable';
 import type { StorageDeps } from './pipeline/SheetBuild';
 import { SheetWorkshop } from './pipeline/SheetWorkshop';
 import { withTools } from './pipeline/withTools';
+import { retype, type Retyping } from './retype';
 import { saveResult, type QueryResultFile } from './saveResult';
 
 export type { ImportJob, ImportOutcome, ImportRequest } from './jobs/ImportJob';
@@ -191,45 +192,18 @@ export class Importer {
   reread(
     sheetId: string,
     file: SourceFile,
-    options: ReadOptions,
+    changes: ReadOptions,
   ): StartedImport {
     const sheet = this.deps.library.sheet(sheetId);
 
     return this.runner.start(
       { name: file.name, byteSize: file.size, folderId: sheet.folderId },
-      context => reread({ sheet, file, options }, this.deps, context),
+      context => reread({ sheet, file, changes }, this.deps, context),
     );
   }
 
-  /** Works from the stored text, so it needs no source. Null lets the cells decide. */
-  async setColumnType(
-    sheetId: string,
-    column: number,
-    choice: TypeChoice | null,
-    signal?: AbortSignal,
-  ): Promise<void> {
-    const { workshop, chunks, database } = this.deps;
-
-    await workshop.build(sheetId, signal, async build => {
-      const stored = await chunks.read(sheetId);
-      const answer = stored.sheet.columns[column].question?.readings.find(
-        offered => choiceOf(offered) === choice,
-      );
-      const reading =
-        choice &&
-        (answer ??
-          (await chooseReading(stored, column, choice, {
-            database,
-            signal: build.signal,
-          })));
-
-      build.writer.judge.note(column, {
-        chosen: reading ?? undefined,
-        isSpelled: true,
-      });
-      await build.settle();
-      await build.publish(null);
-    });
+  retype(retyping: Retyping): Promise<void> {
+    return retype(retyping, this.deps);
   }
 
   async close(): Promise<void> {

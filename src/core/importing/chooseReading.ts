@@ -1,9 +1,4 @@
-import type {
-  ColumnType,
-  Notation,
-  NotationFit,
-  Reading,
-} from '../../ports/records/sheet';
+import type { Notation, NotationFit, Reading } from '../../ports/records/sheet';
 import { t } from '../../i18n';
 import { UserError } from '../common/errors';
 import type { Database } from '../engine/Database';
@@ -14,17 +9,17 @@ import { takeCensus } from '../storage/typing/census';
 import { partsOf, readingFor } from '../storage/typing/readings';
 import { widerFit } from '../storage/typing/verdict';
 
-/** The types that a user can give a column, with the notations that each tries. */
-export const TYPE_CHOICES = {
-  text: { type: 'text', notations: [] },
-  point: { type: 'number', notations: ['plain', 'point', 'padded'] },
-  comma: { type: 'number', notations: ['comma'] },
-  dmy: { type: 'date', notations: ['dmy'] },
-  mdy: { type: 'date', notations: ['mdy'] },
-  bool: { type: 'bool', notations: ['bool'] },
-} satisfies Record<string, { type: ColumnType; notations: Notation[] }>;
+/** The types that a user can give a column. */
+export const TYPE_CHOICES = [
+  'text',
+  'point',
+  'comma',
+  'dmy',
+  'mdy',
+  'bool',
+] as const;
 
-export type TypeChoice = keyof typeof TYPE_CHOICES;
+export type TypeChoice = (typeof TYPE_CHOICES)[number];
 
 export function choiceOf(reading: Reading): TypeChoice {
   const parts = partsOf(reading);
@@ -46,11 +41,12 @@ export async function chooseReading(
   choice: TypeChoice,
   { database, signal }: { database: Database; signal: AbortSignal },
 ): Promise<Reading> {
-  const notations: Notation[] = TYPE_CHOICES[choice].notations;
-  if (notations.length === 0) {
-    return 'text';
+  if (choice === 'text') {
+    return choice;
   }
 
+  const notations: Notation[] =
+    choice === 'point' ? ['plain', 'point', 'padded'] : [choice];
   const censuses = await Promise.all(
     stored.chunks.map(chunk => {
       const from = `(${storedRowsSql({ ...stored, chunks: [chunk] }, { columns: [column] })})`;

@@ -74,7 +74,11 @@ test('a column changes type and back with its source gone, losing nothing', asyn
   );
   rmSync(sheet.sourceUri);
 
-  await core.imports.setColumnType(sheet.id, 0, 'point');
+  await core.imports.retype({
+    sheetId: sheet.id,
+    columns: [0],
+    choice: 'point',
+  });
   expect(await describeSheet(core, sheet.id)).toMatchObject({
     texts,
     rows: [[7], [1.5], ['about 3']],
@@ -84,11 +88,11 @@ test('a column changes type and back with its source gone, losing nothing', asyn
     choices: ['point'],
   });
 
-  await expect(core.imports.setColumnType(sheet.id, 0, 'dmy')).rejects.toThrow(
-    'No cell in “code”',
-  );
+  await expect(
+    core.imports.retype({ sheetId: sheet.id, columns: [0], choice: 'dmy' }),
+  ).rejects.toThrow('No cell in “code”');
 
-  await core.imports.setColumnType(sheet.id, 0, null);
+  await core.imports.retype({ sheetId: sheet.id, columns: [0], choice: null });
   expect(await describeSheet(core, sheet.id)).toMatchObject({
     types: ['text'],
     rows: texts,

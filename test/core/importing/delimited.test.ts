@@ -13,14 +13,12 @@ test('any table written as CSV comes back cell for cell at any chunk size', asyn
     '\r\n',
   );
   const cell = fc.string({ unit, maxLength: 6 });
-  const table = fc
-    .integer({ min: 2, max: 4 })
-    .chain(width =>
-      fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
-        minLength: 1,
-        maxLength: 12,
-      }),
-    );
+  const table = fc.integer({ min: 2, max: 4 }).chain(width =>
+    fc.array(fc.array(cell, { minLength: width, maxLength: width }), {
+      minLength: 1,
+      maxLength: 12,
+    }),
+  );
 
   await fc.assert(
     fc.asyncProperty(

@@ -290,7 +290,11 @@ describe('a column that can be read two ways', () => {
       readings: ['dmy:date', 'mdy:date'],
     });
 
-    await core.imports.setColumnType(sheet.id, 0, 'mdy');
+    await core.imports.retype({
+      sheetId: sheet.id,
+      columns: [0],
+      choice: 'mdy',
+    });
     const answered = await describeSheet(core, sheet.id);
 
     expect(answered.rows).toEqual([['2024-01-02'], ['2024-03-04']]);

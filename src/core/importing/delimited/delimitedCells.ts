@@ -1,4 +1,5 @@
 import { t } from '../../../i18n';
+import { replaceAllSql } from '../../engine/replaceAllSql';
 import { sqlText } from '../../engine/sql';
 import type { Cells } from '../../storage/Cells';
 import type { Piece } from '../sources/Segment';
@@ -124,10 +125,12 @@ function requotedSql(record: string): string {
 }
 
 function unescapedSql(field: string, characters: string[]): string {
-  const plain = characters.reduce(
-    (text, character) =>
-      `replace(${text}, ${sqlText(ESCAPE + ESCAPE_CODES.get(character))}, ${sqlText(character)})`,
+  const plain = replaceAllSql(
     field,
+    characters.map(character => [
+      ESCAPE + ESCAPE_CODES.get(character),
+      character,
+    ]),
   );
 
   return `CASE WHEN contains(${field}, ${sqlText(ESCAPE)}) THEN ${plain} ELSE ${field} END`;

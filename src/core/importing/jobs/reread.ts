@@ -16,14 +16,15 @@ export async function reread(
   {
     sheet,
     file,
-    options,
-  }: { sheet: Sheet; file: SourceFile; options: ReadOptions },
+    changes,
+  }: { sheet: Sheet; file: SourceFile; changes: ReadOptions },
   deps: ImportDeps & { plans: Plans },
   { job, tools, hold, inQueue }: JobContext,
 ): Promise<void> {
   const [recipe] = await deps.ports.store.list('importRecipes', {
     sheetId: sheet.id,
   });
+  const options = { ...recipe.options, ...changes };
   const source = { ...file, uri: lastingUri(file.uri, deps.paths) };
   const pickedUri =
     recipe.files[0].uri === source.uri ? recipe.pickedUri : source.uri;

@@ -81,12 +81,16 @@ export class SheetBuild {
     this.published.add(draft.fileName);
   }
 
-  async settle(): Promise<void> {
+  /** Resolves with whether any chunk had to be rewritten. */
+  async settle(): Promise<boolean> {
+    const before = this.chunks;
+
     this.chunks = await settleChunks(
-      this.chunks,
+      before,
       this.writer,
       this.deps.ports.device.cores,
     );
+    return this.chunks.some((chunk, index) => chunk !== before[index]);
   }
 
   /** `next` is where an import that is killed after this carries on. */
