@@ -39,10 +39,11 @@ export function timeText(time: number, { sqlType }: Column): string {
 
 /** A figure of unknown origin, without needless decimals. */
 export function readableNumber(value: number): string {
-  const rounded =
-    Math.abs(value) < 100
-      ? value.toPrecision(SMALL_NUMBER_DIGITS)
-      : value.toFixed(MIN_DECIMALS);
+  if (Number.isInteger(value)) {
+    return groupDigits(String(value));
+  }
 
-  return groupDigits(String(Number(rounded)));
+  return Math.abs(value) < 1
+    ? String(Number(value.toPrecision(SMALL_NUMBER_DIGITS)))
+    : groupDigits(value.toFixed(MIN_DECIMALS));
 }

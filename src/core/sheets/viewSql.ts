@@ -11,7 +11,7 @@ import {
 } from '../storage/rowColumns';
 import type { SheetPart } from '../storage/storedRowsSql';
 import { mayHaveStrays, straySql } from './cellSql';
-import { filtersSql } from './filters/filterSql';
+import { filtersSql, keepFileOrder } from './filters/filterSql';
 import type { Rows } from './SheetSnapshot';
 
 export const PLAIN_VIEW: View = { sort: [], filters: [] };
@@ -20,40 +20,30 @@ export const PLAIN_VIEW: View = { sort: [], filters: [] };
 export function viewSql(
   rows: Rows,
   view: View,
-  columns: readonly number[] = rows.columns.map(({ index }) => index),
+  columns: readonly number[] = [...rows.columns.keys()],
 ): string {
-  const { sort, filters } = usableView(view, rows.columns);
+  const usable = usableView(view, rows.columns);
 
-  const used = [...sort, ...filters].flatMap(columnsOf);
-  const cells = [...new Set(columns)].flatMap(column => [
-    valueOf(column),
-    textOf(column),
-    spellingOf(column),
-  ]);
-
-  return `
-    SELECT ${[ROW, FLAG, LINE, ...cells].join(', ')}
-    FROM (${rows.sql({ columns: [...new Set([...columns, ...used])] })})
-    WHERE ${filtersSql(filters, rows.columns)}
-    ${orderSql(sort, rows.columns, ROW)}`;
+  return `SELECT ${rowColumnsSql(columns)} ${fromSql(rows, usable, columns)}
+    ${orderSql(usable, rows.columns, ROW)}`;
 }
 
 /** Just the ROW of `viewSql`, as a narrow number, which sorts faster. */
 export function viewOrderSql(rows: Rows, view: View): string {
-  const { sort, filters } = usableView(view, rows.columns);
+  const usable = usableView(view, rows.columns);
 
-  return `SELECT ${ROW}::UINTEGER AS ${ROW}
-    FROM (${filteredSql(rows, filters, sort.flatMap(columnsOf))})
-    ${orderSql(sort, rows.columns, '1')}`;
+  return `SELECT ${ROW}::UINTEGER AS ${ROW} ${fromSql(rows, usable, [])}
+    ${orderSql(usable, rows.columns, '1')}`;
 }
 
-/** The rows that pass the filters, in file order. */
+/** The rows that pass the filters, in no given order. */
 export function filteredSql(
   rows: Rows,
   filters: Filter[],
-  columns?: readonly number[],
+  columns: readonly number[] = [...rows.columns.keys()],
 ): string {
-  return viewSql(rows, { sort: [], filters }, columns);
+  const usable = usableView({ sort: [], filters }, rows.columns);
+  return `SELECT ${rowColumnsSql(columns)} ${fromSql(rows, usable, columns)}`;
 }
 
 /** A sheet as a table of typed values under its columns' own names. */
@@ -83,15 +73,43 @@ function columnsOf(part: SortKey | Filter): number[] {
   return 'column' in part ? [part.column] : [];
 }
 
+function rowColumnsSql(columns: readonly number[]): string {
+  const cells = [...new Set(columns)].flatMap(column => [
+    valueOf(column),
+    textOf(column),
+    spellingOf(column),
+  ]);
+
+  return [ROW, FLAG, LINE, ...cells].join(', ');
+}
+
+function fromSql(
+  rows: Rows,
+  { sort, filters }: View,
+  shown: readonly number[],
+) {
+  const used = [...sort, ...filters].flatMap(columnsOf);
+  const columns = [...new Set([...shown, ...used])];
+
+  return `FROM (${rows.sql({ columns })}) WHERE ${filtersSql(filters, rows.columns)}`;
+}
+
 /** Values first, then cells of another type, then blanks. Ties keep file order. */
-function orderSql(sort: SortKey[], columns: Column[], row: string): string {
+function orderSql(
+  { sort, filters }: View,
+  columns: Column[],
+  row: string,
+): string {
+  if (sort.length === 0 && keepFileOrder(filters)) {
+    return '';
+  }
+
   const keys = sort.flatMap(({ column, descending }) =>
     sortValues(columns[column]).map(
       value => `${value} ${descending ? 'DESC' : 'ASC'} NULLS LAST`,
     ),
   );
-
-  return keys.length > 0 ? `ORDER BY ${keys.join(', ')}, ${row}` : '';
+  return `ORDER BY ${[...keys, row].join(', ')}`;
 }
 
 function sortValues(column: Column): string[] {

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { importText } from '../../support/core';
+import { sourceAt } from '../../../dev/headless/importPath';
+import { importWhole } from '../../../dev/headless/importWhole';
+import { scratchFile } from '../../support/scratch';
 
 // A plain in-memory model of a sheet. A cell is { text, value }, where the
 // value is null for a blank cell and for one that is not of its column's type.
@@ -61,7 +63,7 @@ const anyRow = fc.tuple(
   ),
 );
 
-/** Imports a seeded table, a few of whose numbers and dates are other text. */
+/** Imports a seeded table in several chunks. A few numbers and dates are words. */
 export async function importModel(services, rowCount, seed) {
   const sample = arbitrary =>
     fc.sample(fc.noBias(arbitrary), { seed, numRuns: rowCount });
@@ -76,10 +78,15 @@ export async function importModel(services, rowCount, seed) {
   const quoted = ({ text }) =>
     text?.includes('"') ? `"${text.replaceAll('"', '""')}"` : text;
   const lines = [NAMES, ...rows.map(row => row.map(quoted))];
-  const sheet = await importText(
-    services,
+  const path = scratchFile(
+    'model.csv',
     lines.map(line => line.join(',')).join('\n'),
   );
+  const [sheet] = await importWhole(services, {
+    source: await sourceAt(path),
+    folderId: null,
+    chunkBytes: rowCount * 12,
+  });
 
   expect(sheet.columns.map(({ type }) => type)).toEqual(TYPES);
   return { sheet, rows };

@@ -23,10 +23,20 @@ interface Bound {
 // The engine widens a column to fit an exact literal, and a longer one could overflow.
 const MAX_EXACT_LENGTH = 20;
 
+const MAX_SHORT_LIST = 3;
+
 /** A WHERE condition over the `rowColumns` that every filter must pass. */
 export function filtersSql(filters: Filter[], columns: Column[]): string {
   const tests = filters.map(filter => `(${filterSql(filter, columns)})`);
   return tests.join(' AND ') || 'true';
+}
+
+/** The engine tests a long list by a join, after which rows come in any order. */
+export function keepFileOrder(filters: Filter[]): boolean {
+  return filters.every(
+    filter =>
+      filter.kind !== 'values' || filter.values.length <= MAX_SHORT_LIST,
+  );
 }
 
 function filterSql(filter: Filter, columns: Column[]): string {
