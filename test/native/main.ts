@@ -3,6 +3,7 @@ import type { Contract } from '../contracts/Contract';
 import { engineContract } from '../contracts/engine';
 import { buildGuest } from './buildGuest';
 import type { Cases } from './cases/Cases';
+import { coreCases } from './cases/core';
 import { moduleCases } from './cases/module';
 import { sameCutsCases } from './cases/sameCuts';
 import { withGuest, type Guest } from './withGuest';
@@ -20,6 +21,7 @@ const GROUPS: Record<string, Cases> = {
   engine: inGuest(engineContract),
   bytes: { ...inGuest(byteMoverContract), ...sameCutsCases },
   module: moduleCases,
+  core: coreCases,
 };
 
 /** Runs the cases whose titles hold `filter`. */

@@ -3,6 +3,7 @@ import './globals';
 import { Bridge } from '../../../dev/bridge/Bridge';
 import { byteMoverContract } from '../../contracts/byteMover';
 import { engineContract } from '../../contracts/engine';
+import { openCore } from './core';
 import { host } from './host';
 import { bytes, engine, fileAccess } from './nativePorts';
 
@@ -12,6 +13,7 @@ const api = {
   bytes,
   engine,
   fileAccess,
+  openCore,
   runContract: (name: string, folder: string) =>
     contracts[name]({ bytes, engine, folder }),
 };
