@@ -30,7 +30,7 @@ export function barMarks(
   const room = x(step) - x(0);
 
   // Bars too thin to tell apart touch, since hairline gaps would shimmer.
-  const group = room < 4 ? Math.max(room, 1) : room * 0.76;
+  const group = room < 3 ? Math.max(room, 1) : room * 0.76;
   const width = Math.min(group / abreast, MAX_BAR_WIDTH);
   const gap = abreast > 1 && width > 6 ? 1.5 : 0;
 

@@ -89,7 +89,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.surface,
   },
   waiting: { borderStyle: 'dashed', borderColor: colors.outline },
-  title: { minWidth: 92, minHeight: sizes.target, paddingRight: spacing.sm },
+  title: { minWidth: 98, minHeight: sizes.target, paddingRight: spacing.sm },
   chips: {
     flex: 1,
     flexDirection: 'row',

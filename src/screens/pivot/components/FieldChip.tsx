@@ -40,15 +40,12 @@ const PULLED_OUT: PanGestureConfig = {
   failOffsetX: [-30, 30],
 };
 
-// A browser follows the end of a drag with a click.
-const CLICK_AFTER_DRAG_MS = 50;
-
 const GHOST_WIDTH = 280;
 
 export function FieldChip({ field, host, inStrip }: FieldChipProps) {
   const { t } = useTranslation();
   const view = useRef<View>(null);
-  const droppedAt = useRef(0);
+  const wasDragged = useRef(false);
 
   const { drag } = host;
   const { column, place } = field;
@@ -62,21 +59,27 @@ export function FieldChip({ field, host, inStrip }: FieldChipProps) {
         runOnJS: true,
         ...(inStrip ? PULLED_OUT : PULLED_ANY_WAY),
 
-        onActivate: () => drag.lift(view.current),
-        onUpdate: ({ x, y }) => drag.move(field, { x, y }),
-        onDeactivate({ x, y, canceled }) {
-          droppedAt.current = Date.now();
-          void drag.drop(field, canceled ? null : { x, y });
+        onBegin() {
+          wasDragged.current = false;
         },
+        onActivate() {
+          wasDragged.current = true;
+          drag.lift(view.current);
+        },
+        onUpdate: ({ x, y }) => drag.move(field, { x, y }),
+        onDeactivate: ({ x, y, canceled }) =>
+          drag.drop(field, canceled ? null : { x, y }),
       }),
       [drag, field, inStrip],
     ),
   );
 
   function press() {
-    if (Date.now() - droppedAt.current > CLICK_AFTER_DRAG_MS) {
+    // A browser follows the end of a drag with a click.
+    if (!wasDragged.current) {
       host.onPress(field);
     }
+    wasDragged.current = false;
   }
 
   return (
@@ -90,6 +93,7 @@ export function FieldChip({ field, host, inStrip }: FieldChipProps) {
           selected={place && true}
           accessibilityHint={t('pivot.chipHint')}
           onPress={press}
+          style={!place && styles.unplaced}
         />
       </View>
     </GestureDetector>
@@ -125,6 +129,7 @@ export function DraggedChip({ host: { drag, layout } }: { host: ChipHost }) {
 
 const styles = StyleSheet.create({
   lifted: { opacity: 0.35 },
+  unplaced: { maxWidth: 220 },
   ghost: {
     position: 'absolute',
     top: -sizes.target,

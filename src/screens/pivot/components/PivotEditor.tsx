@@ -27,7 +27,6 @@ interface PivotEditorProps {
 }
 
 const SIDE_BY_SIDE_WIDTH = 620;
-const TALL_SIDE_HEIGHT = 600;
 
 export function PivotEditor({
   snapshot,
@@ -38,7 +37,7 @@ export function PivotEditor({
 }: PivotEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
 
   const [filters, setFilters] = useState(initialFilters);
   const [menu, setMenu] = useState<Field | 'search' | null>(null);
@@ -59,9 +58,6 @@ export function PivotEditor({
   const drag = useFieldDrag(layout, onChange);
   const host = { layout, drag, onPress: setMenu };
 
-  const isSideBySide = width >= SIDE_BY_SIDE_WIDTH;
-  const side = height >= TALL_SIDE_HEIGHT ? 'tall' : 'beside';
-
   return (
     <View
       ref={drag.track('root')}
@@ -72,7 +68,7 @@ export function PivotEditor({
         <Builder
           columns={columns}
           host={host}
-          placement={isSideBySide ? side : 'above'}
+          isBeside={isSideBySide}
           onSearch={() => setMenu('search')}
         />
       )}
