@@ -43,5 +43,5 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  code: { flex: 1, padding: spacing.gap },
+  code: { flex: 1, minWidth: 0, padding: spacing.gap },
 }));

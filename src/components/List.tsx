@@ -1,21 +1,23 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useBottomClearance } from '../navigation/hooks';
 import { spacing } from '../theme';
 
-const PADDING = { paddingHorizontal: spacing.md, paddingTop: spacing.sm };
+const SCREENS_DRAWN = 7;
 
-/** A virtualised list of cards that fills a `<Screen scroll={false}>`. */
-export function List<Item>(props: FlashListProps<Item>) {
+/**
+ * A virtualised list of cards that fills a `<Screen scroll={false}>`. It is not
+ * a FlashList: under another screen in the browser, that measures its rows as
+ * empty, draws them all and loses its place.
+ */
+export function List<Item>(props: FlatListProps<Item>) {
   const clearance = useBottomClearance();
 
   return (
-    <FlashList
+    <FlatList
       keyboardShouldPersistTaps="handled"
-      // Rows added at the top should come into view, not be scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={SCREENS_DRAWN}
       ItemSeparatorComponent={Separator}
-      contentContainerStyle={{ ...PADDING, ...clearance }}
+      contentContainerStyle={[styles.content, clearance]}
       {...props}
     />
   );
@@ -25,4 +27,7 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-const styles = StyleSheet.create({ separator: { height: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  separator: { height: spacing.sm },
+});

@@ -143,6 +143,25 @@ test('a folder of tables opens as a folder and names what it passed over', async
   await see(page, 'photo.png');
 });
 
+test('lifting the finger from a long press chooses nothing', async () => {
+  const page = await openWithSheets('a', 'b', 'c', 'd');
+  const touch = await page.context().newCDPSession(page);
+  const { x, y } = (await button(page, 'a').boundingBox())!;
+
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 150, y: y + 20 }],
+  });
+  await button(page, 'Rename').hover();
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+
+  await button(page, 'Rename').click();
+  expect(await page.getByLabel('Sheet name').inputValue()).toBe('a');
+});
+
 test('"Open with" opens the grid from any tab', async () => {
   const { page } = await openApp();
   await page.getByRole('tab', { name: 'Settings' }).click();

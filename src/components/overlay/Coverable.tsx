@@ -21,6 +21,10 @@ export function Coverable({
       {...Platform.select({ web: { inert: covered } })}
       collapsable={false}
       aria-hidden={covered}
+      // A browser would turn the end of a long press into a click on its menu.
+      onTouchEnd={event =>
+        covered && event.cancelable && event.preventDefault()
+      }
       onFocus={event => {
         lastFocused.current = event.target;
       }}

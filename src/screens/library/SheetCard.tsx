@@ -11,7 +11,7 @@ import {
 import { formatSize } from '../../core/common/format';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { Sheet, SourceType } from '../../ports/records/sheet';
-import { SwipingContext } from './SwipeToDelete';
+import { SwipeOffsetContext } from './SwipeToDelete';
 
 const ICONS: Record<SourceType, IconName> = {
   file: 'table-large',
@@ -39,7 +39,7 @@ export const SheetCard = memo(function ({
 }: SheetCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const swiping = useContext(SwipingContext);
+  const swipeOffset = useContext(SwipeOffsetContext);
 
   const { id, name, status } = sheet;
   const failed = status === 'failed';
@@ -88,7 +88,7 @@ export const SheetCard = memo(function ({
         />
       }
       onPress={() =>
-        swiping.current || navigation.navigate('Sheet', { sheetId: id })
+        swipeOffset?.get() || navigation.navigate('Sheet', { sheetId: id })
       }
       onLongPress={() => onMenu(sheet)}
     >

@@ -13,6 +13,7 @@ import { SheetCard } from './SheetCard';
 import { SheetMenu } from './SheetMenu';
 import type { ShelfItem } from './shelf';
 import { SwipeToDelete } from './SwipeToDelete';
+import { useLibraryActions } from './useLibraryActions';
 import type { Shelf } from './useShelf';
 
 interface ShelfListProps {
@@ -24,6 +25,7 @@ interface ShelfListProps {
 
 export function ShelfList({ shelf, header, footer }: ShelfListProps) {
   const { t } = useTranslation();
+  const { deleteSheets } = useLibraryActions();
   const [menuSheet, setMenuSheet] = useState<Sheet | null>(null);
   const [menuFolder, setMenuFolder] = useState<Folder | null>(null);
   const { selecting, search } = shelf;
@@ -58,7 +60,9 @@ export function ShelfList({ shelf, header, footer }: ShelfListProps) {
     );
 
     return shelf.folderId && !selecting ? (
-      <SwipeToDelete sheet={item.sheet}>{card}</SwipeToDelete>
+      <SwipeToDelete onSwiped={() => deleteSheets([item.sheet])}>
+        {card}
+      </SwipeToDelete>
     ) : (
       card
     );
@@ -69,7 +73,6 @@ export function ShelfList({ shelf, header, footer }: ShelfListProps) {
       <List
         data={shelf.items}
         keyExtractor={item => item.id}
-        getItemType={item => item.kind}
         renderItem={renderItem}
         ListHeaderComponent={
           <Stack gap="md" style={styles.header}>

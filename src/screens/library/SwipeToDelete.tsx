@@ -1,86 +1,97 @@
-import {
-  createContext,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon, Stack, Text } from '../../components';
-import type { Sheet } from '../../ports/records/sheet';
-import { makeStyles } from '../../theme';
-import { useLibraryActions } from './useLibraryActions';
+import { makeStyles, spacing } from '../../theme';
+
+const TRAVEL = 96;
+const SLOP = 12;
 
 /** Lets the card ignore the click that a mouse makes as it ends a swipe. */
-export const SwipingContext = createContext({ current: false });
+export const SwipeOffsetContext = createContext<SharedValue<number> | null>(
+  null,
+);
 
-/** A swipe to the left asks to delete. The card's menu does the same by tap. */
-export function SwipeToDelete({
-  sheet,
-  children,
-}: {
-  sheet: Sheet;
+interface SwipeToDeleteProps {
+  /** The row stays open until this settles. */
+  onSwiped(): Promise<void>;
   children: ReactNode;
-}) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { deleteSheets } = useLibraryActions();
-  const row = useRef<SwipeableMethods>(null);
-  const swiping = useRef(false);
+}
+
+/** Lighter to mount than gesture-handler's Swipeable, which a long list feels. */
+export function SwipeToDelete({ onSwiped, children }: SwipeToDeleteProps) {
+  const offset = useSharedValue(0);
   const [signShown, setSignShown] = useState(false);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
 
-  function setSwiping(value: boolean) {
-    swiping.current = value;
-    setSignShown(value);
+  async function settle(isSwiped: boolean) {
+    if (isSwiped) {
+      offset.set(withTiming(-TRAVEL));
+      await onSwiped();
+    }
+
+    offset.set(
+      withTiming(0, undefined, finished => {
+        if (finished) {
+          scheduleOnRN(setSignShown, false);
+        }
+      }),
+    );
   }
 
-  // The list reuses this row for other sheets.
-  useEffect(() => {
-    row.current?.reset();
-    setSwiping(false);
-  }, [sheet.id]);
+  const swipe = usePanGesture({
+    activeOffsetX: -SLOP,
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => scheduleOnRN(setSignShown, true),
+    onUpdate: event => offset.set(clamp(event.translationX, -TRAVEL, 0)),
+    onDeactivate: event =>
+      scheduleOnRN(settle, !event.canceled && event.translationX < -TRAVEL / 2),
+  });
 
-  async function askToDelete() {
-    await deleteSheets([sheet]);
-    row.current?.close();
-  }
+  return (
+    <View>
+      {signShown && <DeleteSign />}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={slide}>
+          <SwipeOffsetContext value={offset}>{children}</SwipeOffsetContext>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
 
-  const sign = (
-    <Stack
-      aria-hidden
-      center
-      style={[styles.sign, !signShown && styles.unseen]}
-    >
+function DeleteSign() {
+  const { t } = useTranslation();
+
+  return (
+    <Stack aria-hidden center style={useStyles().sign}>
       <Icon name="trash-can-outline" tone="onSolid" />
       <Text variant="captionStrong" tone="onSolid">
         {t('common.delete')}
       </Text>
     </Stack>
   );
-
-  return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      renderRightActions={() => sign}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillOpen={askToDelete}
-      onSwipeableClose={() => setSwiping(false)}
-    >
-      <SwipingContext value={swiping}>{children}</SwipingContext>
-    </Swipeable>
-  );
 }
 
-const useStyles = makeStyles(({ radii, spacing, tones }) => ({
+const useStyles = makeStyles(({ radii, tones }) => ({
   sign: {
-    minWidth: 88,
-    marginLeft: spacing.sm,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: TRAVEL - spacing.sm,
     borderRadius: radii.card,
     backgroundColor: tones.danger.solid,
   },
-  unseen: { opacity: 0 },
 }));
