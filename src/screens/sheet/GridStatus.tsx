@@ -11,7 +11,7 @@ import { useOpenSheet } from './SheetContext';
 export function GridStatus({ hasFailed }: { hasFailed: boolean }) {
   const { t } = useTranslation();
   const { table, feed, view, setView, rowCount } = useOpenSheet();
-  const isWaiting = useWatched(feed.pages.isWaiting);
+  const awaitedPage = useWatched(feed.pages.awaited);
 
   if (view !== table.view && !hasFailed) {
     const work = view.filters === table.view.filters ? 'sorting' : 'filtering';
@@ -24,9 +24,10 @@ export function GridStatus({ hasFailed }: { hasFailed: boolean }) {
   }
 
   // Past its first rows, a sorted view waits for the order of them all.
-  if (isWaiting && view.sort.length > 0) {
+  if (awaitedPage !== undefined && view.sort.length > 0) {
     return (
       <WorkPill
+        key={awaitedPage}
         label={t('sheet.work.sorting')}
         onCancel={() => setView({ ...view, sort: [] })}
       />

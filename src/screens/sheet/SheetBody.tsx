@@ -6,6 +6,7 @@ import { isSameCell } from '../../components/grid/layout/selection';
 import { makeStyles } from '../../theme';
 import { EditingBar } from '../editing/EditingBar';
 import { useEditing } from '../editing/useEditing';
+import { ColumnQuestion } from '../importSettings/ColumnQuestion';
 import { CellButtons } from './bars/CellButtons';
 import { ImportBar } from './bars/ImportBar';
 import { Notices, type ViewFailure } from './bars/Notices';
@@ -54,6 +55,7 @@ export function SheetBody(failure: ViewFailure) {
     <Screen header={header} width="full" scroll={false}>
       <ImportBar sheet={sheet} />
       {!editing.isTyping && <ViewChips />}
+      {!editing.isTyping && !isSearching && <ColumnQuestion sheet={sheet} />}
       <Notices {...failure} />
 
       <Stack grow style={styles.grid}>

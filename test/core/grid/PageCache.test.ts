@@ -50,10 +50,10 @@ test('the cells on screen load first, and then those around them', async () => {
     start: 6400,
     columns: expect.arrayContaining([1000]),
   });
-  expect(cache.isWaiting.get()).toBe(true);
+  expect(cache.awaited.get()).toBeDefined();
 
   await answer();
-  expect(cache.isWaiting.get()).toBe(false);
+  expect(cache.awaited.get()).toBeUndefined();
   expect([
     cache.text(6410, 1001),
     cache.text(6470, 1000),

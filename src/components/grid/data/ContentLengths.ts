@@ -1,34 +1,34 @@
 import { Watched } from '../../../core/common/Watched';
-import type { PageRow } from '../../../core/sheets/Table';
-import type { Column } from '../../../ports/records/sheet';
 
-const LONGEST_MEASURED = 120;
+const LONGEST_AT_FIRST = 80;
+const LONGEST_LATER = 26;
 
 // Ideographs, kana and Hangul take two places in the grid's fixed-width face.
 const WIDE_CHARACTERS = /[\u2e80-\ud7a3\uff01-\uff60]/g;
 
-/** How many characters each column needs, by its index, from the pages seen. */
+/** How many characters each column needs, by its index, from the cells seen. */
 export class ContentLengths extends Watched<Record<number, number>> {
   constructor() {
     super({});
   }
 
   /**
-   * Text is sized once, so columns hold still. A clipped number or date would
-   * mislead, so those columns grow whenever a longer one arrives.
+   * The first cells size a column. Later ones widen it only as far as a number,
+   * a date or an id needs, so that columns of prose hold still.
    */
-  measure(columns: Column[], rows: PageRow[]): void {
+  measure(
+    columns: readonly number[],
+    rows: { cells: (string | null)[] }[],
+  ): void {
     const grown: Record<number, number> = {};
 
-    columns.forEach(({ index, type }, place) => {
-      const known = this.get()[index] ?? 0;
-      if (type === 'text' && known > 0) {
-        return;
-      }
-
+    columns.forEach((column, place) => {
+      const known = this.get()[column] ?? 0;
       const longest = Math.max(...rows.map(row => lengthOf(row.cells[place])));
-      if (longest > known) {
-        grown[index] = type === 'text' ? longest + 1 : longest;
+      const wanted = known > 0 ? Math.min(longest, LONGEST_LATER) : longest;
+
+      if (wanted > known) {
+        grown[column] = wanted;
       }
     });
 
@@ -39,6 +39,6 @@ export class ContentLengths extends Watched<Record<number, number>> {
 }
 
 function lengthOf(text: string | null): number {
-  return (text ?? '').slice(0, LONGEST_MEASURED).replace(WIDE_CHARACTERS, '  ')
+  return (text ?? '').slice(0, LONGEST_AT_FIRST).replace(WIDE_CHARACTERS, '  ')
     .length;
 }

@@ -21,8 +21,8 @@ export interface PageListener {
 
 /** The pages around what is on screen, for reading without waiting. */
 export class PageCache {
-  /** True while some of the cells on screen have yet to arrive. */
-  readonly isWaiting = new Watched(false);
+  /** A page that is on screen and has yet to arrive, if there is one. */
+  readonly awaited = new Watched<PageId | undefined>(undefined);
 
   private readonly pages = new LRUCache<PageId, Page>({ max: MOST_PAGES });
   private readonly requests = new Map<PageId, AbortController>();
@@ -126,8 +126,8 @@ export class PageCache {
       }
     }
 
-    this.isWaiting.set(
-      this.shown.some(id => !this.pages.has(id) && !this.failures.has(id)),
+    this.awaited.set(
+      this.shown.find(id => !this.pages.has(id) && !this.failures.has(id)),
     );
   }
 

@@ -41,8 +41,7 @@ export class TableFeed<T extends Table = Table> {
 
     this.pages = new PageCache(table, {
       onPage: (range, rows, isShown) => {
-        const columns = range.columns.flatMap(at => table.columns[at] ?? []);
-        lengths.measure(columns, rows);
+        lengths.measure(range.columns, rows);
 
         if (isShown) {
           this.arrivals.set(this.arrivals.get() + 1);

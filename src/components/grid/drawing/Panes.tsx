@@ -90,7 +90,7 @@ export function Panes({
         paint={paint}
         rowCount={geometry.rowCount}
         active={selection?.anchor}
-        style={[styles.pane, styles.pinned]}
+        style={[styles.pane, !!bounds && styles.ringless]}
       >
         <View style={[styles.gutter, { width: geometry.gutterWidth }]} />
         <ColumnLines paint={paint} isPinned />
@@ -131,9 +131,9 @@ const FILL = {
 
 const useStyles = makeStyles(({ grid }) => ({
   headerBand: { left: 0, right: 0, borderRightWidth: 0 },
-  pane: { ...FILL, ...CLIPPED },
-  // The selection shows where the keys act, so the grid needs no focus ring.
-  pinned: { outlineWidth: 0, outlineStyle: 'solid' },
+  pane: { ...FILL, ...CLIPPED, outlineOffset: -2 },
+  // A selection shows where the keys act, so the grid needs no focus ring.
+  ringless: { outlineWidth: 0, outlineStyle: 'solid' },
   body: { ...FILL, ...CLIPPED },
   overlay: { pointerEvents: 'none' },
   layer: {

@@ -46,7 +46,10 @@ export function fittedWidth(
   metrics: Metrics,
   gridWidth: number,
 ): number {
-  const characters = column.name ? length : MARGIN_COLUMN_CHARACTERS;
+  const characters = Math.max(
+    length,
+    column.name ? 0 : MARGIN_COLUMN_CHARACTERS,
+  );
   const content = characters * CELL_CHARACTER * metrics.cellFont;
   const name =
     Math.min(column.name.length, LONGEST_FITTED_NAME) *

@@ -16,7 +16,10 @@ import { useOpenSheet } from '../SheetContext';
 const SUMMED_AFTER_MS = 80;
 
 // A double holds 15 digits; any more would only show its rounding.
-const exact = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 });
+const DIGITS = 15;
+const exact = new Intl.NumberFormat('en-US', {
+  maximumSignificantDigits: DIGITS,
+});
 
 /** The sum, average and count of several selected cells, and Copy. */
 export function RangeBar({ selection }: { selection: Selection }) {
@@ -70,7 +73,7 @@ export function RangeBar({ selection }: { selection: Selection }) {
               <Figure
                 key={name}
                 label={isPartial ? t('sheet.soFar', { amount }) : amount}
-                value={exact.format(value)}
+                value={figureText(value)}
               />
             );
           })}
@@ -82,6 +85,12 @@ export function RangeBar({ selection }: { selection: Selection }) {
       />
     </Stack>
   );
+}
+
+function figureText(value: number): string {
+  const losesCents =
+    Math.abs(value) >= 1e13 && Number(value.toPrecision(DIGITS)) !== value;
+  return `${losesCents ? '≈ ' : ''}${exact.format(value)}`;
 }
 
 function figuresOf({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Input, Text, Touchable } from '../../../components';
 import type { Column } from '../../../ports/records/sheet';
 import type { Filter } from '../../../ports/records/view';
@@ -8,6 +8,7 @@ import { makeStyles } from '../../../theme';
 import { useColumnSearch } from '../panels/ColumnList';
 import { PanelList } from '../panels/PanelList';
 
+const ROW_HEIGHT = 48;
 const ROWS_ABOVE_CHOSEN = 3;
 
 interface ColumnRailProps {
@@ -28,6 +29,10 @@ export function ColumnRail({
   const { text, setText, isOffered, found } = useColumnSearch(columns);
   const [firstShown] = useState(chosen.index - ROWS_ABOVE_CHOSEN);
 
+  const height = Math.round(
+    ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale),
+  );
+
   function renderItem({ item: { index, name } }: { item: Column }) {
     const isChosen = index === chosen.index;
     const isFiltered = filters.some(
@@ -41,7 +46,7 @@ export function ColumnRail({
         aria-selected={isChosen}
         accessibilityHint={isFiltered ? t('sheet.grid.filtered') : undefined}
         onPress={() => onChoose(index)}
-        style={[styles.item, isChosen && styles.chosen]}
+        style={[styles.item, isChosen && styles.chosen, { height }]}
       >
         <Text
           variant={isChosen ? 'captionStrong' : 'caption'}
@@ -77,6 +82,11 @@ export function ColumnRail({
         <PanelList
           data={found}
           renderItem={renderItem}
+          getItemLayout={(_, index) => ({
+            index,
+            length: height,
+            offset: index * height,
+          })}
           keyExtractor={column => String(column.index)}
           initialScrollIndex={
             firstShown > ROWS_ABOVE_CHOSEN && text === ''
@@ -90,7 +100,7 @@ export function ColumnRail({
   );
 }
 
-const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   rail: { width: '30%', backgroundColor: colors.highlight },
   search: { marginHorizontal: 6, marginVertical: spacing.sm },
   list: { flex: 1 },
@@ -98,7 +108,7 @@ const useStyles = makeStyles(({ colors, radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: sizes.button,
+
     paddingLeft: spacing.gap,
     paddingRight: spacing.sm,
     borderLeftWidth: 3,

@@ -30,6 +30,7 @@ export function FilterPanel({ firstColumn }: { firstColumn?: number }) {
   const [place, setPlace] = useState(() =>
     placeFor(firstColumn ?? likelyColumn(open), filters),
   );
+  const [resets, setResets] = useState(0);
   const condition = useRef<ConditionHandle>(null);
   const column = table.columns[place.column];
 
@@ -52,6 +53,7 @@ export function FilterPanel({ firstColumn }: { firstColumn?: number }) {
 
   function reset() {
     setFilters([]);
+    setResets(resets + 1);
     setPlace({ ...place, tab: 'values' });
   }
 
@@ -87,7 +89,7 @@ export function FilterPanel({ firstColumn }: { firstColumn?: number }) {
             settle(settled => setPlace(placeFor(index, settled)))
           }
         />
-        <Stack grow>
+        <Stack grow key={resets}>
           <View style={styles.tabs}>
             <SegmentedControl<Tab>
               label={t('sheet.filter.by', { name: column.name })}

@@ -76,7 +76,7 @@ function useMatches(query: SearchQuery | null) {
   const { table, settledRevision, selection, arrangement, reveal } =
     useOpenSheet();
   const [move, setMove] = useState<Move>();
-  const lastQuery = useRef<SearchQuery>(null);
+  const last = useRef({ table, query });
 
   const startingRow = useStableCallback(
     (isNew: boolean) =>
@@ -88,14 +88,18 @@ function useMatches(query: SearchQuery | null) {
   );
 
   useEffect(() => {
+    const before = last.current;
+    last.current = { table, query };
     if (!query) {
       return;
     }
 
     const search = table.search(query);
-    const reveals = lastQuery.current !== query;
-    const from = { position: startingRow(reveals), column: -1 };
-    lastQuery.current = query;
+    const isNewView = before.table !== table;
+    const reveals = isNewView || before.query !== query;
+    const from = isNewView
+      ? null
+      : { position: startingRow(reveals), column: -1 };
     setMove({ search, reveals, find: signal => search.next(from, signal) });
 
     return () => {
