@@ -7,7 +7,8 @@ import type {
   QueryResult,
 } from '../../ports/Engine';
 import { onAbort, throwIfCancelled } from '../common/cancellation';
-import { Cancelled } from '../common/errors';
+import { Cancelled, rawMessage } from '../common/errors';
+import { MemoryAllowance } from './MemoryAllowance';
 
 /**
  * Queries wait only behind others in their lane, so scrolling never waits for
@@ -37,14 +38,16 @@ const INTERRUPT_EVERY_MS = 15;
 /** One engine instance, with its queries scheduled and cancellable. */
 export class Database {
   private readonly lanes: Record<Lane, LimitFunction>;
+  private readonly allowance: MemoryAllowance;
   private readonly idle: EngineConnection[] = [];
   private readonly running = new Map<Promise<unknown>, () => void>();
   private closed = false;
 
   private constructor(
     private readonly instance: EngineInstance,
-    threads: number,
+    { threads, memoryMB }: DatabaseLimits,
   ) {
+    this.allowance = new MemoryAllowance(memoryMB);
     this.lanes = {
       page: pLimit(2),
       query: pLimit(2),
@@ -62,7 +65,7 @@ export class Database {
       autoload_known_extensions: 'false',
     });
 
-    const database = new Database(instance, limits.threads);
+    const database = new Database(instance, limits);
     await database.query(`
       SET GLOBAL TimeZone = 'UTC';
       SET GLOBAL Calendar = 'gregorian';
@@ -73,18 +76,22 @@ export class Database {
   }
 
   /** Rejects with Cancelled on abort, once the engine has let go of the work. */
-  query(
+  async query(
     sql: string,
     { lane = 'query', signal }: QueryOptions = {},
   ): Promise<QueryResult> {
-    return new Promise((resolve, reject) => {
-      const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
+    try {
+      return await this.enqueue(sql, lane, signal);
+    } catch (error) {
+      // A large scan can hold all of the memory for a moment.
+      const isSmall = lane === 'page' || lane === 'chunk';
+      if (!isSmall || !rawMessage(error).startsWith('Out of Memory Error')) {
+        throw error;
+      }
 
-      this.lanes[lane](() => {
-        stopWaiting();
-        return this.start(sql, signal);
-      }).then(resolve, reject);
-    });
+      await this.othersSettled(signal);
+      return this.enqueue(sql, lane, signal);
+    }
   }
 
   /** The rows of a query whose column types the caller knows. */
@@ -104,6 +111,30 @@ export class Database {
       this.idle.splice(0).map(connection => connection.close()),
     );
     await this.instance.close();
+  }
+
+  private enqueue(
+    sql: string,
+    lane: Lane,
+    signal: AbortSignal | undefined,
+  ): Promise<QueryResult> {
+    return new Promise((resolve, reject) => {
+      const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
+
+      this.lanes[lane](() => {
+        stopWaiting();
+        return this.start(sql, signal);
+      }).then(resolve, reject);
+    });
+  }
+
+  private othersSettled(signal: AbortSignal | undefined): Promise<void> {
+    return new Promise(resolve => {
+      const unlink = onAbort(signal, () => resolve());
+      Promise.allSettled([...this.running.keys()])
+        .then(unlink)
+        .then(resolve);
+    });
   }
 
   private async start(
@@ -139,7 +170,7 @@ export class Database {
 
     try {
       throwIfCancelled(signal);
-      return await connection.query(sql);
+      return await this.allowance.query(connection, sql);
     } catch (error) {
       throwIfCancelled(signal);
       throw error;

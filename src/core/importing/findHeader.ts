@@ -9,6 +9,8 @@ export interface Header {
   names: string[];
   /** Whether words stand over columns of numbers or dates. */
   isCertain: boolean;
+  /** Whether the first data row only gives units, such as `kg`. */
+  hasUnits?: boolean;
 }
 
 type Kind = 'blank' | 'label' | 'year' | 'number' | 'date' | 'bool';
@@ -33,6 +35,8 @@ const KINDS: [Kind, RegExp][] = [
   ['number', /^[-+−($€£¥ ]*[.,]?\d[\d.,'\s]*(e[-+]?\d+)?[-)%$€£ ]*$/i],
   ['bool', /^(true|false)$/i],
 ];
+
+const UNIT = /^\s*([([].+[)\]]|[^\s\d]{1,3}|\S+\/\S+|units?|count|days)\s*$/i;
 
 export function looksLikeValue(cell: string): boolean {
   return isValue(kindOf(cell));
@@ -65,6 +69,7 @@ export function findHeader(
     firstDataRow: headerRow || first.index,
     names: namesOf(rows, headerRow),
     isCertain,
+    hasUnits: isHeader && below[0]?.index === headerRow && namesUnits(below),
   };
 }
 
@@ -115,6 +120,20 @@ function labelsValues(line: Line, below: Line[]): boolean {
   return line.kinds.some(
     (kind, column) =>
       kind === 'label' && shareOf(below, column, isValue) >= 0.7,
+  );
+}
+
+function namesUnits([line, ...below]: Line[]): boolean {
+  return (
+    below.length > 1 &&
+    !line.kinds.some(isValue) &&
+    line.kinds.some(
+      (kind, column) =>
+        kind === 'label' && shareOf(below, column, isValue) === 1,
+    ) &&
+    line.kinds.every(
+      (kind, column) => kind === 'blank' || UNIT.test(line.cells[column] ?? ''),
+    )
   );
 }
 

@@ -219,6 +219,15 @@ test.each([
   },
 );
 
+test('keeps and flags rows of units and totals, which change no type', async () => {
+  const csv = 'day,mass\n,kg\n2024-01-05,1\n2024-01-06,2\nTotal,3\n';
+  const { types, flags, rows } = await readBack(await openCore(), csv);
+
+  expect(types).toEqual(['date', 'number']);
+  expect(flags.map(({ line }) => line)).toEqual([2, 5]);
+  expect(rows).toHaveLength(4);
+});
+
 describe('encodings', () => {
   const { csv } = numberedCsv(5000);
   const latin = text => Buffer.from(text, 'latin1');
@@ -282,6 +291,11 @@ describe('limits', () => {
       'a binary file',
       Buffer.from(Array.from({ length: 999 }, (_, at) => (at * 37) % 256)),
       'not a table or text',
+    ],
+    [
+      'Shift JIS',
+      Buffer.from('82a082c882bd2c82cc0a'.repeat(9), 'hex'),
+      'Shift_JIS encoding',
     ],
     ['too many columns', wide(MAX_COLUMNS + 1), 'more than 5,000 columns'],
     [

@@ -6,7 +6,12 @@ import { formatCount, formatSize } from '../../common/format';
 import type { ImportTools, WriteCells } from '../Format';
 import { checkColumnCount, MAX_RECORD_BYTES } from '../limits';
 import type { Piece, Segment, SegmentRules } from '../sources/Segment';
-import { irregularCells, regularCells, shapeSql } from './delimitedCells';
+import {
+  irregularCells,
+  regularCells,
+  shapeSql,
+  type Heading,
+} from './delimitedCells';
 import {
   countLines,
   cutTableOf,
@@ -28,7 +33,7 @@ export class DelimitedRules implements SegmentRules<Segment> {
 
   constructor(
     private readonly dialect: Dialect,
-    private readonly names: string[],
+    private readonly heading: Heading,
     private readonly tools: ImportTools,
   ) {}
 
@@ -48,9 +53,11 @@ export class DelimitedRules implements SegmentRules<Segment> {
   }
 
   async convert([piece]: Piece[], write: WriteCells): Promise<void> {
-    const { names } = this;
+    const { names, unitsLine } = this.heading;
     const mayBeRegular =
-      this.wasRegular && escapingOf(piece.cut.state) !== Escaping.Any;
+      this.wasRegular &&
+      piece.firstLine !== unitsLine &&
+      escapingOf(piece.cut.state) !== Escaping.Any;
 
     if (
       mayBeRegular &&
@@ -65,7 +72,7 @@ export class DelimitedRules implements SegmentRules<Segment> {
     this.wasRegular = width <= names.length && !hasShortRows;
 
     checkColumnCount(width);
-    await write(irregularCells(piece, names, width));
+    await write(irregularCells(piece, this.heading, width));
   }
 
   private async row<Row extends EngineValue[]>(sql: string): Promise<Row> {

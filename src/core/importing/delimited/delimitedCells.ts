@@ -18,6 +18,16 @@ const BUFFER_BYTES = 2_100_000;
 /** A row of spaces, separators or DOS's end-of-file mark is a blank row. */
 const CONTENT = sqlText(`[^ \t\x1a${FIELD_END}]`);
 
+/** Left unnoticed, such a row would double every sum. */
+const TOTALS = `('Total', 'TOTAL', 'Grand Total', 'Grand total')`;
+
+/** What the top of a file says about its rows. */
+export interface Heading {
+  names: string[];
+  /** The line below the header, where it gives units instead of values. */
+  unitsLine?: number;
+}
+
 export const columnKey = String;
 
 /** The quick way, which the engine refuses unless every row is regular. */
@@ -31,7 +41,8 @@ export function regularCells({ path, cut }: Piece, names: string[]): Cells {
       delim = ${sqlText(FIELD_END)}, quote = '', escape = '', new_line = '\\n',
       header = false, auto_detect = false, hive_partitioning = false,
       parallel = false, buffer_size = ${BUFFER_BYTES})
-      WHERE CASE WHEN f0 >= '!' THEN true
+      WHERE CASE WHEN f0 IN ${TOTALS} THEN error('a row to flag')
+        WHEN f0 >= '!' THEN true
         ELSE regexp_matches(concat(${fields.join(', ')}), ${CONTENT}) END`,
     columns: fields.map((field, index) => ({
       key: columnKey(index),
@@ -44,9 +55,10 @@ export function regularCells({ path, cut }: Piece, names: string[]): Cells {
 /** Takes rows of any shape. Fields past the header's get columns of their own. */
 export function irregularCells(
   piece: Piece,
-  names: string[],
+  heading: Heading,
   width: number,
 ): Cells {
+  const { names } = heading;
   const isEscaped = escapingOf(piece.cut.state) !== Escaping.None;
   const lineBreaks = `len(regexp_extract_all(record, ${sqlText(`${ESCAPE}r${ESCAPE}n|${ESCAPE}[rn]`)}))`;
 
@@ -60,7 +72,7 @@ export function irregularCells(
 
   return {
     from: `(${numbered}) WHERE regexp_matches(record, ${CONTENT})`,
-    flag: flagSql(names.length),
+    flag: flagSql(heading),
     line: 'line',
     columns: Array.from(
       { length: Math.max(width, names.length) },
@@ -87,7 +99,8 @@ function recordsSql({ path }: Piece): string {
   return `(SELECT unnest(string_split(content, chr(10))) AS record FROM read_text(${sqlText(path)}))`;
 }
 
-function flagSql(expected: number): string {
+function flagSql({ names, unitsLine = 0 }: Heading): string {
+  const expected = names.length;
   const reason = (kind: 'short' | 'long', found: string) => {
     const wording = t(`importing.flags.${kind}`, { found: '#', expected });
     return `replace(${sqlText(wording)}, '#', (${found})::VARCHAR)`;
@@ -97,6 +110,8 @@ function flagSql(expected: number): string {
     WHEN contains(record, ${sqlText(EARLY_QUOTE)})
       AND regexp_matches(record, ${sqlText(`${EARLY_QUOTE} *[^ ${FIELD_END}]`)})
       THEN ${sqlText(t('importing.flags.strayQuote'))}
+    WHEN line = ${unitsLine} THEN ${sqlText(t('importing.flags.units'))}
+    WHEN fields[1] IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))}
     WHEN len(fields) = ${expected} THEN NULL
     WHEN len(fields) < ${expected} THEN ${reason('short', 'len(fields)')}
     WHEN ${usedFieldsSql()} > ${expected} THEN ${reason('long', usedFieldsSql())} END`;

@@ -5,10 +5,10 @@ import { UserError } from '../../common/errors';
 import { findHeader, isFilled } from '../findHeader';
 import type { Format, ImportTools, Input } from '../Format';
 import { checkColumnCount } from '../limits';
-import { encodingAfterFault } from '../sources/encodings';
+import { encodingAfterFault, otherScriptEncoding } from '../sources/encodings';
 import type { Segment } from '../sources/Segment';
 import { SegmentReader } from '../sources/SegmentReader';
-import { columnKey } from './delimitedCells';
+import { columnKey, type Heading } from './delimitedCells';
 import { DelimitedRules } from './DelimitedRules';
 import { declaredSeparator, detectDialect } from './detectDialect';
 import type { Dialect } from './dialect';
@@ -16,7 +16,7 @@ import { splitHead } from './splitHead';
 
 interface Settings {
   dialect: Dialect;
-  names: string[];
+  heading: Heading;
   segment: Segment;
 }
 
@@ -45,13 +45,20 @@ export const delimitedFormat: Format<Settings> = {
     );
   },
 
-  survey: (input, tools, options) =>
-    planTable(input, tools, options, options.encoding ?? input.encoding),
+  async survey(input, tools, options) {
+    const encoding =
+      input.encoding === 'windows-1252' && otherScriptEncoding(input.headBytes);
+    if (encoding) {
+      throw new UserError(t('importing.otherEncoding', { encoding }));
+    }
 
-  async open({ dialect, names, segment }, tools, from) {
+    return planTable(input, tools, options, options.encoding ?? input.encoding);
+  },
+
+  async open({ dialect, heading, segment }, tools, from) {
     return new SegmentReader(
       [segment],
-      new DelimitedRules(dialect, names, tools),
+      new DelimitedRules(dialect, heading, tools),
       tools,
       from,
     );
@@ -93,14 +100,16 @@ async function planTable(
   const names = header.names.length > 0 ? header.names : [''];
   checkColumnCount(names.length);
 
+  const segment = { range, encoding, ...starts[header.firstDataRow] };
+  const heading = {
+    names,
+    unitsLine: header.hasUnits ? segment.firstLine : undefined,
+  };
+
   return [
     {
       name: null,
-      settings: {
-        dialect,
-        names,
-        segment: { range, encoding, ...starts[header.firstDataRow] },
-      },
+      settings: { dialect, heading, segment },
       columns: names.map((name, index) => ({ key: columnKey(index), name })),
       detected: {
         separator: dialect.separator,

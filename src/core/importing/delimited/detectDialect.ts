@@ -12,6 +12,8 @@ const SAMPLE_COLUMNS = 40;
 /** How much it counts against a separator that cells still hold others. */
 const UNSPLIT_PENALTY = 0.6;
 
+const PADDED_SHARE = 0.8;
+
 interface Trial {
   separator: string;
   rows: string[][];
@@ -43,8 +45,8 @@ export function detectDialect(
   return {
     separator,
     isPadded:
-      later.some(isFilled) &&
-      later.every(cell => cell === '' || cell.startsWith(' ')),
+      shareOf(later.filter(isFilled), cell => cell.startsWith(' ')) >=
+      PADDED_SHARE,
   };
 }
 

@@ -6,6 +6,7 @@ import { buildCutTable } from './cutTables';
 import type { SourceReader } from './SourceReader';
 
 const READABLE: TextEncoding[] = ['utf-8', 'utf-16le', 'utf-16be'];
+const OTHER_SCRIPTS = /^(Shift_JIS|EUC-|GB18030|Big5|KOI8|windows-1251)/;
 const SURE_ENOUGH = 25;
 const SAMPLE_BYTES = 4096;
 const LINE_FEED = 10;
@@ -20,15 +21,21 @@ const FIRST_ACCENTED_LINE = buildCutTable(2, (found, byte) =>
 
 /** Text that is in no Unicode encoding is read as Windows-1252. */
 export function encodingOf(sample: Uint8Array): TextEncoding {
-  if (sample.every(byte => byte < FIRST_NON_ASCII)) {
-    return 'utf-8';
-  }
-
-  const names = analyse(sample)
-    .filter(match => match.confidence >= SURE_ENOUGH)
-    .map(match => match.name.toLowerCase());
-
+  const names = likelyEncodings(sample).map(name => name.toLowerCase());
   return READABLE.find(name => names.includes(name)) ?? 'windows-1252';
+}
+
+/** The name of an old encoding of another script, which would come out garbled. */
+export function otherScriptEncoding(sample: Uint8Array): string | undefined {
+  return OTHER_SCRIPTS.exec(likelyEncodings(sample)[0])?.input;
+}
+
+function likelyEncodings(sample: Uint8Array): string[] {
+  return sample.every(byte => byte < FIRST_NON_ASCII)
+    ? ['UTF-8']
+    : analyse(sample).flatMap(match =>
+        match.confidence >= SURE_ENOUGH ? match.name : [],
+      );
 }
 
 /**
