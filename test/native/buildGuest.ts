@@ -1,4 +1,3 @@
-import { buildSync } from 'esbuild';
 import { spawnSync } from 'node:child_process';
 import { dirname, join, resolve } from 'node:path';
 
@@ -9,47 +8,44 @@ export const GUEST_SCRIPT = join(BUILD_FOLDER, 'guest.js');
 
 /** Compiles what has changed of the module and its host, and bundles the script. */
 export function buildGuest(): void {
-  const source = join(__dirname, 'host');
-  cmake(
-    '-S',
-    source,
-    '-B',
-    BUILD_FOLDER,
+  run('cmake', [
+    `-S${join(__dirname, 'host')}`,
+    `-B${BUILD_FOLDER}`,
     '-GNinja',
     `-DDUCKDB_LIBRARY=${duckdbLibrary()}`,
-  );
-  cmake('--build', BUILD_FOLDER);
+  ]);
+  run('cmake', ['--build', BUILD_FOLDER]);
 
-  buildSync({
-    entryPoints: [join(__dirname, 'guest/main.ts')],
-    outfile: GUEST_SCRIPT,
-    bundle: true,
-    target: 'es2022',
-    conditions: ['react-native'],
-    define: {
-      __DEV__: 'false',
-      global: 'globalThis',
-      self: 'globalThis',
-      window: 'globalThis',
-    },
-  });
+  // Metro, so that the core is resolved and compiled as it is for a phone.
+  run(process.execPath, [
+    join(packageFolder('react-native'), 'cli.js'),
+    'bundle',
+    '--platform=android',
+    `--entry-file=${join(__dirname, 'guest/main.ts')}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${GUEST_SCRIPT}`,
+  ]);
 }
 
 function duckdbLibrary(): string {
-  if (process.env.DUCKDB_LIBRARY) {
-    return resolve(process.env.DUCKDB_LIBRARY);
-  }
+  const binding = `@duckdb/node-bindings-linux-${process.arch}`;
 
-  const binding = `@duckdb/node-bindings-linux-${process.arch}/package.json`;
-  return join(dirname(require.resolve(binding)), 'libduckdb.so');
+  return resolve(
+    process.env.DUCKDB_LIBRARY ?? join(packageFolder(binding), 'libduckdb.so'),
+  );
 }
 
-function cmake(...args: string[]): void {
-  const { error, status, stdout, stderr } = spawnSync('cmake', args, {
+function packageFolder(name: string): string {
+  return dirname(require.resolve(`${name}/package.json`));
+}
+
+function run(program: string, args: string[]): void {
+  const { error, status, stdout, stderr } = spawnSync(program, args, {
     maxBuffer: Infinity,
   });
 
   if (status !== 0) {
-    throw error ?? new Error(`CMake failed:\n${stdout}${stderr}`);
+    throw error ?? new Error(`${program} failed:\n${stdout}${stderr}`);
   }
 }

@@ -48,11 +48,14 @@ Object.assign(globalThis, {
   clearInterval: (id: number) => timers.delete(id),
   clearTimeout: (id: number) => timers.delete(id),
   crypto: { getRandomValues },
+  global: globalThis,
   performance: { now: host.now },
   queueMicrotask: (callback: () => void) => Promise.resolve().then(callback),
+  self: globalThis,
   setInterval: (callback: () => void, ms: number) =>
     startTimer(callback, ms, true),
   setTimeout: (callback: () => void, ms: number) => startTimer(callback, ms),
+  window: globalThis,
 });
 
 // A phone lacks these two. They are here for the bridge to Node alone.
