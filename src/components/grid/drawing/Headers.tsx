@@ -12,7 +12,6 @@ import { DrawnContext } from './DrawnProvider';
 import { scrolledRowId, type Paint } from './Paint';
 
 const HEADER_ROW = -1;
-const ICON_SIZE = 13;
 
 export interface HeadersProps {
   paint: Paint;
@@ -96,6 +95,7 @@ const Header = memo(function HeaderView({
   const column = paint.columns[place];
   const { direction, rank, isFiltered } = marksOf(view, column.index);
 
+  const iconSize = paint.metrics.cellFont;
   const letter = columnLetter(column.index);
   const note = [showsLetters && letter, column.isUtc && t('sheet.grid.utc')];
   const hint = [
@@ -115,7 +115,7 @@ const Header = memo(function HeaderView({
       style={[styles.header, isSelected && styles.selected, box]}
     >
       <View style={styles.headerMarks}>
-        {!!column.name && <Icon name={columnIcon(column)} size={ICON_SIZE} />}
+        {!!column.name && <Icon name={columnIcon(column)} size={iconSize} />}
         <Text
           allowFontScaling={false}
           numberOfLines={1}
@@ -124,7 +124,7 @@ const Header = memo(function HeaderView({
           {note.filter(Boolean).join(' · ')}
         </Text>
         <View style={styles.viewMarks}>
-          {isFiltered && <Icon name="filter" size={ICON_SIZE} tone="primary" />}
+          {isFiltered && <Icon name="filter" size={iconSize} tone="primary" />}
           {direction && (
             <Icon
               name={
@@ -132,7 +132,7 @@ const Header = memo(function HeaderView({
                   ? 'arrow-up-thick'
                   : 'arrow-down-thick'
               }
-              size={ICON_SIZE}
+              size={iconSize}
               tone="primary"
             />
           )}

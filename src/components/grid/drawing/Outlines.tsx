@@ -14,11 +14,17 @@ const HANDLE = 14;
 interface OutlinesProps {
   paint: Paint;
   bounds: Bounds | null;
+  hasHandles: boolean;
   references: Selection[] | undefined;
 }
 
 /** The selection with its handles, and the cells that a formula refers to. */
-export function Outlines({ paint, bounds, references = [] }: OutlinesProps) {
+export function Outlines({
+  paint,
+  bounds,
+  references = [],
+  hasHandles,
+}: OutlinesProps) {
   const { drawn } = useContext(DrawnContext);
   const styles = useStyles();
   const isRange =
@@ -48,8 +54,8 @@ export function Outlines({ paint, bounds, references = [] }: OutlinesProps) {
             boxWithin(drawn, bounds, paint),
           ]}
         >
-          <View style={[styles.handle, styles.firstHandle]} />
-          <View style={[styles.handle, styles.lastHandle]} />
+          {hasHandles && <View style={[styles.handle, styles.firstHandle]} />}
+          {hasHandles && <View style={[styles.handle, styles.lastHandle]} />}
         </View>
       )}
     </>

@@ -57,7 +57,12 @@ export function Panes({
 
   const headers = { paint, view, bounds, showsLetters };
   const outlines = (
-    <Outlines paint={paint} bounds={bounds} references={references} />
+    <Outlines
+      paint={paint}
+      bounds={bounds}
+      references={references}
+      hasHandles={!!props.onSelect}
+    />
   );
   const hasOutlines = !!bounds || !!references?.length;
   const body = [styles.body, { top: headerHeight }];

@@ -54,7 +54,7 @@ export function useInput(
     ...useGripDrag(controls),
     takesVertical,
     canResize: props.onResize !== undefined,
-    bounds,
+    bounds: props.onSelect ? bounds : null,
     pressed,
     onTap,
     onLongPress,
