@@ -102,14 +102,16 @@ export class Importer {
         hold('file' in source ? source.file.uri : source.folder.uri);
 
         const admitted = await admit(source, { deps, job, tools, inOrder });
-        await inQueue(async () => {
-          await createSheets(request, admitted, {
+
+        // The sheets are made first, so that a queued import outlasts a kill too.
+        await inOrder(() =>
+          createSheets(request, admitted, {
             library: deps.library,
             job,
             tools,
-          });
-          await fillSheets({ deps, job, tools, chunkBytes });
-        });
+          }),
+        );
+        await inQueue(() => fillSheets({ deps, job, tools, chunkBytes }));
       },
     );
   }

@@ -23,6 +23,7 @@ interface Line {
 }
 
 const MAX_TITLE_LINES = 60;
+const COLUMNS_LOOKED_AT = 40;
 
 // A rough look is enough here: a column's real type is judged on all of it.
 const KINDS: [Kind, RegExp][] = [
@@ -196,7 +197,7 @@ function toLine(cells: HeadRow, index: number): Line {
   return {
     index,
     cells,
-    kinds: Array.from(cells, kindOf),
+    kinds: Array.from(cells.slice(0, COLUMNS_LOOKED_AT), kindOf),
     filled: cells.filter(isFilled).length,
   };
 }

@@ -44,10 +44,7 @@ function meaningOf({ example }: ColumnQuestion, choice: TypeChoice): string {
 
   if (choice === 'dmy' || choice === 'mdy') {
     const [day, month] = choice === 'dmy' ? [first, second] : [second, first];
-    return format(
-      new Date(2000, Number(month) - 1, Number(day)),
-      choice === 'dmy' ? 'd MMMM' : 'MMMM d',
-    );
+    return format(new Date(2000, Number(month) - 1, Number(day)), 'd MMMM');
   }
 
   const isDecimal = example.includes(

@@ -2,7 +2,6 @@ import type { EngineValue } from '../../ports/Engine';
 import type { Files } from '../../ports/Files';
 import type { Chunk } from '../../ports/records/sheet';
 import type { Database } from '../engine/Database';
-import { sqlText } from '../engine/sql';
 import type { Cells } from './Cells';
 import { newChunkFileName, readFilesSql, writeFileSql } from './chunkFiles';
 import { layoutOf, slotsOf } from './layouts';
@@ -19,7 +18,7 @@ import { takeCensus } from './typing/census';
 import type { ColumnJudge } from './typing/ColumnJudge';
 import { sqlTypeOf } from './typing/readings';
 import { valueSql } from './typing/valueSql';
-import { remainingNotations, tellingPattern } from './typing/verdict';
+import { remainingNotations, tellingSql } from './typing/verdict';
 
 export type ChunkFile = Pick<
   Chunk,
@@ -36,7 +35,7 @@ interface Deps {
   signal: AbortSignal;
 }
 
-const COLUMNS_AT_ONCE = 1200;
+const COLUMNS_AT_ONCE = 2000;
 
 const AS_TEXT: Expectation = {
   reading: 'text',
@@ -179,15 +178,11 @@ export class ChunkWriter {
   /** A cell that fits can still decide between day first and month first. */
   private async judgeRivals(file: ChunkFile): Promise<void> {
     const tests = slotsOf(file).flatMap((slot, index) => {
-      const pattern = tellingPattern(this.judge.evidence[index]);
-      const text = storedTextSql(index, slot);
-
-      return pattern
-        ? {
-            index,
-            sql: `bool_or(regexp_matches(${text}, ${sqlText(pattern)}))`,
-          }
-        : [];
+      const sql = tellingSql(
+        this.judge.evidence[index],
+        storedTextSql(index, slot),
+      );
+      return sql ? { index, sql: `bool_or(${sql})` } : [];
     });
 
     if (tests.length > 0) {

@@ -2,7 +2,12 @@ import { rawMessage } from '../common/errors';
 import type { CellColumn, Cells } from './Cells';
 import type { Slot } from './layouts';
 import { FLAG, LINE, spellingOf, textOf, valueOf } from './rowColumns';
-import { MAX_WHOLE_DIGITS, partsOf, sqlTypeOf } from './typing/readings';
+import {
+  MAX_WHOLE_DIGITS,
+  needsSpellings,
+  partsOf,
+  sqlTypeOf,
+} from './typing/readings';
 import { spellingSql, tellsTypeSql, valueSql } from './typing/valueSql';
 
 /** Cells whose columns stand at their index in the sheet. */
@@ -136,12 +141,11 @@ function parsedSql(cast: string, text: string, { reading, isSpelled }: Slot) {
 
   // A cast that fails is slow, so it is left out where most would.
   const parsed = valueSql(text, reading);
-  const castsOften = /^(bool|plain|iso:date|iso:time)/.test(reading);
 
   return {
-    value: castsOften
-      ? `CASE WHEN ${isMiscast} THEN ${parsed} ELSE ${cast} END`
-      : parsed,
+    value: needsSpellings(reading)
+      ? parsed
+      : `CASE WHEN ${isMiscast} THEN ${parsed} ELSE ${cast} END`,
     surprise: `CASE WHEN ${cast} IS NULL THEN ${tellsTypeSql(text)} END`,
   };
 }

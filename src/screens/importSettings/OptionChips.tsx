@@ -20,7 +20,7 @@ export function OptionChips({
 
   return (
     <Stack role="group" aria-label={label}>
-      <Text variant="label">{label}</Text>
+      <Text variant="captionStrong">{label}</Text>
       <Stack row wrap style={useStyles().chips}>
         {options.map(option => (
           <Chip

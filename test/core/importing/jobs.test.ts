@@ -56,7 +56,10 @@ test('rows appear before the end, and files queue in the order picked', async ()
   requests.forEach(request => core.imports.start(request));
   const early = await firstRows(core);
 
-  expect(early.sheets).toMatchObject([{ name: 'first', status: 'importing' }]);
+  expect(early.sheets).toMatchObject([
+    { name: 'first', status: 'importing' },
+    { name: 'second', rowCount: 0 },
+  ]);
   expect(core.imports.state.get().jobs.map(job => job.status)).toEqual([
     'running',
     'queued',

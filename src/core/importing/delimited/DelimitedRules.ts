@@ -1,5 +1,4 @@
 import type { CutTable } from '../../../ports/ByteMover';
-import type { EngineValue } from '../../../ports/Engine';
 import { t } from '../../../i18n';
 import { rawMessage, UserError } from '../../common/errors';
 import { formatCount, formatSize } from '../../common/format';
@@ -66,18 +65,15 @@ export class DelimitedRules implements SegmentRules<Segment> {
       return;
     }
 
-    const [width, hasShortRows] = await this.row<[number, boolean]>(
-      shapeSql(piece, names.length),
+    const { database, signal } = this.tools;
+    const [[fewest, width]] = await database.rows<[number, number]>(
+      shapeSql(piece),
+      { lane: 'chunk', signal },
     );
-    this.wasRegular = width <= names.length && !hasShortRows;
+    this.wasRegular = fewest >= names.length && width <= names.length;
 
     checkColumnCount(width);
     await write(irregularCells(piece, this.heading, width));
-  }
-
-  private async row<Row extends EngineValue[]>(sql: string): Promise<Row> {
-    const { database, signal } = this.tools;
-    return (await database.rows<Row>(sql, { lane: 'chunk', signal }))[0];
   }
 }
 

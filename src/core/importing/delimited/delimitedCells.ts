@@ -21,6 +21,11 @@ const CONTENT = sqlText(`[^ \t\x1a${FIELD_END}]`);
 /** Left unnoticed, such a row would double every sum. */
 const TOTALS = `('Total', 'TOTAL', 'Grand Total', 'Grand total')`;
 
+/** Empty fields at the end of a row are only trailing separators. */
+const USED_FIELDS = `CASE WHEN fields[-1] <> '' THEN len(fields)
+  WHEN fields[-2] <> '' THEN len(fields) - 1
+  ELSE len(${splitSql(`rtrim(record, ${sqlText(FIELD_END)})`)}) END`;
+
 /** What the top of a file says about its rows. */
 export interface Heading {
   names: string[];
@@ -67,7 +72,7 @@ export function irregularCells(
     FROM ${recordsSql(piece)}`;
   const numbered = `SELECT record,
     ${piece.firstLine} + sum(lines) OVER (ROWS UNBOUNDED PRECEDING) - lines AS line,
-    string_split(${requotedSql('record')}, ${sqlText(FIELD_END)}) AS fields
+    ${splitSql(requotedSql('record'))} AS fields
     FROM (${records})`;
 
   return {
@@ -88,11 +93,10 @@ export function irregularCells(
   };
 }
 
-/** The most fields in a row, and whether any row has too few. */
-export function shapeSql(piece: Piece, expected: number): string {
-  return `SELECT coalesce(max(${usedFieldsSql()}), 0),
-    coalesce(bool_or(${fieldCountSql('record')} < ${expected}), false)
-    FROM ${recordsSql(piece)} WHERE regexp_matches(record, ${CONTENT})`;
+/** The fewest fields that a row has, and the most that one uses. */
+export function shapeSql(piece: Piece): string {
+  return `SELECT coalesce(min(len(fields)), 0), coalesce(max(${USED_FIELDS}), 0)
+    FROM (SELECT record, ${splitSql('record')} AS fields FROM ${recordsSql(piece)} WHERE record <> '')`;
 }
 
 function recordsSql({ path }: Piece): string {
@@ -114,19 +118,11 @@ function flagSql({ names, unitsLine = 0 }: Heading): string {
     WHEN fields[1] IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))}
     WHEN len(fields) = ${expected} THEN NULL
     WHEN len(fields) < ${expected} THEN ${reason('short', 'len(fields)')}
-    WHEN ${usedFieldsSql()} > ${expected} THEN ${reason('long', usedFieldsSql())} END`;
+    WHEN ${USED_FIELDS} > ${expected} THEN ${reason('long', USED_FIELDS)} END`;
 }
 
-/** Empty fields at the end of a row are only trailing separators. */
-function usedFieldsSql(): string {
-  const end = sqlText(FIELD_END);
-
-  return `CASE WHEN ends_with(record, ${end}) THEN ${fieldCountSql(`rtrim(record, ${end})`)}
-    ELSE ${fieldCountSql('record')} END`;
-}
-
-function fieldCountSql(record: string): string {
-  return `len(string_split(${record}, ${sqlText(FIELD_END)}))`;
+function splitSql(record: string): string {
+  return `string_split(${record}, ${sqlText(FIELD_END)})`;
 }
 
 /** Spaces after a closing quote are padding. With other text, the quotes stay. */

@@ -30,7 +30,7 @@ const BINARY_SHARE = 0.04;
 const STRAY_CONTROLS = 2;
 
 // eslint-disable-next-line no-control-regex -- Escape and the separators occur in text.
-const TEXT_CHARACTERS = /[\s\x1b-\uffff]/g;
+const TEXT_CHARACTERS = /[\s\x1b-\uffff]+/g;
 
 /** The last format to be tried: any text that is nothing else. */
 export const delimitedFormat: Format<Settings> = {
@@ -52,7 +52,10 @@ export const delimitedFormat: Format<Settings> = {
       throw new UserError(t('importing.otherEncoding', { encoding }));
     }
 
-    return planTable(input, tools, options, options.encoding ?? input.encoding);
+    // Once the user has said UTF-8, a bad byte must not change the encoding.
+    const chosen =
+      options.encoding === 'utf-8' ? 'utf-8-repaired' : options.encoding;
+    return planTable(input, tools, options, chosen ?? input.encoding);
   },
 
   async open({ dialect, heading, segment }, tools, from) {

@@ -8,7 +8,7 @@ import type { SourceReader } from './SourceReader';
 const READABLE: TextEncoding[] = ['utf-8', 'utf-16le', 'utf-16be'];
 const OTHER_SCRIPTS = /^(Shift_JIS|EUC-|GB18030|Big5|KOI8|windows-1251)/;
 const SURE_ENOUGH = 25;
-const SAMPLE_BYTES = 4096;
+const SAMPLE_BYTES = 512;
 const LINE_FEED = 10;
 const FIRST_NON_ASCII = 128;
 
@@ -30,12 +30,16 @@ export function otherScriptEncoding(sample: Uint8Array): string | undefined {
   return OTHER_SCRIPTS.exec(likelyEncodings(sample)[0])?.input;
 }
 
+/** Detection is slow, and ASCII tells it nothing, so it starts at the first accent. */
 function likelyEncodings(sample: Uint8Array): string[] {
-  return sample.every(byte => byte < FIRST_NON_ASCII)
-    ? ['UTF-8']
-    : analyse(sample).flatMap(match =>
-        match.confidence >= SURE_ENOUGH ? match.name : [],
-      );
+  const first = sample.findIndex(byte => byte >= FIRST_NON_ASCII);
+  if (first < 0) {
+    return ['UTF-8'];
+  }
+
+  return analyse(sample.subarray(first, first + SAMPLE_BYTES))
+    .filter(match => match.confidence >= SURE_ENOUGH)
+    .map(match => match.name);
 }
 
 /**

@@ -3,7 +3,12 @@ import { t } from '../../../i18n';
 import type { CellColumn } from '../Cells';
 import type { Expectation } from '../typedRowsSql';
 import type { Census } from './census';
-import { columnTypeOf, givenReading, sqlTypeOf } from './readings';
+import {
+  columnTypeOf,
+  givenReading,
+  needsSpellings,
+  sqlTypeOf,
+} from './readings';
 import { verdictsOn, withCensus, type Verdict } from './verdict';
 
 /** A sheet's columns, and what their cells have shown about their types. */
@@ -65,7 +70,9 @@ export class ColumnJudge {
   expectations(): Expectation[] {
     return this.verdicts().map(({ reading }, index) => ({
       reading,
-      isSpelled: reading !== 'text' && Boolean(this.evidence[index].isSpelled),
+      isSpelled:
+        reading !== 'text' &&
+        (this.evidence[index].isSpelled ?? needsSpellings(reading)),
       isJudged: isJudged(this.evidence[index]),
     }));
   }

@@ -52,9 +52,7 @@ export function dateSql(
     );
     const toUtc = precision === 'zoned' ? `+ ${zoneShiftSql(text)}` : '';
 
-    branches.unshift(
-      ...['/', '.'].map(mark => shortcut(text, notation, precision, mark)),
-    );
+    branches.unshift(shortcut(text, notation, precision));
     branches.push(`ELSE CASE ${spelled.join(' ')} END ${toUtc}`);
   }
 
@@ -82,25 +80,29 @@ function isoBranch(text: string, precision: DatePrecision): string {
   return `WHEN ${matchesSql(text, raw`\d{4}-\d\d-\d\d${time}`)} THEN ${moment}`;
 }
 
-/** What spreadsheets save. Capturing groups would take several times as long. */
+/**
+ * What spreadsheets save. Capturing groups, or trying formats that fail, would
+ * take several times as long.
+ */
 function shortcut(
   text: string,
   notation: DateNotation,
   precision: DatePrecision,
-  mark: string,
 ): string {
-  const time =
-    precision === 'date' ? '' : raw`(?: \d\d?:\d\d(?::\d\d)?(?: [AP]M)?)?`;
-  const day = (
-    notation === 'mdy' ? ['%m', '%d', '%Y'] : ['%d', '%m', '%Y']
-  ).join(mark);
-  const clocks =
-    precision === 'date'
-      ? []
-      : [' %H:%M:%S', ' %H:%M', ' %I:%M:%S %p', ' %I:%M %p'];
+  const day = notation === 'mdy' ? '%m/%d/%Y' : '%d/%m/%Y';
+  const parsed = (clock = '') =>
+    `try_strptime(replace(${text}, '.', '/'), '${day}${clock}')`;
+  const when = (time = '') =>
+    `WHEN ${matchesSql(text, raw`\d\d?[/.]\d\d?[/.]\d{4}${time}`)}`;
 
-  return `WHEN ${matchesSql(text, raw`\d\d?[${mark}]\d\d?[${mark}]\d{4}${time}`)}
-    THEN try_strptime(${text}, ${sqlTextList([...clocks, ''].map(clock => day + clock))})`;
+  const dayAlone = `${when()} THEN ${parsed()}`;
+  const withTime = `${when(raw` \d\d?:\d\d(?::\d\d)?(?: [AP]M)?`)} THEN CASE
+    WHEN ${text} LIKE '%:%:%M' THEN ${parsed(' %I:%M:%S %p')}
+    WHEN ${text} LIKE '%M' THEN ${parsed(' %I:%M %p')}
+    WHEN ${text} LIKE '%:%:%' THEN ${parsed(' %H:%M:%S')}
+    ELSE ${parsed(' %H:%M')} END`;
+
+  return precision === 'date' ? dayAlone : `${withTime} ${dayAlone}`;
 }
 
 function spelledBranch(

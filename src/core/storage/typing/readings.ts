@@ -117,6 +117,11 @@ export function columnTypeOf(sqlType: SqlType): ColumnType {
   }
 }
 
+/** Whether cells in this notation are seldom written as their values print. */
+export function needsSpellings(reading: Reading): boolean {
+  return /^(point|comma|padded|dmy|mdy|iso:zoned)/.test(reading);
+}
+
 /** Whether every cell that `narrow` reads has the same value under `wide`. */
 export function widensTo(narrow: Reading, wide: Reading): boolean {
   const from = partsOf(narrow);

@@ -5,6 +5,7 @@ import type {
   NotationFit,
   Reading,
 } from '../../../ports/records/sheet';
+import { sqlText } from '../../engine/sql';
 import type { Census } from './census';
 import { readingFor } from './readings';
 
@@ -67,14 +68,27 @@ export function remainingNotations({ fits }: ColumnEvidence): Notation[] {
   return NOTATIONS.filter(notation => !fits || fits[notation]);
 }
 
-/** While two notations are in the running, matches cells that may part them. */
-export function tellingPattern(evidence: ColumnEvidence): string | null {
+/** While two notations are in the running: a test for cells that may tell more. */
+export function tellingSql(
+  evidence: ColumnEvidence,
+  text: string,
+): string | null {
   const [first, rival] = candidates(evidence);
   if (!rival || first === 'plain:0' || evidence.chosen) {
     return null;
   }
 
-  return rival.startsWith('mdy') ? String.raw`^\D*\d\d?[-/.] ?\d` : '[.,]';
+  const isDoubted = evidence.doubt !== undefined;
+  const [relevant, stale] = rival.startsWith('mdy')
+    ? [
+        /^\D*\d\d?[-/.] ?\d/,
+        isDoubted ? /^\D*(0?\d|1[012])\D/ : /^\D*(0?\d|1[012])\./,
+      ]
+    : [/[.,]/, isDoubted ? /^\D*[1-9]\d?\d?[.,]\d{3}\D*$/ : /^$/];
+  const has = ({ source }: RegExp) =>
+    `regexp_matches(${text}, ${sqlText(source)})`;
+
+  return `${has(relevant)} AND NOT ${has(stale)}`;
 }
 
 export function verdictsOn(
