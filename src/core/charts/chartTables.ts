@@ -1,7 +1,7 @@
 import type { Aggregation } from '../../ports/records/pivot';
 import type { Column } from '../../ports/records/sheet';
 import { computePivot, isTotalColumn } from '../pivots/computePivot';
-import { columnsRead, type PivotPlan } from '../pivots/PivotPlan';
+import { columnsRead, type PivotInput } from '../pivots/PivotPlan';
 import { groupValueSql, straySql } from '../sheets/cellSql';
 import { describeResult } from '../sheets/resultRows';
 import type { Workspace } from '../sheets/Workspace';
@@ -60,10 +60,10 @@ export async function resultChartTable(
 /** The X axis is the first Rows field, so the pivot is made by that one alone. */
 export async function pivotChartTable(
   work: Workspace,
-  prepared: { plan: PivotPlan; rowsSql: string },
+  prepared: PivotInput,
 ): Promise<ChartTable> {
   const plan = { ...prepared.plan, rows: prepared.plan.rows.slice(0, 1) };
-  const pivot = await computePivot(work, plan, prepared.rowsSql);
+  const pivot = await computePivot(work, { ...prepared, plan });
   const { columns } = pivot.rows;
 
   const sql = pivot.rows.sql({ rows: { start: 0, end: pivot.groupCount } });
@@ -89,11 +89,11 @@ export async function pivotChartTable(
       ON ${groupValueSql(field, plan.dateBucket)} IS NOT DISTINCT FROM point
       AND ${straySql(field)} IS NOT DISTINCT FROM stray`;
 
-    const { rows } = await computePivot(
-      work,
-      { ...plan, rows: [bucket] },
-      bucketed,
-    );
+    const { rows } = await computePivot(work, {
+      ...prepared,
+      plan: { ...plan, rows: [bucket] },
+      rowsSql: bucketed,
+    });
     return `SELECT ${valueOf(0)} AS bucket, * FROM (${rows.sql()})`;
   }
 

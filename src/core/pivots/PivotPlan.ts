@@ -30,6 +30,15 @@ export interface PivotPlan {
   dateBucket: DateBucket;
 }
 
+/** A plan, and the rows that it covers. */
+export interface PivotInput {
+  plan: PivotPlan;
+  /** A SELECT of `rowColumns`. */
+  rowsSql: string;
+  /** The most rows that it can have. */
+  rowCount: number;
+}
+
 export function planPivot(layout: PivotLayout, columns: Column[]): PivotPlan {
   const find = (name: string) => columnNamed(columns, name);
 

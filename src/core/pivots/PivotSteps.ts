@@ -1,23 +1,16 @@
-import type { Column } from '../../ports/records/sheet';
-import { mayHaveStrays, straySql } from '../sheets/cellSql';
-import { writePercentiles } from '../sheets/percentiles';
-import { withinMemory, type Feed } from '../sheets/withinMemory';
+import { grouped, writeGroups } from '../sheets/grouped';
 import type { ScratchFile, Workspace } from '../sheets/Workspace';
-import { valueOf } from '../storage/rowColumns';
+import { spellingOf, valueOf } from '../storage/rowColumns';
+import { figuresFromRows } from './figuresFromRows';
 import { groupKeys, type GroupKeys } from './groupKeys';
 import { mergeableSql } from './measureSql';
-import type { Measure, PivotPlan } from './PivotPlan';
+import type { PivotInput } from './PivotPlan';
 
-/** The slot of the figures for all of a row's column groups together. */
-export const TOTAL_SLOT = -1;
-
-/** The column of the wide table that holds one measure of one slot. */
-export const cellOf = (slot: number, measure: number): string =>
-  `cell${slot - TOTAL_SLOT}_${measure}`;
+/** The column of the wide table that holds a measure of a slot, or of all. */
+export const cellOf = (slot: number | null, measure: number): string =>
+  `cell_${slot ?? 'all'}_${measure}`;
 
 const figureOf = (measure: number) => `figure${measure}`;
-
-const list = (...parts: (string | string[])[]) => parts.flat().join(', ');
 
 /**
  * The queries of a pivot. One scan sums up each pair of a row group and a column
@@ -31,176 +24,131 @@ export class PivotSteps {
 
   constructor(
     private readonly work: Workspace,
-    private readonly plan: PivotPlan,
-    private readonly rows: string,
+    private readonly input: PivotInput,
   ) {
-    this.rowKeys = groupKeys('row', plan.rows, plan.dateBucket);
-    this.colKeys = groupKeys('col', plan.cols, plan.dateBucket);
+    const { rows, cols, dateBucket } = input.plan;
+
+    this.rowKeys = groupKeys('row', rows, dateBucket);
+    this.colKeys = groupKeys('col', cols, dateBucket);
   }
 
   pairs(): Promise<ScratchFile> {
-    const parts = this.plan.measures.flatMap(
+    const parts = this.input.plan.measures.flatMap(
       (measure, at) => mergeableSql(measure, figureOf(at))?.parts ?? [],
     );
 
-    return this.write(
-      feed => `SELECT ${list(this.selectedKeys(), 'count(*) AS amount', parts)}
-        FROM ${feed(this.rows)} GROUP BY ALL HAVING amount > 0`,
-    );
+    return writeGroups(this.work, {
+      input: this.keyedRowsSql(),
+      rowCount: this.input.rowCount,
+      keys: [...this.rowKeys.names, ...this.colKeys.names],
+      aggregates: ['count(*) AS amount', ...parts],
+    });
   }
 
   /** Has one row more than `limit` when some groups are left over. */
   slots(pairs: ScratchFile, limit: number): Promise<ScratchFile> {
-    const { names, order } = this.colKeys;
-    const byAmount = list('amount DESC', order);
+    const names = this.colKeys.names.join(', ');
+    const order = this.colKeys.order.join(', ');
 
-    return this.write(
-      feed => `
-        WITH counted AS (SELECT ${list(names)}, sum(amount) AS amount FROM ${feed(`FROM ${pairs.sql}`)} GROUP BY ALL),
-          commonest AS (FROM counted ORDER BY ${byAmount} LIMIT ${limit + 1}),
-          ranked AS (SELECT *, row_number() OVER (ORDER BY ${byAmount}) > ${limit} AS is_spare FROM commonest)
-        SELECT ${list(names)}, row_number() OVER (ORDER BY ${list('is_spare', order)}) - 1 AS own_slot
-        FROM ranked`,
+    const grouping = {
+      input: `SELECT ${names}, amount FROM ${pairs.sql}`,
+      rowCount: pairs.rowCount,
+      keys: this.colKeys.names,
+      aggregates: ['sum(amount) AS size'],
+    };
+
+    return grouped(this.work, grouping, groups =>
+      this.work.write(`
+        WITH commonest AS (FROM (${groups}) ORDER BY size DESC, ${order} LIMIT ${limit + 1}),
+          ranked AS (SELECT *, row_number() OVER (ORDER BY size DESC, ${order}) AS place FROM commonest)
+        SELECT ${names}, row_number() OVER (ORDER BY place > ${limit}, ${order}) - 1 AS own_slot
+        FROM ranked`),
     );
   }
 
   /** A row for each row group, in order, then the totals. */
   async wide(pairs: ScratchFile, slots: ScratchFile | null) {
     const { names, order } = this.rowKeys;
-    const slotted = this.withSlots(`FROM ${pairs.sql}`, slots);
 
-    const inputs = [`SELECT false AS is_total, * FROM (${slotted})`];
-    if (names.length > 0) {
-      inputs.push(
-        `SELECT true AS is_total, * EXCLUDE (${list(names)}) FROM (${slotted})`,
-      );
-    }
-
-    for (const [at, measure] of this.plan.measures.entries()) {
-      inputs.push(
-        ...(await this.figuresFromRows(measure, figureOf(at), slots)),
-      );
-    }
-
-    const union = inputs.map(sql => `(${sql})`).join(' UNION ALL BY NAME ');
-    const cells = [...Array(slots?.rowCount ?? 0).keys(), TOTAL_SLOT].flatMap(
-      slot => this.cellsSql(slot),
+    const parts = [
+      ...this.mergeableParts(pairs, slots),
+      ...(await this.partsFromRows(slots)),
+    ];
+    const cells = [...Array(slots?.rowCount ?? 0).keys(), null].flatMap(slot =>
+      this.cellsSql(slot),
     );
 
-    return this.write(
-      feed => `FROM (SELECT ${list('is_total', names, cells)} FROM ${feed(union)} GROUP BY ALL HAVING sum(amount) > 0)
-        ORDER BY ${list('is_total', order)}`,
+    const grouping = {
+      input: parts.map(sql => `(${sql})`).join(' UNION ALL BY NAME '),
+      rowCount: pairs.rowCount * parts.length,
+      keys: ['is_total', ...names],
+      aggregates: ['max(amount) > 0 AS has_rows', ...cells],
+    };
+
+    return grouped(this.work, grouping, groups =>
+      this.work.write(
+        `FROM (${groups}) WHERE has_rows ORDER BY ${['is_total', ...order].join(', ')}`,
+      ),
     );
   }
 
-  private cellsSql(slot: number): string[] {
+  private cellsSql(slot: number | null): string[] {
     const inSlot = (name: string) =>
-      `CASE WHEN slot = ${slot} THEN ${name} END`;
-    const part = slot === TOTAL_SLOT ? (name: string) => name : inSlot;
+      `CASE WHEN slot ${slot === null ? 'IS NULL' : `= ${slot}`} THEN ${name} END`;
+    const pick = slot === null ? (name: string) => name : inSlot;
 
-    return this.plan.measures.map((measure, at) => {
-      const merged = mergeableSql(measure, figureOf(at))?.merged(part);
+    return this.input.plan.measures.map((measure, at) => {
+      const merged = mergeableSql(measure, figureOf(at))?.merged(pick);
       return `${merged ?? `max(${inSlot(figureOf(at))})`} AS ${cellOf(slot, at)}`;
     });
   }
 
-  /** SELECTs of a figure that cannot be merged, for the cells and each kind of total. */
-  private async figuresFromRows(
-    measure: Measure,
-    name: string,
-    slots: ScratchFile | null,
-  ) {
-    const { column, agg } = measure;
-    if (!column || mergeableSql(measure, name)) {
-      return [];
-    }
+  /** Each pair counts in its own row, and again in the row of totals. */
+  private mergeableParts(pairs: ScratchFile, slots: ScratchFile | null) {
+    const names = this.rowKeys.names.join(', ');
+    const slotted = this.withSlots(`FROM ${pairs.sql}`, slots);
 
-    const values =
-      agg === 'distinct' && mayHaveStrays(column)
-        ? ['value', 'stray']
-        : ['value'];
-    const finest = await this.valueCounts(column, values, slots);
-    const selects: string[] = [];
+    const own = `SELECT false AS is_total, * FROM (${slotted})`;
+    const total = `SELECT true AS is_total, * EXCLUDE (${names}) FROM (${slotted})`;
+    return names ? [own, total] : [own];
+  }
 
-    for (const [at, { keys, marks }] of this.levels(slots).entries()) {
-      const counts =
-        at === 0 ? finest : await this.regrouped(finest, [...keys, ...values]);
+  private async partsFromRows(slots: ScratchFile | null): Promise<string[]> {
+    const rows = {
+      sql: this.withSlots(this.keyedRowsSql(), slots),
+      rowCount: this.input.rowCount,
+      rowKeys: this.rowKeys.names,
+      hasSlots: slots !== null,
+    };
 
-      const figures = await (agg === 'distinct'
-        ? this.distinctCounts(counts, keys, values)
-        : writePercentiles(
-            this.work,
-            `FROM ${counts.sql}`,
-            keys,
-            agg === 'median' ? 0.5 : 0.95,
-          ));
-      selects.push(
-        `SELECT ${list(keys, marks)}, figure AS ${name} FROM ${figures.sql}`,
+    const parts: string[] = [];
+    for (const [at, measure] of this.input.plan.measures.entries()) {
+      parts.push(
+        ...(await figuresFromRows(this.work, rows, measure, figureOf(at))),
       );
     }
-
-    return selects;
+    return parts;
   }
 
-  /** What the cells are grouped by, then each kind of total. */
-  private levels(slots: ScratchFile | null) {
-    const { names } = this.rowKeys;
+  /** Each row's keys, and the cells that are measured. */
+  private keyedRowsSql(): string {
+    const { plan, rowsSql } = this.input;
 
-    const down = [
-      { keys: names, marks: ['false AS is_total'] },
-      ...(names.length > 0 ? [{ keys: [], marks: ['true AS is_total'] }] : []),
+    const cells = plan.measures.flatMap(({ column }) =>
+      column ? [valueOf(column.index), spellingOf(column.index)] : [],
+    );
+    const selected = [
+      ...this.rowKeys.selected,
+      ...this.colKeys.selected,
+      ...new Set(cells),
     ];
 
-    return down.flatMap(({ keys, marks }) => [
-      ...(slots ? [{ keys: [...keys, 'slot'], marks }] : []),
-      { keys, marks: [...marks, `${TOTAL_SLOT} AS slot`] },
-    ]);
-  }
-
-  /** How often each value occurs in each cell. */
-  private valueCounts(
-    column: Column,
-    values: string[],
-    slots: ScratchFile | null,
-  ) {
-    const cells = [
-      `${valueOf(column.index)} AS value`,
-      `${straySql(column)} AS stray`,
-    ];
-    const rows = this.withSlots(
-      `SELECT ${list(this.selectedKeys(), cells)} FROM (${this.rows})`,
-      slots,
-    );
-
-    return this.write(
-      feed => `SELECT ${list(this.rowKeys.names, slots ? 'slot' : [], values)}, count(*) AS amount
-        FROM ${feed(rows)} GROUP BY ALL`,
-    );
-  }
-
-  private regrouped(counts: ScratchFile, keys: string[]) {
-    return this.write(
-      feed => `SELECT ${list(keys)}, sum(amount)::BIGINT AS amount
-        FROM ${feed(`FROM ${counts.sql}`)} GROUP BY ALL`,
-    );
-  }
-
-  private distinctCounts(
-    counts: ScratchFile,
-    keys: string[],
-    values: string[],
-  ) {
-    const figure = values.map(value => `count(${value})`).join(' + ');
-
-    return this.write(
-      feed => `SELECT ${list(keys, `${figure} AS figure`)}
-        FROM ${feed(`FROM ${counts.sql}`)} GROUP BY ALL`,
-    );
+    return `SELECT ${selected.join(', ') || 'true'} FROM (${rowsSql})`;
   }
 
   private withSlots(select: string, slots: ScratchFile | null): string {
     if (!slots) {
-      return `SELECT *, ${TOTAL_SLOT} AS slot FROM (${select})`;
+      return `SELECT *, NULL::INTEGER AS slot FROM (${select})`;
     }
 
     const isSame = this.colKeys.names.map(
@@ -209,13 +157,5 @@ export class PivotSteps {
 
     return `SELECT given.*, coalesce(own_slot, ${slots.rowCount - 1})::INTEGER AS slot
       FROM (${select}) AS given LEFT JOIN ${slots.sql} AS slots ON ${isSame.join(' AND ')}`;
-  }
-
-  private selectedKeys(): string[] {
-    return [...this.rowKeys.selected, ...this.colKeys.selected];
-  }
-
-  private write(select: (feed: Feed) => string): Promise<ScratchFile> {
-    return withinMemory(feed => this.work.write(select(feed)));
   }
 }

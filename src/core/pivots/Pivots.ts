@@ -12,7 +12,12 @@ import { filteredSql } from '../sheets/viewSql';
 import { Workspace } from '../sheets/Workspace';
 import { computePivot } from './computePivot';
 import { isEmptyLayout, isSameLayout, usableLayout } from './layout';
-import { columnsRead, planPivot, type PivotRequest } from './PivotPlan';
+import {
+  columnsRead,
+  planPivot,
+  type PivotInput,
+  type PivotRequest,
+} from './PivotPlan';
 import { PivotTable } from './PivotTable';
 import { savedRowsSql } from './savedRowsSql';
 
@@ -30,18 +35,28 @@ export class Pivots {
 
   constructor(private readonly deps: Deps) {}
 
-  /** The request's plan, and a SELECT of the rows that it covers. */
-  async prepare(work: Workspace, { sheetId, filters, layout }: PivotRequest) {
+  async prepare(
+    work: Workspace,
+    { sheetId, filters, layout }: PivotRequest,
+  ): Promise<PivotInput> {
     await this.deps.overlays.settled();
 
     const snapshot = await this.deps.sheets.snapshot(sheetId);
-    const { rows, cols } = planPivot(layout, snapshot.columns);
-    const grouped = [...rows, ...cols].map(({ index }) => index);
+    const { rows, cols, measures } = planPivot(layout, snapshot.columns);
+
+    const distinct = measures.flatMap(
+      ({ agg, column }) => (agg === 'distinct' && column) || [],
+    );
+    const grouped = [...rows, ...cols, ...distinct].map(({ index }) => index);
 
     const { columns } = await checkStrays(work, snapshot, grouped);
     const plan = planPivot(layout, columns);
 
-    return { plan, rowsSql: filteredSql(snapshot, filters, columnsRead(plan)) };
+    return {
+      plan,
+      rowsSql: filteredSql(snapshot, filters, columnsRead(plan)),
+      rowCount: snapshot.sheet.rowCount,
+    };
   }
 
   /** The table is the caller's to close. */
@@ -50,8 +65,8 @@ export class Pivots {
     const unlink = onAbort(signal, () => work.close());
 
     try {
-      const { plan, rowsSql } = await this.prepare(work, request);
-      const pivot = await computePivot(work, plan, rowsSql);
+      const input = await this.prepare(work, request);
+      const pivot = await computePivot(work, input);
       throwIfCancelled(signal);
       return new PivotTable(work, pivot, request.filters);
     } catch (error) {

@@ -10,8 +10,8 @@ import {
 import type { ScratchFile, Workspace } from '../sheets/Workspace';
 import { measureType } from './measureSql';
 import { measureName } from './names';
-import type { Measure, PivotPlan } from './PivotPlan';
-import { cellOf, PivotSteps, TOTAL_SLOT } from './PivotSteps';
+import type { Measure, PivotInput, PivotPlan } from './PivotPlan';
+import { cellOf, PivotSteps } from './PivotSteps';
 
 export const MAX_COLUMN_GROUPS = 50;
 
@@ -33,13 +33,13 @@ export interface Pivot {
   figures: FigureColumn[];
 }
 
-/** Pivots a SELECT of `rowColumns`. The result lasts as long as the workspace. */
+/** The result lasts as long as the workspace. */
 export async function computePivot(
   work: Workspace,
-  plan: PivotPlan,
-  rowsSql: string,
+  input: PivotInput,
 ): Promise<Pivot> {
-  const steps = new PivotSteps(work, plan, rowsSql);
+  const { plan } = input;
+  const steps = new PivotSteps(work, input);
 
   const pairs = await steps.pairs();
   const slots =
@@ -53,7 +53,7 @@ export async function computePivot(
       index: labels.length + slot * plan.measures.length + at,
       measure,
       group,
-      cell: cellOf(group === 'all' ? TOTAL_SLOT : slot, at),
+      cell: cellOf(group === 'all' ? null : slot, at),
     })),
   );
 

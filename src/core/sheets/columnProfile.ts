@@ -2,13 +2,14 @@ import { scaleLinear, scaleUtc } from 'd3-scale';
 import type { Column } from '../../ports/records/sheet';
 import type { Filter } from '../../ports/records/view';
 import { valueOf } from '../storage/rowColumns';
-import { straySql } from './cellSql';
+import { mayHaveStrays, straySql } from './cellSql';
+import { checkStrays } from './checkStrays';
 import { groupDigits, roundedText, timeText } from './figures';
+import { writeGroups } from './grouped';
 import { writePercentiles } from './percentiles';
 import { resultTextSql } from './resultRows';
-import type { Rows } from './SheetSnapshot';
+import type { SheetSnapshot } from './SheetSnapshot';
 import { filteredSql } from './viewSql';
-import { withinMemory } from './withinMemory';
 import type { Workspace } from './Workspace';
 
 const BINS = 12;
@@ -39,16 +40,23 @@ type Totals = [number, number, number, number, string | null, string | null];
 
 export async function profileColumn(
   work: Workspace,
-  sheet: Rows,
+  snapshot: SheetSnapshot,
   request: ProfileRequest,
 ): Promise<ColumnProfile> {
-  const column = sheet.columns[request.column];
+  const { columns } = await checkStrays(work, snapshot, [request.column]);
+  const column = columns[request.column];
 
-  const { sql: counts } = await withinMemory(feed =>
-    work.write(`
-    SELECT ${valueOf(column.index)} AS value, ${straySql(column)} AS stray, count(*) AS amount
-    FROM ${feed(filteredSql(sheet, request.filters, [column.index]))} GROUP BY 1, 2`),
-  );
+  const stray = `${straySql(column)} AS stray`;
+  const [kept, added] = mayHaveStrays(column) ? [[stray], []] : [[], [stray]];
+
+  const file = await writeGroups(work, {
+    input: `SELECT ${[`${valueOf(column.index)} AS value`, ...kept].join(', ')}
+      FROM (${filteredSql(snapshot, request.filters, [column.index])})`,
+    rowCount: snapshot.sheet.rowCount,
+    keys: mayHaveStrays(column) ? ['value', 'stray'] : ['value'],
+    aggregates: ['count(*) AS amount', ...added],
+  });
+  const counts = file.sql;
 
   const [[rows, blanks, mistyped, distinct, min, max]] =
     await work.rows<Totals>(`

@@ -1,4 +1,4 @@
-import { withinMemory } from './withinMemory';
+import { writeGroups } from './grouped';
 import type { ScratchFile, Workspace } from './Workspace';
 
 /**
@@ -22,12 +22,15 @@ export async function writePercentiles(
     FROM (SELECT ${leading} value::DOUBLE AS number, amount FROM (${counts}) AS ranked
       WHERE value IS NOT NULL ORDER BY ${leading} number)`);
 
-  const places = await withinMemory(feed =>
-    work.write(`
-      SELECT ${leading} min(reached - amount) AS before,
-        (max(reached) - before - 1) * ${fraction}::DOUBLE AS place
-      FROM ${feed(`FROM ${ranked.sql}`)} AS ranked GROUP BY ALL`),
-  );
+  const places = await writeGroups(work, {
+    input: `FROM ${ranked.sql}`,
+    rowCount: ranked.rowCount,
+    keys,
+    aggregates: [
+      'min(reached - amount) AS before',
+      `(sum(amount) - 1) * ${fraction}::DOUBLE AS place`,
+    ],
+  });
 
   const isBeside = [
     ...keys.map(key => `ranked.${key} IS NOT DISTINCT FROM places.${key}`),
@@ -37,9 +40,12 @@ export async function writePercentiles(
   const neighbours = `SELECT ${leading} number, place
     FROM ${ranked.sql} AS ranked JOIN ${places.sql} AS places ON ${isBeside.join(' AND ')}`;
 
-  return withinMemory(feed =>
-    work.write(`
-      SELECT ${leading} min(number) + (max(number) - min(number)) * (min(place) % 1) AS figure
-      FROM ${feed(neighbours)} AS ranked GROUP BY ALL`),
-  );
+  return writeGroups(work, {
+    input: neighbours,
+    rowCount: places.rowCount * 2,
+    keys,
+    aggregates: [
+      'min(number) + (max(number) - min(number)) * (min(place) % 1) AS figure',
+    ],
+  });
 }

@@ -1,9 +1,9 @@
 import type { Filter } from '../../ports/records/view';
 import { spellingOf, valueOf } from '../storage/rowColumns';
 import { setAllTicked } from './filters/editFilters';
-import type { Rows } from './SheetSnapshot';
+import { grouped } from './grouped';
+import type { Rows, SheetSnapshot } from './SheetSnapshot';
 import { filteredSql } from './viewSql';
-import { withinMemory } from './withinMemory';
 import type { Workspace } from './Workspace';
 
 export const MAX_LISTED_VALUES = 1000;
@@ -24,14 +24,21 @@ export interface ValueList {
 
 export async function listValues(
   work: Workspace,
-  rows: Rows,
+  snapshot: SheetSnapshot,
   request: ValueListRequest,
 ): Promise<ValueList> {
   const found: ValueList['values'] = [];
 
-  for (const cells of cellGroupsSql(rows, request)) {
-    const counted = await withinMemory(feed =>
-      work.rows<[string | null, number]>(commonestSql(feed(cells))),
+  for (const input of cellGroupsSql(snapshot, request)) {
+    const grouping = {
+      input,
+      rowCount: snapshot.sheet.rowCount,
+      keys: ['cell'],
+      aggregates: ['count(*) AS amount'],
+    };
+
+    const counted = await grouped(work, grouping, groups =>
+      work.rows<[string | null, number]>(commonestSql(groups)),
     );
     found.push(...counted.map(([value, count]) => ({ value, count })));
   }
@@ -84,9 +91,8 @@ function cellGroupsSql(rows: Rows, request: ValueListRequest): string[] {
   ];
 }
 
-function commonestSql(cells: string): string {
-  return `SELECT cell::VARCHAR, amount FROM (
-    SELECT cell, count(*) AS amount FROM ${cells} GROUP BY cell
+function commonestSql(groups: string): string {
+  return `SELECT cell::VARCHAR, amount FROM (FROM (${groups})
     ORDER BY cell IS NOT NULL, amount DESC, cell LIMIT ${MAX_LISTED_VALUES + 1})`;
 }
 

@@ -9,7 +9,7 @@ import type {
 import { sqlText } from '../../engine/sql';
 import { FLAG, spellingOf, textOf, valueOf } from '../../storage/rowColumns';
 import { groupValueSql, labelledValueSql, straySql } from '../cellSql';
-import { foldCase } from '../search/foldCase';
+import { containsSql, foldCase } from '../search/foldCase';
 import { parseNumber, parsePeriod } from './operands';
 
 /** The comparisons of a cell with one operand. */
@@ -110,16 +110,16 @@ function blankSql({ index }: Column): string {
 }
 
 function conditionSql(filter: ConditionFilter, column: Column): string {
-  const folded = `lower(${textOf(column.index)})`;
-  const term = sqlText(foldCase(filter.operands[0] ?? ''));
+  const text = textOf(column.index);
+  const [term = ''] = filter.operands;
 
   switch (filter.test) {
     case 'empty':
       return blankSql(column);
     case 'contains':
-      return `contains(${folded}, ${term})`;
+      return containsSql(text, term);
     case 'startsWith':
-      return `starts_with(${folded}, ${term})`;
+      return `starts_with(lower(${text}), ${sqlText(foldCase(term))})`;
     default:
       return rangeSql(filter, column);
   }

@@ -1,7 +1,7 @@
 import type { Column } from '../../../ports/records/sheet';
 import { sqlText } from '../../engine/sql';
 import { spellingOf, textOf } from '../../storage/rowColumns';
-import { foldCase } from './foldCase';
+import { containsSql, foldCase } from './foldCase';
 import { decodeTerm, escapePattern, variantPattern } from './variants';
 
 /** Characters of a text, from 0. `end` is excluded. */
@@ -17,9 +17,11 @@ export interface Matcher {
   highlights(text: string): TextRange[];
 }
 
+/** Whether a term could be part of a printed value. */
 const PRINTABLE = {
-  number: (term: string) => /^[\d.e+-]+$/.test(term),
-  date: (term: string) => /^[\d.: -]+$/.test(term),
+  number: (term: string) => /^[+-]?\d*\.?\d*(e[+-]?\d*)?$/.test(term),
+  date: (term: string) =>
+    '0000-00-00 00:00:00.000000'.includes(term.replace(/\d/g, '0')),
   bool: (term: string) => 'true'.includes(term) || 'false'.includes(term),
   text: () => true,
 };
@@ -43,7 +45,7 @@ export function createMatcher(term: string, variants: boolean): Matcher {
 
       return variants
         ? variantSql(text, plain, source)
-        : `contains(lower(${text}), ${sqlText(plain)})`;
+        : containsSql(text, plain);
     },
 
     highlights(text) {
@@ -60,9 +62,7 @@ export function createMatcher(term: string, variants: boolean): Matcher {
 function variantSql(text: string, plain: string, pattern: string): string {
   const matches = `regexp_matches(lower(${text}), ${sqlText(pattern)})`;
   const words = plain.split(/[ +]/);
-  const hasWords = words
-    .map(word => `contains(lower(${text}), ${sqlText(word)})`)
-    .join(' AND ');
+  const hasWords = words.map(word => containsSql(text, word)).join(' AND ');
 
   return words.length === 1
     ? `CASE WHEN ${hasWords} THEN true WHEN contains(${text}, '%') THEN ${matches} END`
