@@ -26,5 +26,8 @@ function printed({ typed, value }: TypedInput): string | number | boolean {
   if (typed.kind === 'bool') {
     return typed.value;
   }
-  return typed.kind === 'number' && !typed.format ? Number(value) : value;
+  if (typed.kind !== 'number' || typed.format || typed.written) {
+    return value;
+  }
+  return Number.isInteger(typed.value) ? typed.value : Number(value);
 }

@@ -104,7 +104,7 @@ export class Editor {
     cell?: CellAddress,
   ): Promise<TypedInput> {
     const { store, recalculator } = this.deps.overlays;
-    await recalculator.settled();
+    await recalculator.settled([sheetId]);
 
     const sheet = await store.open(sheetId);
     const bound = await bindFormula(this.deps, sheet, formula, 'cell');

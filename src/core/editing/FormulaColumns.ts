@@ -5,7 +5,7 @@ import { Calculation } from '../formulas/Calculation';
 import { evaluate } from '../formulas/evaluate';
 import { Scope } from '../formulas/sql/Scope';
 import { shownSql } from '../formulas/sql/shown';
-import { cellFrom, finite, slotOf, SLOTS } from '../formulas/sql/Value';
+import { cellColumns, cellFrom, finite } from '../formulas/sql/Value';
 import { bindFormula, type Writing } from '../formulas/writing/bindFormula';
 import { Workspace } from '../sheets/Workspace';
 import { ROW } from '../storage/rowColumns';
@@ -132,11 +132,7 @@ export class FormulaColumns {
       const scope = new Scope(sql({ rows }));
       const value = finite(result.read(scope, 0), scope);
 
-      const list = [
-        ROW,
-        shownSql(value),
-        ...SLOTS.map(slot => slotOf(value, slot)),
-      ];
+      const list = [ROW, shownSql(value, scope), ...cellColumns(value)];
       const found = await work.rows<[number, string | null]>(
         scope.select(list.join(', ')),
       );

@@ -1,3 +1,4 @@
+import { sharedWork } from '../sheets/sharedWork';
 import type { StoredSheet } from '../storage/ChunkIndex';
 import { EditStore, type EditDeps } from './EditStore';
 import type { Overlay } from './Overlay';
@@ -23,9 +24,9 @@ export class Overlays {
     return this.store.over(stored);
   }
 
-  /** Resolves once no formula is waiting for its value. */
-  settled(signal?: AbortSignal): Promise<void> {
-    return this.recalculator.settled(signal);
+  /** Waits for every formula's value. Rejects if those of these sheets failed. */
+  settled(signal?: AbortSignal, sheetIds?: string[]): Promise<void> {
+    return sharedWork(() => this.recalculator.settled(sheetIds))(signal);
   }
 
   close(): Promise<void> {

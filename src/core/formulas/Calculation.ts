@@ -1,5 +1,4 @@
 import type { EngineValue } from '../../ports/Engine';
-import type { CellValue } from '../../ports/records/edit';
 import type { Lane } from '../engine/Database';
 import type { Workspace } from '../sheets/Workspace';
 import { CannotFill, fail, Failure } from './faults';
@@ -13,7 +12,14 @@ import {
 } from './Operand';
 import type { Coercion } from './sql/coercions';
 import { POSITION, Scope } from './sql/Scope';
-import { cellFrom, finite, slotOf, SLOTS, type Value } from './sql/Value';
+import {
+  cellColumns,
+  cellFrom,
+  finite,
+  slotOf,
+  SLOTS,
+  type Value,
+} from './sql/Value';
 
 /** Runs the queries of one formula. */
 export class Calculation {
@@ -101,38 +107,34 @@ export class Calculation {
     return value;
   }
 
-  /** The single value that a query of aggregates gives. */
-  async total(value: Value, select: (list: string) => string) {
+  /** Works out a value made of aggregates over some rows. */
+  async total(value: Value, rowsSql: string) {
     const list = SLOTS.map(slot => `${slotOf(value, slot)} AS total_${slot}`);
-    const scope = new Scope(select(list.join(', ')));
+    const scope = new Scope(`SELECT ${list.join(', ')} FROM (${rowsSql})`);
     const totals = Object.fromEntries(
       SLOTS.map(slot => [slot, `total_${slot}`]),
     );
 
-    const [row] = await this.rows(scope.select(slotList(totals, scope)));
+    const columns = cellColumns(finite(totals, scope));
+    const [row] = await this.rows(scope.select(columns.join(', ')));
     return constant(cellFrom(row, value.format));
   }
 
   private async readRow(operand: Operand, index: number): Promise<Operand> {
     const scope = Scope.ofHeight(operand.height);
     const values = columnsOf(operand).map(column => column.read(scope, 0));
-    const list = values.map(value => slotList(value, scope)).join(', ');
+    const lists = values.map(value => cellColumns(finite(value, scope)));
 
     const [row] = await this.rows(
-      `${scope.select(list)} WHERE ${POSITION} = ${index}`,
+      `${scope.select(lists.flat().join(', '))} WHERE ${POSITION} = ${index}`,
       operand.height === 1 ? 'page' : 'query',
     );
-    const cells: CellValue[] = values.map((value, column) =>
-      cellFrom(row.slice(column * SLOTS.length), value.format),
+    const cells = values.map((value, column) =>
+      cellFrom(row.splice(0, lists[column].length), value.format),
     );
 
     return cells.length === 1 ? constant(cells[0]) : constants([cells]);
   }
-}
-
-function slotList(value: Value, scope: Scope): string {
-  const checked = finite(value, scope);
-  return SLOTS.map(slot => slotOf(checked, slot)).join(', ');
 }
 
 /** A size of one stretches to fit the others. */

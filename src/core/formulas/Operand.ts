@@ -18,6 +18,8 @@ export interface Operand {
   reference?: {
     /** Each row's number in the source, from 1. */
     rowNumbers: Operand;
+    /** The first source row. Null unless the rows are in file order. */
+    top: number | null;
     left: number;
     /** Reads one row without scanning the others. */
     row(index: number): Promise<Operand>;
@@ -68,7 +70,7 @@ export function columnOf(operand: Operand, index: number): Operand {
     width: 1,
     read: scope => operand.read(scope, index),
     reference: reference && {
-      rowNumbers: reference.rowNumbers,
+      ...reference,
       left: reference.left + index,
       row: async row => columnOf(await reference.row(row), index),
     },

@@ -5,7 +5,7 @@ import type {
   CellEdit,
   CellValue,
 } from '../../ports/records/edit';
-import { Cancelled, userMessage } from '../common/errors';
+import { Cancelled, UserError, userMessage } from '../common/errors';
 import type { OverlaidSheet } from '../editing/Overlay';
 import type { Workspace } from '../sheets/Workspace';
 import type { Calculation } from './Calculation';
@@ -14,6 +14,7 @@ import { findFunction } from './functions';
 import type { FunctionDefinition } from './functions/define';
 import { BINARY_OPERATORS, UNARY_OPERATORS } from './functions/operators';
 import {
+  columnOf,
   constant,
   constants,
   isSingle,
@@ -21,6 +22,7 @@ import {
   type Operand,
 } from './Operand';
 import { referencedCells } from './ranges/referencedCells';
+import { Scope } from './sql/Scope';
 import { shownSql } from './sql/shown';
 import { literal } from './sql/Value';
 import {
@@ -102,9 +104,10 @@ export async function evaluate(
   }
 
   const result = await visit(parseFormula(formula));
-  return isSingle(result)
-    ? withBlankAsZero(result, calculation)
-    : constant(fault('manyValues'));
+  const single = await intersect(result, cells, calculation);
+
+  // As in Excel. A formula column keeps its blanks, for filters and averages to see.
+  return single.known?.kind === 'blank' ? numberConstant(0) : single;
 }
 
 /** A cell's formula always ends in a value, even when the engine gives up on it. */
@@ -122,20 +125,44 @@ export async function cellResult(
     },
   );
 
+  const scope = Scope.ofHeight(1);
   const [[value]] = await work.rows<[string]>(
-    `SELECT coalesce(${shownSql(literal(typed))}, '')`,
+    scope.select(`coalesce(${shownSql(literal(typed), scope)}, '')`),
     { lane: 'page' },
   );
   return { typed, value, canonical: value };
 }
 
-/** As in Excel. A formula column keeps its blanks, for filters and averages to see. */
-async function withBlankAsZero(
+/** Nothing spills. Of many values, a cell takes the one in its own row or column. */
+async function intersect(
   result: Operand,
+  ranges: Operand[],
   calculation: Calculation,
 ): Promise<Operand> {
-  const settled = await calculation.settle(result);
-  return settled.known?.kind === 'blank' ? numberConstant(0) : settled;
+  if (isSingle(result)) {
+    return calculation.settle(result);
+  }
+
+  const offset = (
+    size: 'height' | 'width',
+    edge: 'top' | 'left',
+    own: number | null,
+  ) => {
+    const first = ranges.find(range => range[size] === result[size])
+      ?.reference?.[edge];
+    const index = result[size] === 1 ? 0 : (own ?? NaN) - (first ?? NaN);
+
+    return index >= 0 && index < result[size] ? index : null;
+  };
+  const row = offset('height', 'top', calculation.home.row);
+  const column = offset('width', 'left', calculation.home.col);
+
+  if (calculation.home.row === null) {
+    throw new UserError(t('formulas.oneValueEachRow'));
+  }
+  return row === null || column === null
+    ? constant(fault('manyValues'))
+    : calculation.settle(await calculation.row(columnOf(result, column), row));
 }
 
 function arrayOf(rows: CellValue[][]): Operand {

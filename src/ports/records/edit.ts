@@ -20,7 +20,8 @@ export type DateFormat = 'date' | 'datetime' | 'time';
 
 export type CellValue =
   | { kind: 'blank' }
-  | { kind: 'number'; value: number; format?: DateFormat }
+  /** `written` is set for a number that stands in a text column. */
+  | { kind: 'number'; value: number; format?: DateFormat; written?: string }
   | { kind: 'text'; value: string }
   | { kind: 'bool'; value: boolean }
   | { kind: 'error'; code: ErrorCode; reason: string };

@@ -57,8 +57,7 @@ export function useEditing() {
     }
   }
 
-  /** `step` moves the selection down afterwards, as Enter does. */
-  async function commit(step = 0) {
+  async function commit({ movesDown = false } = {}) {
     if (!draft || draft.isSaving) {
       return;
     }
@@ -76,11 +75,14 @@ export function useEditing() {
         cells.write(target.cell, text, signal),
       ));
 
-    if (isSaved) {
-      drafting.close();
+    if (!isSaved) {
+      return reveal(target.cell);
     }
-    if (!isSaved || step !== 0) {
-      reveal({ ...target.cell, row: target.cell.row + (isSaved ? step : 0) });
+
+    drafting.close();
+    // The margin grows only below cells that hold something.
+    if (movesDown && (text !== '' || target.cell.row < rowCount)) {
+      reveal({ ...target.cell, row: target.cell.row + 1 });
     }
   }
 

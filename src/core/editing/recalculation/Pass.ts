@@ -127,11 +127,14 @@ export class Pass {
       return;
     }
 
-    const onProgress = (progress: number | null) =>
-      this.options.onFill(column, progress);
-    onProgress(0);
+    const { signal, onFill } = this.options;
+    const onProgress = (progress: number) => {
+      onFill(column, progress);
+      throwIfCancelled(signal);
+    };
 
     try {
+      onProgress(0);
       const result = await this.evaluate(work, sheet, column, isCircular);
       await fillColumn(this.deps, work, {
         sheet,
@@ -141,7 +144,7 @@ export class Pass {
         onProgress,
       });
     } finally {
-      onProgress(null);
+      onFill(column, null);
     }
   }
 

@@ -3,15 +3,14 @@ import type { FormulaColumn } from '../../../ports/records/edit';
 import { onAbort } from '../../common/cancellation';
 import { Cancelled } from '../../common/errors';
 import { Watched } from '../../common/Watched';
-import { sharedWork } from '../../sheets/sharedWork';
 import { dataStamp, Inputs, type RecalculationDeps } from './Inputs';
 import { Pass } from './Pass';
 
 export interface RecalculationState {
   /** `progress` runs from 0 to 1. */
   filling: { column: FormulaColumn; progress: number } | null;
-  /** Why some formulas are out of date, until a pass gets through. */
-  failure: { sheetId: string; error: unknown } | null;
+  /** By sheet: why its formulas are out of date, until a pass gets through. */
+  failures: ReadonlyMap<string, unknown>;
 }
 
 interface Job {
@@ -26,7 +25,7 @@ interface Job {
 export class Recalculator {
   readonly state = new Watched<RecalculationState>({
     filling: null,
-    failure: null,
+    failures: new Map(),
   });
 
   private readonly inputs: Inputs;
@@ -88,21 +87,23 @@ export class Recalculator {
   }
 
   /** Tries again what failed, and rejects rather than pass off stale values. */
-  settled(signal?: AbortSignal): Promise<void> {
-    if (this.state.get().failure) {
+  async settled(sheetIds?: string[]): Promise<void> {
+    const failure = () =>
+      [...this.state.get().failures].find(
+        ([id]) => sheetIds?.includes(id) ?? true,
+      );
+
+    if (failure()) {
       this.request();
     }
+    do {
+      await this.inTurn(() => {});
+    } while (this.isQueued || this.job);
 
-    return sharedWork(async () => {
-      do {
-        await this.inTurn(() => {});
-      } while (this.isQueued || this.job);
-
-      const { failure } = this.state.get();
-      if (failure) {
-        throw failure.error;
-      }
-    })(signal);
+    const [, error] = failure() ?? [];
+    if (error) {
+      throw error;
+    }
   }
 
   async close(): Promise<void> {
@@ -119,7 +120,7 @@ export class Recalculator {
 
   private async keepUp(): Promise<void> {
     const { library } = this.deps;
-    let failure: RecalculationState['failure'] = null;
+    const failures = new Map<string, unknown>();
     this.isQueued = false;
 
     for (const { id } of library.state
@@ -131,11 +132,13 @@ export class Recalculator {
         if (error instanceof Cancelled) {
           return;
         }
-        failure = library.findSheet(id) ? { sheetId: id, error } : failure;
+        if (library.findSheet(id)) {
+          failures.set(id, error);
+        }
       }
     }
 
-    this.state.patch({ failure });
+    this.state.patch({ failures });
   }
 
   private async run(

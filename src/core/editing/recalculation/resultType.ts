@@ -30,7 +30,7 @@ export function censusSql(value: Value): string {
 /** The commonest type wins. Numbers that end within a few places are kept exact. */
 export function resultType(
   censuses: ResultCensus[],
-  { format }: Value,
+  { format, written }: Value,
 ): SqlType {
   const [numbers, texts, bools] = [0, 1, 2].map(at =>
     censuses.reduce((sum, census) => sum + census[at], 0),
@@ -42,11 +42,11 @@ export function resultType(
   if (bools > Math.max(numbers, texts)) {
     return 'BOOLEAN';
   }
-  if (numbers === 0 || texts > numbers || format === 'time') {
+  if (written || numbers === 0 || texts > numbers || format === 'time') {
     return 'VARCHAR';
   }
   if (format) {
-    return format === 'date' ? 'DATE' : 'TIMESTAMP';
+    return format === 'date' && precision === 0 ? 'DATE' : 'TIMESTAMP';
   }
 
   const digits = Math.ceil(Math.log10(largest + 2));
@@ -56,7 +56,7 @@ export function resultType(
 /** A result as a column of this type stores it. Other types keep their text. */
 export function storedResult(result: Value, sqlType: SqlType, scope: Scope) {
   if (sqlType === 'VARCHAR') {
-    return { value: shownSql(result), spelling: 'NULL::VARCHAR' };
+    return { value: shownSql(result, scope), spelling: 'NULL::VARCHAR' };
   }
 
   const number = slotOf(result, 'number');
@@ -73,6 +73,6 @@ export function storedResult(result: Value, sqlType: SqlType, scope: Scope) {
 
   return {
     value,
-    spelling: `CASE WHEN ${value} IS NULL OR ${isWhole} THEN ${shownSql(result)} END`,
+    spelling: `CASE WHEN ${value} IS NULL OR ${isWhole} THEN ${shownSql(result, scope)} END`,
   };
 }

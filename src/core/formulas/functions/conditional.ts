@@ -17,6 +17,7 @@ import {
   reduce,
   reduced,
   takeNumbers,
+  totalOf,
   type Reducer,
 } from './reduce';
 
@@ -94,10 +95,6 @@ async function reduceRanges(
 ): Promise<Operand> {
   const { scope, cells } = scanCells(ranges);
   const target = cells[conditions.length] ?? ONE;
-  const result = reduced(
-    { isExact: !!target.exact, format: target.format },
-    reducer,
-  );
 
   const varying = conditions.flatMap(({ criterion, test }, index) =>
     test ? [] : { criterion, cell: cells[index] },
@@ -109,22 +106,27 @@ async function reduceRanges(
     target.exact ?? slotOf(target, 'number'),
     target.error,
   );
-  const items = scope.select([...keyColumns(keys), item].join(', '));
-  const over = (where: string) => (list: string) =>
-    `SELECT ${list} FROM (${items} WHERE ${where})`;
+  const select = scope.select([...keyColumns(keys), item].join(', '));
+  const itemsWhere = (condition: string) => ({
+    sql: `${select} WHERE ${condition}`,
+    isExact: !!target.exact,
+    format: target.format,
+  });
 
   if (varying.length === 0) {
-    return calculation.total(result, over(filter));
+    return totalOf(calculation, itemsWhere(filter), reducer);
   }
 
+  const items = itemsWhere(keys.length > 0 ? filter : 'false');
+  const result = reduced(items, reducer);
   const columns = [
     ...keys.map((_, index) => `key${index}`),
     `${result.number} AS result, ${result.error} AS failure, count(*) AS size`,
   ];
   const groups = await calculation.table(
-    `${over(keys.length > 0 ? filter : 'false')(columns.join(', '))} GROUP BY ALL`,
+    `SELECT ${columns.join(', ')} FROM (${items.sql}) GROUP BY ALL`,
   );
-  const ofNothing = await calculation.total(result, over('false'));
+  const ofNothing = await totalOf(calculation, itemsWhere('false'), reducer);
 
   return calculation.map(
     varying.map(each => each.criterion),

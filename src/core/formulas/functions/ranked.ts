@@ -43,7 +43,7 @@ async function atRank(
 
   return calculation.total(
     checked({ ...interpolated(rank, size, nth), format }, [], UNBOUND),
-    list => `SELECT ${list} FROM (
+    `SELECT * FROM (
       SELECT item, row_number() OVER () AS nth
       FROM (SELECT item FROM (${sql}) WHERE item IS NOT NULL ORDER BY item))
       WHERE nth BETWEEN floor(${rank}) AND ceil(${rank})`,

@@ -53,19 +53,32 @@ export async function reduce(
     );
   }
 
-  const items = itemsOf(args, take);
-  return calculation.total(
-    reduced(items, reducer),
-    list => `SELECT ${list} FROM (${items.sql})`,
-  );
+  return totalOf(calculation, itemsOf(args, take), reducer);
+}
+
+/** Numbering the rows doubles the work, so it waits until there is an error to place. */
+export async function totalOf(
+  calculation: Calculation,
+  items: Items,
+  reducer: Reducer,
+): Promise<Operand> {
+  const total = (problem: string) =>
+    calculation.total(reduced(items, reducer, problem), items.sql);
+
+  const quick = await total('min(problem)');
+  return quick.known?.kind === 'error' ? total(FIRST_PROBLEM) : quick;
 }
 
 /** The reducer's result as aggregates over a query of items. */
-export function reduced(items: Omit<Items, 'sql'>, reducer: Reducer): Value {
+export function reduced(
+  items: Items,
+  reducer: Reducer,
+  problem = FIRST_PROBLEM,
+): Value {
   const measure = (name: string) =>
     `${name === 'sum' && !items.isExact ? 'kahan_sum' : name}(item)`;
 
-  return checked(reducer(measure, items.format), [FIRST_PROBLEM], UNBOUND);
+  return checked(reducer(measure, items.format), [problem], UNBOUND);
 }
 
 export function itemsOf(args: Operand[], take: Take): Items {

@@ -67,13 +67,12 @@ async function joinRange(
   const { scope, cells } = scanCells([range]);
   const { sql, error } = TEXT(cells[0], scope);
   const item = skipEmpty ? `nullif(${sql}, '')` : sql;
-  const select = (list: string) =>
-    `SELECT ${list} FROM (${scope.select(itemColumns(item, error))})`;
+  const items = scope.select(itemColumns(item, error));
 
   const length = `sum(length(item)) + (count(item) - 1) * length(${separator})`;
   const isTooLong = await calculation.total(
     { bool: tooLong(length)[0], error: FIRST_PROBLEM },
-    select,
+    items,
   );
   requireNoError(isTooLong);
   if (await calculation.option(isTooLong, LOGICAL, false)) {
@@ -84,7 +83,7 @@ async function joinRange(
     {
       text: `string_agg(item, ${separator} ORDER BY place) FILTER (item || ${separator} <> '')`,
     },
-    select,
+    items,
   );
 }
 

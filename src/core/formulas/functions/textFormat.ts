@@ -1,6 +1,7 @@
-import { format as formatWithPattern, isValidFormat } from 'numfmt';
+import { format as formatWithPattern } from 'numfmt';
+import type { CellValue } from '../../../ports/records/edit';
 import { sqlText } from '../../engine/sql';
-import { fail } from '../faults';
+import { fail, fault } from '../faults';
 import { constant, requireFixed, requireNoError } from '../Operand';
 import { NUMBER, TEXT } from '../sql/coercions';
 import { toFifteenDigits } from '../sql/numberText';
@@ -110,6 +111,22 @@ function formattable(value: Value, scope: Scope): Value {
   );
 }
 
+function withNumfmt(
+  pattern: string,
+  input: string | number | boolean,
+): CellValue {
+  const options = { dateSpanLarge: false, dateErrorThrows: true };
+
+  try {
+    return {
+      kind: 'text',
+      value: pattern && formatWithPattern(pattern, input, options),
+    };
+  } catch {
+    return fault('badArgument');
+  }
+}
+
 export const TEXT_FORMAT: FunctionTable = {
   /** Plain patterns run in the engine. The rest need numfmt, one value at a time. */
   TEXT: {
@@ -145,12 +162,7 @@ export const TEXT_FORMAT: FunctionTable = {
       if (!known || !('value' in known)) {
         fail('manyValues');
       }
-      if (!isValidFormat(pattern)) {
-        fail('badArgument');
-      }
-
-      const value = pattern && formatWithPattern(pattern, known.value);
-      return constant({ kind: 'text', value });
+      return constant(withNumfmt(pattern, known.value));
     },
   },
 };

@@ -30,16 +30,10 @@ export async function criterionTest(
     Comparator | undefined;
   const value = criterion.value.slice(comparator?.length);
   const written = { kind: 'text', value } as const;
-
-  const { known } = await calculation.map(
-    [constant(written)],
-    ([text], scope) => typedCriterion(text, scope),
-  );
-  const typed =
-    known?.kind === 'number' || known?.kind === 'bool' ? known : written;
+  const typed = await typedOperand(calculation, written);
 
   if (comparator && comparator !== '=' && comparator !== '<>') {
-    const limit = orderKey(literal(typed), typed.kind);
+    const limit = value ? orderKey(literal(typed), typed.kind) : 'NULL';
     return cell => `${orderKey(cell, typed.kind)} ${comparator} ${limit}`;
   }
 
@@ -51,6 +45,21 @@ export async function criterionTest(
   return comparator === '<>'
     ? (cell, scope) => `(${test(cell, scope)}) IS NOT TRUE`
     : test;
+}
+
+async function typedOperand(
+  calculation: Calculation,
+  written: Sought,
+): Promise<Sought> {
+  if (!/\d|true|false/i.test(`${written.value}`)) {
+    return written;
+  }
+
+  const { known } = await calculation.map(
+    [constant(written)],
+    ([text], scope) => typedCriterion(text, scope),
+  );
+  return known?.kind === 'number' || known?.kind === 'bool' ? known : written;
 }
 
 /** A criterion's text stands for the number or logical that it spells, and a blank for 0. */

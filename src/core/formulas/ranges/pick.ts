@@ -84,7 +84,7 @@ async function cellReader(
 
   const scan = scanCells([table]);
   const [cell] = scan.cells;
-  const slots = SLOTS.filter(slot => cell[slot]);
+  const slots = [...SLOTS, 'written' as const].filter(slot => cell[slot]);
   const columns = slots.map(slot => `${cell[slot]} AS picked_${slot}`);
   const cells = await calculation.table(
     scan.scope.select([POSITION, ...columns].join(', ')),

@@ -89,6 +89,7 @@ function rectangle(
     width: right - left + 1,
     read,
     reference: {
+      top: rows?.top ?? null,
       left,
       rowNumbers: {
         ...shape,

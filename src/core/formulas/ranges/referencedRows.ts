@@ -9,6 +9,7 @@ import { POSITION, type RowSource } from '../sql/Scope';
 /** The rows of a range, in order. */
 export interface RangeRows extends RowSource {
   height: number;
+  top: number | null;
   /** No row lies outside these source rows. `end` is excluded. */
   bounds: { start: number; end: number };
   sourceRowAt(position: number): Promise<number>;
@@ -44,6 +45,7 @@ export function spanRows(
   return {
     key: `${sheet.sheet.id} ${start} ${end}`,
     height: end - start,
+    top: start,
     bounds: { start, end },
     sourceRowAt: async position => start + position,
     sql: columns =>
@@ -73,6 +75,7 @@ export async function pinnedRows(
   return {
     key: `${pinned.fileName} ${below}`,
     height: count + below,
+    top: null,
     bounds: { start: 0, end: rowCount + below },
     sourceRowAt: async position =>
       position < count

@@ -49,7 +49,12 @@ export function literal(cell: CellValue): Value {
     case 'blank':
       return {};
     case 'number':
-      return { number: double(cell.value), format: cell.format, neverBlank };
+      return {
+        number: double(cell.value),
+        format: cell.format,
+        written: cell.written && sqlText(cell.written),
+        neverBlank,
+      };
     case 'text':
       return { text: sqlText(cell.value), neverBlank };
     case 'bool':
@@ -68,9 +73,16 @@ export function slotOf(value: Value, slot: Slot): string {
   return value[slot] ?? `NULL::${SLOT_TYPES[slot]}`;
 }
 
-/** The cell that a row of `SLOTS` stands for. */
+/** Selects all that `cellFrom` needs. */
+export function cellColumns(value: Value): string[] {
+  return [
+    ...SLOTS.map(slot => slotOf(value, slot)),
+    value.written ?? 'NULL::VARCHAR',
+  ];
+}
+
 export function cellFrom(row: EngineValue[], format?: DateFormat): CellValue {
-  const [number, text, bool, error] = row;
+  const [number, text, bool, error, written] = row;
 
   if (typeof error === 'string') {
     const [code, ...words] = error.split(' ');
@@ -78,7 +90,12 @@ export function cellFrom(row: EngineValue[], format?: DateFormat): CellValue {
   }
   if (typeof number === 'number') {
     // Adding zero turns -0 into 0.
-    return { kind: 'number', value: number + 0, ...(format && { format }) };
+    return {
+      kind: 'number',
+      value: number + 0,
+      ...(format && { format }),
+      ...(typeof written === 'string' && { written }),
+    };
   }
   if (typeof text === 'string') {
     return { kind: 'text', value: text };
@@ -90,6 +107,15 @@ export function cellFrom(row: EngineValue[], format?: DateFormat): CellValue {
 export function firstOf(...parts: (string | undefined)[]): string | undefined {
   const present = parts.filter(part => part !== undefined);
   return present.length > 1 ? `coalesce(${present.join(', ')})` : present[0];
+}
+
+export function codeOf(error: string): string {
+  return `split_part(${error}, ' ', 1)`;
+}
+
+/** Whether the value is text, or stands in a text column. */
+export function isTextual(value: Value): boolean {
+  return !!value.written || !(value.number || value.bool);
 }
 
 /** Whether the value has one of the types. */
@@ -125,6 +151,10 @@ export function unless(
     );
   }
 
+  if (value.written) {
+    result.written = bind(`${firstOf(error && codeOf(error), value.written)}`);
+  }
+
   const anyError = firstOf(error, result.error);
   return { ...result, error: anyError && bind(anyError) };
 }
@@ -145,12 +175,20 @@ export function choose(
     neverBlank: values.every(value => value.neverBlank),
   };
 
-  for (const slot of SLOTS.filter(each => values.some(value => value[each]))) {
+  const chosen = (form: (value: Value) => string) => {
     const cases = branches.map(
-      ([condition, value]) => `WHEN ${condition} THEN ${slotOf(value, slot)}`,
+      ([condition, value]) => `WHEN ${condition} THEN ${form(value)}`,
     );
-    result[slot] = scope.bind(
-      `CASE ${cases.join(' ')} ELSE ${slotOf(otherwise, slot)} END`,
+    return scope.bind(`CASE ${cases.join(' ')} ELSE ${form(otherwise)} END`);
+  };
+
+  for (const slot of SLOTS.filter(each => values.some(value => value[each]))) {
+    result[slot] = chosen(value => slotOf(value, slot));
+  }
+  if (values.some(value => value.written) && values.every(isTextual)) {
+    result.written = chosen(
+      ({ written, text, error }) =>
+        written ?? firstOf(text, error && codeOf(error)) ?? 'NULL',
     );
   }
 

@@ -1,6 +1,6 @@
 import { TEXT } from './coercions';
 import type { Scope } from './Scope';
-import { firstOf, has, slotOf, type Value } from './Value';
+import { firstOf, has, isTextual, slotOf, type Value } from './Value';
 
 export type Comparator = '=' | '<>' | '<' | '<=' | '>' | '>=';
 
@@ -60,8 +60,4 @@ export function matchKeys(value: Value, cell: Value, scope: Scope): Value {
     text: cell.text && `lower(${slotOf(value, 'text')})`,
     bool: cell.bool && slotOf(value, 'bool'),
   };
-}
-
-function isTextual(value: Value): boolean {
-  return !!value.written || !(value.number || value.bool);
 }

@@ -42,7 +42,7 @@ export function serialFromText(text: string): string {
   const days = `list_transform([try_strptime(${words}, ${DATE_FORMATS})],
     lambda d: CASE WHEN year(d) >= 1900 THEN ${serialOf('d')} END)[1]`;
 
-  return `CASE WHEN regexp_matches(${text}, '\\d') THEN
+  return `CASE WHEN regexp_matches(${text}, '^\\w.*\\d') THEN
     CASE WHEN ${datePart} = '' THEN 0 ELSE ${days} END + ${timeOfDay(trimmed)} END`;
 }
 

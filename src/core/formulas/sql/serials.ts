@@ -10,7 +10,7 @@ export const LAST_SERIAL = 2_958_465;
 
 /** The DOUBLE for a DATE or TIMESTAMP. */
 export function serialOf(moment: string): string {
-  return `(epoch_us(${moment}) / ${SECONDS_A_DAY}e6 + ${UNIX_EPOCH_SERIAL}
+  return `((epoch_us(${moment}) - epoch_us(${EPOCH})) / ${SECONDS_A_DAY}e6
     - (${moment} < DATE '1900-03-01')::INTEGER)`;
 }
 

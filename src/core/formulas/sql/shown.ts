@@ -1,21 +1,23 @@
 import type { DateFormat } from '../../../ports/records/edit';
 import { endsAtPlaces, textFromNumber } from './numberText';
+import type { Scope } from './Scope';
 import { SECONDS_A_DAY, timestampOf } from './serials';
-import { firstOf, type Value } from './Value';
+import { codeOf, firstOf, type Value } from './Value';
 
 /** Results that end within this many decimal places are kept as exact decimals. */
 export const MAX_EXACT_PLACES = 6;
 
 /** A result as its cell shows it. NULL when blank or empty. */
-export function shownSql(value: Value): string {
-  const { number, text, bool, error, format } = value;
+export function shownSql(value: Value, { bind }: Scope): string {
+  const { number, text, bool, error, written, format } = value;
 
   const shown = firstOf(
+    written,
     number && format && dateText(number, format),
-    number && textFromNumber(`(${tidied(number)})`),
+    number && textFromNumber(bind(tidied(number))),
     text,
     bool && `upper(${bool}::VARCHAR)`,
-    error && `split_part(${error}, ' ', 1)`,
+    error && codeOf(error),
   );
   return `nullif(${shown ?? "''"}, '')`;
 }

@@ -18,7 +18,7 @@ export function wildcardRegex(pattern: string): string {
     ESCAPES.map(([written, holder]) => [written, holder]),
   );
 
-  return replaced(`regexp_escape(${held})`, [
+  return replaced(`regexp_escape(replace(${held}, '~', ''))`, [
     ['\\*', '(?s:.*)'],
     ['\\?', '(?s:.)'],
     ...ESCAPES.map(([, holder, regex]) => [holder, regex]),

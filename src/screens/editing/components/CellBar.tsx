@@ -34,6 +34,7 @@ export function CellBar({ cell, trailing, onEdit, onPutBack }: CellBarProps) {
     0,
     MAX_SHOWN_LENGTH,
   );
+  const result = contents?.formula && contents.text;
   const isImported = cell.row < rowCount && cell.column < sheet.columns.length;
 
   return (
@@ -47,14 +48,20 @@ export function CellBar({ cell, trailing, onEdit, onPutBack }: CellBarProps) {
           style={styles.field}
         >
           <AddressTag address={address} />
-          <Text
-            variant="mono"
-            tone={shown ? 'main' : 'secondary'}
-            numberOfLines={2}
-            style={styles.text}
-          >
-            {shown === '' ? t('editing.placeholder') : shown}
-          </Text>
+          <Stack grow>
+            <Text
+              variant="mono"
+              tone={shown ? 'main' : 'secondary'}
+              numberOfLines={result ? 1 : 2}
+            >
+              {shown === '' ? t('editing.placeholder') : shown}
+            </Text>
+            {!!result && (
+              <Text variant="mono" tone="secondary" numberOfLines={1}>
+                {result}
+              </Text>
+            )}
+          </Stack>
         </Touchable>
         {contents?.edit && isImported && (
           <IconButton
@@ -95,5 +102,4 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     minHeight: sizes.target + spacing.sm,
     paddingLeft: spacing.gap,
   },
-  text: { flex: 1 },
 }));

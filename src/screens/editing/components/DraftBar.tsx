@@ -19,7 +19,7 @@ import { FormulaHelp } from './FormulaHelp';
 interface DraftBarProps {
   draft: Draft;
   drafting: Drafting;
-  onCommit(step?: number): void;
+  onCommit(options?: { movesDown: boolean }): void;
 }
 
 /** Above its keyboard, a phone on its side has room for one line. */
@@ -67,7 +67,7 @@ export function DraftBar({ draft, drafting, onCommit }: DraftBarProps) {
           <DraftInput
             draft={draft}
             drafting={drafting}
-            onSubmit={() => onCommit(1)}
+            onSubmit={() => onCommit({ movesDown: true })}
           />
           <Stack row>
             <IconButton
@@ -97,7 +97,7 @@ export function DraftBar({ draft, drafting, onCommit }: DraftBarProps) {
         {isShort && help && <View style={styles.beside}>{help}</View>}
       </Stack>
 
-      {!isShort && help}
+      {!isShort && help && <View style={styles.below}>{help}</View>}
     </View>
   );
 }
@@ -109,6 +109,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   beside: { width: '42%' },
+  below: { paddingBottom: spacing.xs },
   busy: { width: sizes.target },
   error: { paddingHorizontal: spacing.gap, paddingTop: spacing.sm },
 }));

@@ -23,7 +23,11 @@ export function DraftInput({ draft, drafting, onSubmit }: DraftInputProps) {
   useEffect(() => {
     input.current?.focus();
 
-    const frame = requestAnimationFrame(() => setReleased(insertions));
+    const frame = requestAnimationFrame(() => {
+      // A menu that has just closed hands the focus back to its own button.
+      input.current?.focus();
+      setReleased(insertions);
+    });
     return () => cancelAnimationFrame(frame);
   }, [insertions]);
 
@@ -54,6 +58,7 @@ export function DraftInput({ draft, drafting, onSubmit }: DraftInputProps) {
       placeholder={t('editing.placeholder')}
       value={text}
       selection={released === insertions ? undefined : { start, end }}
+      multiline={!!draft.original?.includes('\n')}
       invalid={!!draft.error}
       keyboardType={isNumeric ? 'numbers-and-punctuation' : 'default'}
       autoCapitalize="none"

@@ -16,7 +16,7 @@ export function RecalculationBar({ onCancel }: { onCancel?(): void }) {
   const { recalculator } = useServices().overlays;
   const { sheet } = useOpenSheet();
 
-  const { filling, failure } = useWatched(recalculator.state);
+  const { filling, failures } = useWatched(recalculator.state);
   const [isSlow] = useDebounce(!!filling, SHOWN_AFTER_MS);
 
   if (filling && isSlow) {
@@ -55,11 +55,11 @@ export function RecalculationBar({ onCancel }: { onCancel?(): void }) {
   }
 
   return (
-    failure?.sheetId === sheet.id && (
+    failures.has(sheet.id) && (
       <Banner
         tone="danger"
         title={t('editing.recalculationFailed')}
-        message={userMessage(failure.error)}
+        message={userMessage(failures.get(sheet.id))}
         action={{
           label: t('common.retry'),
           onPress: () => recalculator.request(),
