@@ -143,11 +143,12 @@ export class Ask {
     return this.jobs.stop(savingKey(id));
   }
 
-  async forget(threadId: string): Promise<void> {
-    const isInThread = (request: AskRequest) => request.threadId === threadId;
+  async forget(id: string): Promise<void> {
+    const key = questionKey(this.history.get(id));
+    const isSame = (request: AskRequest) => questionKey(request) === key;
 
-    await this.release(isInThread);
-    await this.history.remove(isInThread);
+    await this.release(isSame);
+    await this.history.remove(isSame);
   }
 
   private async begin(

@@ -50,16 +50,18 @@ export function earlierInThread(
     : undefined;
 }
 
-/** Each conversation's requests in order, the latest conversation first. */
-export function threadsOf(requests: AskRequest[]): AskRequest[][] {
-  const threads = new Map<string, AskRequest[]>();
+/** The same for a question and for each time that it was run again. */
+export function questionKey({ threadId, question }: AskRequest): string {
+  return `${threadId} ${question}`;
+}
 
-  for (const request of [...requests].reverse()) {
-    const later = threads.get(request.threadId) ?? [];
-    threads.set(request.threadId, [request, ...later]);
-  }
+/** The latest request for each question, newest first. */
+export function pastQuestions(requests: AskRequest[]): AskRequest[] {
+  const latest = new Map(requests.map(asked => [questionKey(asked), asked]));
 
-  return [...threads.values()];
+  return requests
+    .filter(request => latest.get(questionKey(request)) === request)
+    .reverse();
 }
 
 /** A pivot or summary opens as a sheet of its own, unless something is amiss. */

@@ -1,5 +1,5 @@
-import { AppleFoundationModels } from '@react-native-ai/apple';
-import { Platform } from 'react-native';
+import type { AppleFoundationModels } from '@react-native-ai/apple';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import {
   chatRunner,
   REPLY_SCHEMA,
@@ -9,6 +9,13 @@ import type { SystemModel } from '../../ports/ModelRunner';
 
 const FIRST_IOS_VERSION = 26;
 
+// The package's entry also loads the AI SDK, which needs web streams that
+// Hermes lacks.
+const apple =
+  TurboModuleRegistry.getEnforcing<typeof AppleFoundationModels>(
+    'NativeAppleLLM',
+  );
+
 export const systemModel: SystemModel = {
   name: 'Apple Intelligence',
 
@@ -16,11 +23,11 @@ export const systemModel: SystemModel = {
     if (parseInt(String(Platform.Version), 10) < FIRST_IOS_VERSION) {
       return 'systemTooOld';
     }
-    return AppleFoundationModels.isAvailable() ? 'ready' : 'switchedOff';
+    return apple.isAvailable() ? 'ready' : 'switchedOff';
   },
 
   ...chatRunner(async messages => {
-    const parts = await AppleFoundationModels.generateText(messages, {
+    const parts = await apple.generateText(messages, {
       maxTokens: REPLY_TOKENS,
       schema: REPLY_SCHEMA,
     });

@@ -70,9 +70,9 @@ export interface ColumnFacts {
   /** The share of the sampled rows that hold the commonest value or none. */
   commonestShare: number;
   meanLength: number;
-  /** The extremes in text order, which for dates is their own order. */
-  least: string | null;
-  greatest: string | null;
+  /** The range without its outliers, in text order, which suits dates too. */
+  low: string | null;
+  high: string | null;
   /** A few of the distinct values, to look for in other sheets. */
   values: string[];
   /** Holds for every row, not only the sample. */

@@ -18,13 +18,19 @@ import { useConversation } from './useConversation';
 export function AskScreen() {
   const { t } = useTranslation();
   const { queries } = useServices().ask;
-  const conversation = useConversation(useRouteParams<'Ask'>());
+  const opened = useRouteParams<'Ask'>();
+  const conversation = useConversation(opened);
   const isAllowed = usePlanAllows({ feature: 'ask' });
   const [isWriting, setWriting] = useState(false);
   const scroller = useRef<ScrollView>(null);
 
   const { name, turns, scope, scopeSheetIds } = conversation;
   const latest = turns.at(-1);
+
+  // A past question opens in view, until something new is asked.
+  const [latestAtOpening] = useState(latest?.id);
+  const isReopened = 'requestId' in opened && latest?.id === latestAtOpening;
+  const focusId = isReopened ? opened.requestId : latest?.id;
 
   function reveal({ nativeEvent }: LayoutChangeEvent): void {
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
@@ -76,7 +82,7 @@ export function AskScreen() {
       <ReadingCard conversation={conversation} />
 
       {turns.map(turn => (
-        <View key={turn.id} onLayout={turn === latest ? reveal : undefined}>
+        <View key={turn.id} onLayout={turn.id === focusId ? reveal : undefined}>
           <Turn request={turn} conversation={conversation} />
         </View>
       ))}

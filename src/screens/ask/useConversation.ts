@@ -19,18 +19,23 @@ export function useConversation(opened: Routes['Ask']) {
   const [start] = useState(() =>
     'requestId' in opened
       ? resume(ask.history.get(opened.requestId), library.state.get().sheets)
-      : { subject: opened, threadId: newId(), leftOut: [] },
+      : { subject: opened, threadId: newId(), ticks: {} },
   );
   const { subject } = start;
   const [threadId, setThreadId] = useState(start.threadId);
-  const [leftOut, setLeftOut] = useState<string[]>(start.leftOut);
+  const [ticks, setTicks] = useState<Record<string, boolean>>(start.ticks);
+
+  const history = useWatched(ask.history.requests);
+  const turns = history.filter(request => request.threadId === threadId);
+
+  // Reading a saved answer would hand its rows to the model with the follow-up.
+  const isTicked = ({ id }: Sheet) =>
+    ticks[id] ?? turns.every(turn => turn.resultSheetId !== id);
 
   const sheets = useSheets(sheet => isAbout(subject, sheet));
   const { scope, scopeSheetIds } = useScope(
-    sheet => isAbout(subject, sheet) && !leftOut.includes(sheet.id),
+    sheet => isAbout(subject, sheet) && isTicked(sheet),
   );
-
-  const history = useWatched(ask.history.requests);
   const about = { threadId, subject, scopeSheetIds };
 
   return {
@@ -38,15 +43,13 @@ export function useConversation(opened: Routes['Ask']) {
     sheets,
     scope,
     scopeSheetIds,
-    turns: history.filter(request => request.threadId === threadId),
+    turns,
     canFollowUp: earlierInThread(history, about) !== undefined,
 
     restart: () => setThreadId(newId()),
 
     setRead: (sheetId: string, isRead: boolean) =>
-      setLeftOut(ids =>
-        isRead ? ids.filter(id => id !== sheetId) : [...ids, sheetId],
-      ),
+      setTicks({ ...ticks, [sheetId]: isRead }),
 
     ask: (question: string) =>
       ask.ask({ ...about, question }).catch(toast.error),
@@ -66,7 +69,9 @@ function resume(request: AskRequest, sheets: Sheet[]) {
       !scopeSheetIds.includes(sheet.id),
   );
 
-  return { subject, threadId, leftOut: leftOut.map(sheet => sheet.id) };
+  const ticks = Object.fromEntries(leftOut.map(({ id }) => [id, false]));
+
+  return { subject, threadId, ticks };
 }
 
 function isAbout(subject: AskSubject, sheet: Sheet): boolean {

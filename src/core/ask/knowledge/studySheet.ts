@@ -3,8 +3,9 @@ import type { Database } from '../../engine/Database';
 import type { SheetSnapshot } from '../../sheets/SheetSnapshot';
 import { textOf, valueOf } from '../../storage/rowColumns';
 
-/** Read from each end, so that the cost is the same at any size. */
-const ROWS_PER_END = 1000;
+// Half is read from each end, so that the cost is the same at any size.
+const SAMPLED_ROWS = 1000;
+const SAMPLED_CELLS = 30_000;
 const MAX_STUDIED_COLUMNS = 300;
 const KEPT_VALUES = 32;
 const MAX_KEPT_LENGTH = 80;
@@ -14,8 +15,8 @@ export const NO_FACTS: ColumnFacts = {
   distinct: 0,
   commonestShare: 1,
   meanLength: 0,
-  least: null,
-  greatest: null,
+  low: null,
+  high: null,
   values: [],
   isBlank: false,
 };
@@ -46,12 +47,16 @@ export async function studySheet(
 
 function factsSql(snapshot: SheetSnapshot, columns: number[]): string {
   const cells = columns.map(column => `${valueOf(column)}::VARCHAR`);
-  const sampled = Math.min(snapshot.sheet.rowCount, 2 * ROWS_PER_END);
+  const sampled = Math.min(
+    snapshot.sheet.rowCount,
+    SAMPLED_ROWS,
+    Math.floor(SAMPLED_CELLS / columns.length),
+  );
 
   return `
     WITH cells AS (
       SELECT unnest([${columns.join()}]) AS col, unnest([${cells.join()}]) AS cell
-      FROM (${sampleSql(snapshot, columns)})),
+      FROM (${sampleSql(snapshot, columns, sampled)})),
     tallies AS (
       SELECT col, cell, count(*) AS n FROM cells
       WHERE cell IS NOT NULL GROUP BY ALL)
@@ -60,21 +65,27 @@ function factsSql(snapshot: SheetSnapshot, columns: number[]): string {
       'distinct', count(*),
       'commonestShare', (max(n) + ${sampled} - sum(n)) / ${sampled},
       'meanLength', avg(length(cell)),
-      'least', left(min(cell), ${MAX_KEPT_LENGTH}),
-      'greatest', left(max(cell), ${MAX_KEPT_LENGTH}),
+      'low', left(quantile_disc(cell, 0.05), ${MAX_KEPT_LENGTH}),
+      'high', left(quantile_disc(cell, 0.95), ${MAX_KEPT_LENGTH}),
       'values', min_by(left(cell, ${MAX_KEPT_LENGTH}), hash(cell), ${KEPT_VALUES})
     )::VARCHAR
     FROM tallies GROUP BY col`;
 }
 
-function sampleSql(snapshot: SheetSnapshot, columns: number[]): string {
+function sampleSql(
+  snapshot: SheetSnapshot,
+  columns: number[],
+  size: number,
+): string {
   const { rowCount } = snapshot.sheet;
-  if (rowCount <= 2 * ROWS_PER_END) {
+  if (rowCount === size) {
     return snapshot.sql({ columns });
   }
 
-  return [0, rowCount - ROWS_PER_END]
-    .map(start => ({ start, end: start + ROWS_PER_END }))
+  const half = Math.floor(size / 2);
+
+  return [0, rowCount - half]
+    .map(start => ({ start, end: start + half }))
     .map(rows => `(${snapshot.sql({ columns, rows })})`)
     .join(' UNION ALL ');
 }

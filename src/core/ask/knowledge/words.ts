@@ -28,6 +28,12 @@ export function singular(word: string): string {
     .replace(/([^su])s$/, '$1');
 }
 
+export function plural(words: string): string {
+  return /[a-rt-z]$/i.test(words)
+    ? `${words.replace(/([^aeiou])y$/, '$1ie').replace(/(x|ch|sh)$/, '$1e')}s`
+    : words;
+}
+
 export function stemsOf(name: string): string[] {
   return wordsOf(name).map(singular);
 }

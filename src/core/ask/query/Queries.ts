@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 import type { QueryResult } from '../../../ports/Engine';
 import type { QueryOutline } from '../../../ports/records/ask';
+import { onAbort } from '../../common/cancellation';
+import { Cancelled } from '../../common/errors';
 import type { Overlays } from '../../editing/Overlays';
 import { sqlName, sqlText } from '../../engine/sql';
 import type { Foundation } from '../../Foundation';
-import { sharedWork } from '../../sheets/sharedWork';
 import type { Sheets } from '../../sheets/Sheets';
 import { Knowledge } from '../knowledge/Knowledge';
 import type { Scope, ScopeTable } from '../scope/Scope';
@@ -76,13 +77,18 @@ export class Queries {
     sql: string,
     signal?: AbortSignal,
   ): Promise<ResultFile & { query: CheckedQuery }> {
-    return this.inTurn(async () => {
-      await sharedWork(() => this.deps.overlays.settled())(signal);
+    return new Promise((resolve, reject) => {
+      const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
 
-      const parsed = await parseAsWritten(this.deps.database, sql);
-      const query = await this.guarded(sheetIds, parsed);
+      this.inTurn(async () => {
+        await this.deps.overlays.settled();
+        const parsed = await parseAsWritten(this.deps.database, sql);
+        const query = await this.guarded(sheetIds, parsed);
 
-      return { ...(await runQuery(this.deps, query, signal)), query };
+        // From here on, a stop is reported only once the engine has let go.
+        stopWaiting();
+        return { ...(await runQuery(this.deps, query, signal)), query };
+      }).then(resolve, reject);
     });
   }
 

@@ -10,7 +10,7 @@ import { resolveColumn, type Select, type Source } from './selects';
 const SWAYED_BY_REPEATS = wordSet('sum avg mean median count count_star');
 
 /** Past this, a key that is unique in the sample is taken to be unique. */
-const MAX_CHECKED_ROWS = 2_000_000;
+const MAX_CHECKED_ROWS = 1_000_000;
 
 type Repeats = (table: ScopeTable, key: ScopeColumn[]) => Promise<boolean>;
 

@@ -4,7 +4,7 @@ import { sqlName, sqlTextList } from '../../engine/sql';
 import type { Foundation } from '../../Foundation';
 import type { ScopeTable } from '../scope/Scope';
 
-const MEMORY_MB = 256;
+const MEMORY_MB = 200;
 
 interface Access {
   tables: ScopeTable[];

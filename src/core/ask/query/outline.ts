@@ -74,11 +74,12 @@ function tablePhrase({ name, unionOf }: ScopeTable): string {
 }
 
 function joinPhrase(join: Join): string {
-  return join
-    .map(({ source, name }) =>
-      [source.table?.name ?? source.name, name].filter(Boolean).join(' › '),
-    )
-    .join(' = ');
+  const [a, b] = join.map(({ source, name: column }) => {
+    const sheet = source.table?.name ?? source.name;
+    return sheet ? t('ask.outline.columnIn', { column, sheet }) : column;
+  });
+
+  return t('ask.outline.link', { a, b });
 }
 
 function groupsOf({ node, sources }: Select): SqlNode[] {

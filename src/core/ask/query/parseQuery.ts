@@ -28,13 +28,19 @@ export async function parseQuery(
 
   // The formatter has a parser of its own, so the engine checks its work.
   try {
-    const sql = formatDialect(written.sql, { dialect: duckdb });
-    const laidOut = await parseAsWritten(database, sql);
+    const laidOut = await parseAsWritten(database, layOut(written.sql));
 
     return meaningOf(laidOut) === meaningOf(written) ? laidOut : written;
   } catch {
     return written;
   }
+}
+
+/** For a narrow screen, a one-line clause joins its keyword and ON starts a line. */
+function layOut(sql: string): string {
+  return formatDialect(sql, { dialect: duckdb })
+    .replace(/^( *)([a-z][a-z ]*)\n\1 {2}(\S.*)$(?!\n\1 )/gim, '$1$2 $3')
+    .replace(/^( *)([a-z ]*join .+?) (on .*)$/gim, '$1$2\n$1$3');
 }
 
 export async function parseAsWritten(

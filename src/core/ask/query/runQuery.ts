@@ -33,15 +33,14 @@ export async function runQuery(
   deps: Foundation,
   query: GuardedQuery,
   signal?: AbortSignal,
+  threads = Math.min(deps.ports.device.cores, MAX_THREADS),
 ): Promise<ResultFile> {
-  const threads = Math.min(deps.ports.device.cores, MAX_THREADS);
-
   try {
     return await attempt(deps, query, threads, signal);
   } catch (error) {
-    // Each thread pins its own share of memory, so one alone may still fit.
-    if (threads > 1 && rawMessage(error).startsWith('Out of Memory')) {
-      return attempt(deps, query, 1, signal);
+    // Each thread pins its own share of memory, so fewer may still fit.
+    if (threads > 1 && rawMessage(error).includes('Out of Memory Error')) {
+      return runQuery(deps, query, signal, Math.ceil(threads / 2));
     }
     throw error;
   }

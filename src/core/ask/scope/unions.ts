@@ -122,14 +122,14 @@ function mergeColumn(namesakes: ScopeColumn[]): ScopeColumn {
 function mergeFacts(all: ColumnFacts[]): ColumnFacts {
   const fullest = all.reduce((a, b) => (b.filled > a.filled ? b : a));
   const extremes = all
-    .flatMap(facts => [facts.least, facts.greatest])
+    .flatMap(facts => [facts.low, facts.high])
     .filter(value => value !== null)
     .sort();
 
   return {
     ...fullest,
-    least: extremes.at(0) ?? null,
-    greatest: extremes.at(-1) ?? null,
+    low: extremes.at(0) ?? null,
+    high: extremes.at(-1) ?? null,
   };
 }
 

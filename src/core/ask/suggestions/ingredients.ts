@@ -25,7 +25,7 @@ const ADDITIVE = words(`
   revenue total sale amount amt profit spend cost quantity qty unit byte volume
   count view click`);
 const AVERAGED = words(`
-  price salary rating score duration latency distance temperature temp age`);
+  price salary rating score rate close duration latency distance temperature temp`);
 const NOT_ADDITIVE = words('rate avg average mean per pct percent gpa');
 const GROUPINGS = words(`
   category region country department product url path status type segment channel
@@ -83,6 +83,10 @@ export function isAdditive(measure: ScopeColumn): boolean {
   return ADDITIVE.some(has) && !NOT_ADDITIVE.some(has) && !isUnitPrice;
 }
 
+export function isAveraged(measure: ScopeColumn): boolean {
+  return AVERAGED.some(word => hasWord(measure, word));
+}
+
 /** A long word also counts at the end of a run-together name, as in `txamount`. */
 function hasWord({ name }: ScopeColumn, word: string): boolean {
   return stemsOf(name).some(
@@ -93,8 +97,8 @@ function hasWord({ name }: ScopeColumn, word: string): boolean {
 /** The unit that gives a chart of the column a readable number of points. */
 export function periodFor({ facts, sqlType }: ScopeColumn) {
   const days = differenceInDays(
-    parseISO(facts.greatest ?? ''),
-    parseISO(facts.least ?? ''),
+    parseISO(facts.high ?? ''),
+    parseISO(facts.low ?? ''),
   );
 
   if (days < 5 && sqlType === 'TIMESTAMP') {

@@ -1,6 +1,7 @@
 import { t } from '../../../i18n';
 import type { Link } from '../../../ports/ModelRunner';
 import { isKey } from '../knowledge/roles';
+import { plural } from '../knowledge/words';
 import { readableName } from '../scope/identifiers';
 import { mainTables, type Scope } from '../scope/Scope';
 import {
@@ -64,7 +65,11 @@ export function suggestQuestions(scope: Scope): Suggestion[] {
       ({ question }, at) =>
         all.findIndex(other => other.question === question) === at,
     )
-    .slice(0, MAX_SUGGESTIONS);
+    .slice(0, MAX_SUGGESTIONS)
+    .map(({ question, ...suggestion }) => ({
+      ...suggestion,
+      question: question.charAt(0).toUpperCase() + question.slice(1),
+    }));
 }
 
 /** Sheets of events with amounts come before lists of things. */
@@ -180,7 +185,11 @@ function ranking(reading: Reading, figure: Term, group: Term): Suggestion {
   return {
     ...breakdown(reading, figure, group, `2 DESC LIMIT ${TOP_COUNT}`),
     kind: 'ranking',
-    question: t('ask.suggest.ranking', { a: figure.words, b: group.words }),
+    question: t('ask.suggest.ranking', {
+      a: figure.words,
+      b: plural(group.words),
+      top: TOP_COUNT,
+    }),
   };
 }
 
@@ -203,7 +212,7 @@ function trend(
 function largestRows({ from, tables }: Reading, column: string): Suggestion {
   return {
     kind: 'rows',
-    question: t('ask.suggest.largest', { a: spoken(column), top: TOP_COUNT }),
+    question: t('ask.suggest.largest', { a: spoken(column) }),
     sql: `SELECT * FROM ${from} ORDER BY ${readableName(column)} DESC LIMIT ${TOP_COUNT}`,
     tables,
   };

@@ -2,7 +2,7 @@ import { t } from '../../../i18n';
 import { singular, wordsOf } from '../knowledge/words';
 import { readableName } from '../scope/identifiers';
 import type { ScopeColumn, ScopeTable } from '../scope/Scope';
-import { isAdditive, type Ingredients } from './ingredients';
+import { isAdditive, isAveraged, type Ingredients } from './ingredients';
 
 /** A part of a question, in words and as an output column. */
 export interface Term {
@@ -23,8 +23,11 @@ export function figureOf(sheet: Ingredients, prefix = ''): Term {
   const [measure] = sheet.measures;
 
   // In a log, the rows themselves are what people count.
-  if (!measure || !isAdditive(measure) || sheet.status) {
+  if (!measure || sheet.status) {
     return rowCount(sheet);
+  }
+  if (!isAdditive(measure)) {
+    return isAveraged(measure) ? average(measure, prefix) : rowCount(sheet);
   }
 
   const name = spoken(measure.name);
@@ -35,10 +38,10 @@ export function figureOf(sheet: Ingredients, prefix = ''): Term {
   return named(words, `sum(${prefix}${readableName(measure.name)})`);
 }
 
-export function average(measure: ScopeColumn): Term {
+export function average(measure: ScopeColumn, prefix = ''): Term {
   return named(
     t('ask.suggest.average', { name: spoken(measure.name) }),
-    `round(avg(${readableName(measure.name)}), ${measure.sqlType === 'DOUBLE' ? 6 : 2})`,
+    `round(avg(${prefix}${readableName(measure.name)}), ${measure.sqlType === 'DOUBLE' ? 6 : 2})`,
   );
 }
 

@@ -3,7 +3,6 @@ import {
   BottomSheet,
   Button,
   CodeBlock,
-  SectionTitle,
   Stack,
   Text,
 } from '../../../components';
@@ -43,7 +42,9 @@ export function DisclosureSheet() {
       }
     >
       <Text>{t('ask.disclosure.message', { serverUrl })}</Text>
-      <SectionTitle>{t('ask.disclosure.exact')}</SectionTitle>
+      <Text role="heading" variant="captionStrong">
+        {t('ask.disclosure.exact')}
+      </Text>
       <CodeBlock code={text} />
     </BottomSheet>
   );

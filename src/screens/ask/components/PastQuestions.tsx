@@ -11,7 +11,7 @@ import {
   useToast,
 } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
-import { threadsOf } from '../../../core/ask/requests';
+import { pastQuestions } from '../../../core/ask/requests';
 import { useWatched } from '../../../hooks/useWatched';
 import { useAppNavigation } from '../../../navigation/hooks';
 import type { AskRequest } from '../../../ports/records/ask';
@@ -24,11 +24,11 @@ export function PastQuestions() {
 
   // A question is listed under its sheet's or folder's current name.
   useWatched(library.state);
-  const threads = threadsOf(useWatched(ask.history.requests)).filter(
-    ([first]) => ask.history.nameOf(first.subject),
+  const requests = pastQuestions(useWatched(ask.history.requests)).filter(
+    ({ subject }) => ask.history.nameOf(subject),
   );
 
-  if (threads.length === 0) {
+  if (requests.length === 0) {
     return (
       <Stack gap="xs">
         <SectionTitle>{t('ask.home.past')}</SectionTitle>
@@ -41,29 +41,26 @@ export function PastQuestions() {
 
   return (
     <ShortList title={t('ask.home.past')} firstCount={15}>
-      {threads.map(thread => (
-        <PastQuestion key={thread[0].threadId} thread={thread} />
+      {requests.map(request => (
+        <PastQuestion key={request.id} request={request} />
       ))}
     </ShortList>
   );
 }
 
-function PastQuestion({ thread }: { thread: AskRequest[] }) {
+function PastQuestion({ request }: { request: AskRequest }) {
   const { t } = useTranslation();
   const { ask } = useServices();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
 
-  const { question, subject, threadId } = thread[0];
-  const latest = thread[thread.length - 1];
+  const { id, question, subject, state, createdAt } = request;
 
   const details = [
     ask.history.nameOf(subject),
-    thread.length > 1
-      ? t('ask.home.questions', { count: thread.length })
-      : t(`ask.state.${latest.state}`),
-    format(latest.createdAt, 'd MMM'),
+    t(`ask.state.${state}`),
+    format(createdAt, 'd MMM'),
   ];
 
   async function forget(): Promise<void> {
@@ -76,7 +73,7 @@ function PastQuestion({ thread }: { thread: AskRequest[] }) {
     });
 
     if (isSure) {
-      await ask.forget(threadId).catch(toast.error);
+      await ask.forget(id).catch(toast.error);
     }
   }
 
@@ -89,7 +86,7 @@ function PastQuestion({ thread }: { thread: AskRequest[] }) {
         description={details.join(' · ')}
         trailing={null}
         style={styles.question}
-        onPress={() => navigation.navigate('Ask', { requestId: latest.id })}
+        onPress={() => navigation.navigate('Ask', { requestId: id })}
       />
       <IconButton
         icon="close"

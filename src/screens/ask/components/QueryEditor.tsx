@@ -5,7 +5,6 @@ import {
   BottomSheet,
   Button,
   FormField,
-  SectionTitle,
   Stack,
   Text,
   useConfirmDiscard,
@@ -81,7 +80,9 @@ export function QueryEditor({
         keyboardType="ascii-capable"
       />
 
-      <SectionTitle>{t('ask.editor.tables')}</SectionTitle>
+      <Text role="heading" variant="captionStrong">
+        {t('ask.editor.tables')}
+      </Text>
       {scope?.tables.map(({ name, columns }) => (
         <Stack key={name}>
           <Text selectable variant="mono" tone="primary">

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -36,6 +36,14 @@ export function ServerForm() {
   const { control, formState } = form;
   const chosenModel = form.watch('modelName');
   useDiscardGuard(formState.isDirty);
+
+  // A saved key belongs to the saved address, and must not go to a new one.
+  const { serverUrl: isNewAddress } = formState.dirtyFields;
+  useEffect(() => {
+    if (isNewAddress && !form.getFieldState('key').isDirty) {
+      form.setValue('key', '', { shouldDirty: true });
+    }
+  }, [form, isNewAddress]);
 
   const [test, setTest] = useState<Test | null>(null);
   const listed = useQuery(test);
