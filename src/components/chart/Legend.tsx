@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Series } from '../../core/charts/ChartData';
 import { makeStyles } from '../../theme';
 import { Text } from '../Text';
@@ -12,17 +12,22 @@ interface LegendProps {
   onToggle(series: number): void;
 }
 
+// In a shorter window the legend is one line that scrolls sideways.
+const MIN_HEIGHT_TO_WRAP = 560;
+
 export function Legend({ series, colors, shown, onToggle }: LegendProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const wraps = useWindowDimensions().height >= MIN_HEIGHT_TO_WRAP;
 
   return (
     <ScrollView
       role="group"
       aria-label={t('chart.legend')}
+      horizontal={!wraps}
       nestedScrollEnabled
       style={styles.legend}
-      contentContainerStyle={styles.items}
+      contentContainerStyle={[styles.items, wraps && styles.wrapping]}
     >
       {series.map(({ name }, at) => {
         const isShown = shown.includes(at);
@@ -61,7 +66,8 @@ export function Legend({ series, colors, shown, onToggle }: LegendProps) {
 const useStyles = makeStyles(({ sizes, spacing }) => ({
   // Half a row shows that there is more to scroll to.
   legend: { flexGrow: 0, maxHeight: sizes.target * 2.5 },
-  items: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  items: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
+  wrapping: { flexWrap: 'wrap' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

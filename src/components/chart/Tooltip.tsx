@@ -26,11 +26,14 @@ export function Tooltip({ data, plot, point, shown, colors }: TooltipProps) {
   const valueOf = (series: number) => data.series[series].values[point];
   const sizeOf = (series: number) => Math.abs(valueOf(series) ?? 0);
 
-  const room = Math.floor(plot.height / (plot.fontSize * 2)) - 3;
+  const room = Math.floor(plot.frame.bottom / (plot.fontSize * 2)) - 3;
   const lines = Math.max(1, Math.min(MAX_LINES, room));
   const listed =
     shown.length > lines
-      ? [...shown].sort((a, b) => sizeOf(b) - sizeOf(a)).slice(0, lines)
+      ? shown
+          .filter(sizeOf)
+          .sort((a, b) => sizeOf(b) - sizeOf(a))
+          .slice(0, lines)
       : shown;
 
   // The card sits beside the point, on the roomier side, and slides over it to fit.

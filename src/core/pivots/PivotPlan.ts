@@ -28,6 +28,7 @@ export interface PivotPlan {
   cols: Column[];
   measures: Measure[];
   dateBucket: DateBucket;
+  largestFirst: boolean;
 }
 
 /** A plan, and the rows that it covers. */
@@ -55,6 +56,7 @@ export function planPivot(layout: PivotLayout, columns: Column[]): PivotPlan {
     cols: layout.cols.map(find),
     measures: measures.length > 0 ? measures : [{ column: null, agg: 'count' }],
     dateBucket: layout.dateBucket,
+    largestFirst: layout.largestFirst ?? false,
   };
 }
 

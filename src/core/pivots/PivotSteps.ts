@@ -69,6 +69,9 @@ export class PivotSteps {
   /** A row for each row group, in order, then the totals. */
   async wide(pairs: ScratchFile, slots: ScratchFile | null) {
     const { names, order } = this.rowKeys;
+    const bySize = this.input.plan.largestFirst
+      ? [`${cellOf(null, 0)} DESC`]
+      : [];
 
     const parts = [
       ...this.mergeableParts(pairs, slots),
@@ -87,7 +90,7 @@ export class PivotSteps {
 
     return grouped(this.work, grouping, groups =>
       this.work.write(
-        `FROM (${groups}) WHERE has_rows ORDER BY ${['is_total', ...order].join(', ')}`,
+        `FROM (${groups}) WHERE has_rows ORDER BY ${['is_total', ...bySize, ...order].join(', ')}`,
       ),
     );
   }

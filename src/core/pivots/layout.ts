@@ -40,8 +40,14 @@ export function isEmptyLayout(layout: PivotLayout): boolean {
 }
 
 export function isSameLayout(a: PivotLayout, b: PivotLayout): boolean {
-  const spelled = ({ rows, cols, values, dateBucket }: PivotLayout) =>
-    JSON.stringify([rows, cols, values.map(v => [v.field, v.agg]), dateBucket]);
+  const spelled = (layout: PivotLayout) =>
+    JSON.stringify([
+      layout.rows,
+      layout.cols,
+      layout.values.map(({ field, agg }) => [field, agg]),
+      layout.dateBucket,
+      layout.largestFirst ?? false,
+    ]);
 
   return spelled(a) === spelled(b);
 }
@@ -95,7 +101,7 @@ export function setAggregation(
 
 /** Fits a remembered layout to columns that may have gone or changed type. */
 export function usableLayout(
-  { rows, cols, values, dateBucket }: PivotLayout,
+  { rows, cols, values, dateBucket, largestFirst }: PivotLayout,
   columns: Column[],
 ): PivotLayout {
   const byName = new Map(columns.map(column => [column.name, column]));
@@ -108,6 +114,7 @@ export function usableLayout(
       return column && aggregationsFor(column).includes(agg);
     }),
     dateBucket,
+    largestFirst,
   };
 }
 

@@ -11,6 +11,8 @@ export interface PivotSpec {
   cols: string[];
   values: { field: string; agg: Aggregation }[];
   dateBucket: DateBucket;
+  /** Orders the rows by their total of the first value, not by their labels. */
+  largestFirst?: boolean;
   /** The highest among a sheet's pivots is the one used last. */
   recency: number;
 }

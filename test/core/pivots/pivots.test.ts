@@ -112,6 +112,18 @@ test('figures are written for reading, and money adds up exactly', async () => {
   ]);
 });
 
+test('rows can be ordered by their totals, with the grand total still last', async () => {
+  const table = await openPivot(sales, {
+    rows: ['region'],
+    cols: ['code'],
+    values: [SUM],
+    largestFirst: true,
+  });
+  const labels = (await readAll(table)).map(([label]) => label);
+
+  expect(labels).toEqual(['South', 'North', '(Blank)', 'Total']);
+});
+
 test('a sum past the range of a double keeps every digit', async () => {
   const sheet = await importText(
     services,

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -27,6 +28,7 @@ interface MenuProps {
 }
 
 const BUCKETS: DateBucket[] = ['none', 'hour', 'day', 'month'];
+const ORDERS = ['labels', 'largest'] as const;
 
 /** Does by a tap all that dragging does, and sets how a field is summed up. */
 export function FieldMenu({
@@ -70,22 +72,45 @@ function Settings({ field: { column, place }, layout, onChange }: MenuProps) {
     );
   }
 
-  if (!place || column.type !== 'date') {
-    return null;
-  }
+  return (
+    place && (
+      <>
+        {column.type === 'date' && (
+          <Setting
+            label={t('pivot.groupDatesBy')}
+            options={BUCKETS.map(value => ({
+              value,
+              label: t(`pivot.buckets.${value}`),
+            }))}
+            value={layout.dateBucket}
+            onChange={dateBucket => onChange({ ...layout, dateBucket })}
+          />
+        )}
+        {place.zone === 'rows' && (
+          <Setting
+            label={t('pivot.sortRows')}
+            options={ORDERS.map(value => ({
+              value,
+              label: t(`pivot.orders.${value}`),
+            }))}
+            value={layout.largestFirst ? 'largest' : 'labels'}
+            onChange={order =>
+              onChange({ ...layout, largestFirst: order === 'largest' })
+            }
+          />
+        )}
+      </>
+    )
+  );
+}
 
+function Setting<Value extends string>(
+  props: ComponentProps<typeof SegmentedControl<Value>>,
+) {
   return (
     <Stack gap="sm">
-      <SectionTitle>{t('pivot.groupDatesBy')}</SectionTitle>
-      <SegmentedControl
-        label={t('pivot.groupDatesBy')}
-        options={BUCKETS.map(value => ({
-          value,
-          label: t(`pivot.buckets.${value}`),
-        }))}
-        value={layout.dateBucket}
-        onChange={dateBucket => onChange({ ...layout, dateBucket })}
-      />
+      <SectionTitle>{props.label}</SectionTitle>
+      <SegmentedControl {...props} />
     </Stack>
   );
 }
