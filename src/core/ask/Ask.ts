@@ -16,6 +16,7 @@ import { Queries, type QueryDeps } from './query/Queries';
 import {
   earlierInThread,
   newRequest,
+  questionKey,
   sheetNameFor,
   type Asking,
 } from './requests';

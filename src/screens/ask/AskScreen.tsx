@@ -33,7 +33,12 @@ export function AskScreen() {
   const focusId = isReopened ? opened.requestId : latest?.id;
 
   function reveal({ nativeEvent }: LayoutChangeEvent): void {
-    scroller.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
+    // Run comes last, and must not be left below the edge of a small screen.
+    if (focusId === latest?.id && latest?.state === 'awaiting_approval') {
+      scroller.current?.scrollToEnd();
+    } else {
+      scroller.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
+    }
   }
 
   async function offerOwn(sql: string): Promise<void> {
