@@ -29,7 +29,7 @@ export type Routes = {
   /** With `filters`, the sheet opens on them and its saved view is left alone. */
   Sheet: { sheetId: string; filters?: Filter[] };
   ImportSettings: { sheetId: string };
-  LogOverview: { sheetId: string };
+  LogOverview: { sheetId: string; filters: Filter[] };
   Pivot: { sheetId: string; filters: Filter[]; layout?: PivotLayout };
   Chart: { title: string; source: ChartSource };
 

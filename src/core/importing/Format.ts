@@ -1,5 +1,5 @@
 import type { TextEncoding } from '../../ports/ByteMover';
-import type { Files } from '../../ports/Files';
+import type { Files, SourceFile } from '../../ports/Files';
 import type {
   ReadOptions,
   SourceEntry,
@@ -26,7 +26,7 @@ export interface Format<Settings = unknown> {
   surveyTogether?(
     inputs: Input[],
     tools: ImportTools,
-    container: { uri: string; isFolder: boolean },
+    container: Container,
   ): Promise<TablePlan<Settings>>;
   /** Does any preparing. `from` is the `end` of the last batch that was stored. */
   open(
@@ -34,6 +34,13 @@ export interface Format<Settings = unknown> {
     tools: ImportTools,
     from: SourcePosition | null,
   ): Promise<TableReader>;
+}
+
+/** A picked folder or archive. */
+export interface Container {
+  uri: string;
+  /** For a folder, every file in it that could be opened. */
+  files: SourceFile[] | null;
 }
 
 /** An entry with its first few kilobytes, inflated. */
@@ -65,6 +72,8 @@ export interface TableReader {
   next(targetBytes: number): Promise<Batch | null>;
   /** Records to store in the transaction that completes the import or append. */
   bookkeeping?(sheetId: string): Promise<Change[]>;
+  /** Files that were left out or read only in part, known by the end. */
+  passedOver?(): SkippedFile[];
   /** Tables that came to light only at the end of this one. They are read next. */
   laterTables?(): Promise<TablePlan[]>;
   close(): Promise<void>;

@@ -6,8 +6,8 @@ import type {
   Sheet,
 } from '../../ports/records/sheet';
 import type { Plans } from '../plans/Plans';
+import { append, type Appending } from './append';
 import { choiceOf, type TypeChoice } from './chooseReading';
-import type { ImportTools } from './Format';
 import { admit } from './jobs/admit';
 import { createSheets } from './jobs/createSheets';
 import { fillSheets, type ImportDeps } from './jobs/fillSheets';
@@ -15,8 +15,6 @@ import type { ImportRequest, StartedImport } from './jobs/ImportJob';
 import { JobRunner } from './jobs/JobRunner';
 import { reread } from './jobs/reread';
 import { SourceKeeper } from './jobs/SourceKeeper';
-import { formatOf } from './pipeline/formatOf';
-import { readTable } from './pipeline/readTable';
 import type { StorageDeps } from './pipeline/SheetBuild';
 import { SheetWorkshop } from './pipeline/SheetWorkshop';
 import { withTools } from './pipeline/withTools';
@@ -33,13 +31,6 @@ export interface ImportSettings {
   file: SourceFile | null;
   /** By column. Null where the cells decide. */
   choices: (TypeChoice | null)[];
-}
-
-/** More rows for a ready sheet, in its own format. */
-export interface Addition {
-  settings: unknown;
-  /** The size of the sheet's source once they are added. */
-  byteSize: number;
 }
 
 /** Every sheet is made, and every stored row changed, through here. */
@@ -140,39 +131,13 @@ export class Importer {
     );
   }
 
-  /**
-   * Adds all of the planned rows, with the reader's bookkeeping, or none.
-   * `plan` runs when nothing else is changing the sheet. Gives the rows added.
-   */
+  /** Gives the number of rows added. */
   append(
     sheetId: string,
-    plan: (tools: ImportTools) => Promise<Addition | null>,
-    {
-      signal,
-      onProgress,
-    }: { signal?: AbortSignal; onProgress?(progress: number): void } = {},
+    plan: Appending['plan'],
+    options?: Pick<Appending, 'signal' | 'onProgress'>,
   ): Promise<number> {
-    return this.deps.workshop.build(sheetId, signal, build =>
-      withTools(this.deps, build.signal, async tools => {
-        const rowsBefore = build.rowCount;
-        const addition = await plan(tools);
-
-        if (addition) {
-          await readTable(
-            build,
-            {
-              open: from =>
-                formatOf(build.recipe).open(addition.settings, tools, from),
-              finish: async () => ({ byteSize: addition.byteSize }),
-              isLive: false,
-              onProgress,
-            },
-            this.deps.ports,
-          );
-        }
-        return build.rowCount - rowsBefore;
-      }),
-    );
+    return append({ sheetId, plan, ...options }, this.deps);
   }
 
   async settingsOf(sheetId: string): Promise<ImportSettings> {

@@ -1,6 +1,7 @@
 import { delimitedFormat } from './delimited/delimitedFormat';
 import type { Format } from './Format';
 import { jsonFormat } from './json/jsonFormat';
+import { logFormat } from './logs/logFormat';
 import { parquetFormat } from './parquet/parquetFormat';
 import { workbookFormat } from './workbook/workbookFormat';
 
@@ -9,5 +10,6 @@ export const FORMATS: Format[] = [
   workbookFormat,
   parquetFormat,
   jsonFormat,
+  logFormat,
   delimitedFormat,
 ];

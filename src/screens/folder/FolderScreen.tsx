@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, Screen, SearchBar } from '../../components';
+import { canRescan } from '../../core/logs/Logs';
 import { useAppNavigation, useRouteParams } from '../../navigation/hooks';
 import type { Folder } from '../../ports/records/folder';
 import { useAppSelector } from '../../redux/store';
@@ -13,6 +14,7 @@ import { SelectionHeader } from '../library/SelectionHeader';
 import { describeTotals, totalsOf } from '../library/shelf';
 import { ShelfList } from '../library/ShelfList';
 import { useShelf } from '../library/useShelf';
+import { RescanCard } from '../logs/rescan/RescanCard';
 import { AskCard } from './AskCard';
 
 const SEARCH_FROM_SHEETS = 8;
@@ -86,6 +88,9 @@ function FolderContents({ folder }: { folder: Folder }) {
           footer={shelf.search === '' && <FolderLinks folderId={folder.id} />}
           header={
             <>
+              {sheets.filter(canRescan).map(sheet => (
+                <RescanCard key={sheet.id} sheet={sheet} />
+              ))}
               {sheets.length > 0 && (
                 <AskCard folderId={folder.id} sheetCount={sheets.length} />
               )}

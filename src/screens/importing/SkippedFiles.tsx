@@ -4,7 +4,11 @@ import { FlatList } from 'react-native';
 import { Banner, BottomSheet, Row } from '../../components';
 import type { ImportJob } from '../../core/importing/Importer';
 
-export function SkippedFiles({ job: { name, skipped } }: { job: ImportJob }) {
+export function SkippedFiles({
+  job: { name, skipped },
+}: {
+  job: Pick<ImportJob, 'name' | 'skipped'>;
+}) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const summary = t('library.activity.skipped', { count: skipped.length });

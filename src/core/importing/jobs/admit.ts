@@ -1,4 +1,4 @@
-import type { SourceFile } from '../../../ports/Files';
+import type { Files, SourceFile } from '../../../ports/Files';
 import { t } from '../../../i18n';
 import { onAbort } from '../../common/cancellation';
 import { Cancelled, UserError } from '../../common/errors';
@@ -24,6 +24,8 @@ export interface Admitted {
   candidates: Candidate[];
   pickedUri: string;
   container: 'folder' | 'archive' | null;
+  /** For a folder, every file in it that could be opened. */
+  opened?: SourceFile[];
 }
 
 /** The plan does not cover the import, and the user left Upgrade. */
@@ -81,15 +83,12 @@ async function admitFolder(
   admission: Admission,
 ): Promise<Admitted> {
   const { deps, job, tools, inOrder } = admission;
-  const listed = await tools.files.listTree(pickedUri);
-  const files = listed.filter(({ name }) => !/(^|\/)\./.test(name));
+  const files = await listFolder(tools.files, pickedUri);
 
   job.show({ byteSize: totalSize(files) });
-  const found = recognise(
-    await inOrder(() => inspectFiles(files, tools)),
-    files,
-    job,
-  );
+  const inspection = await inOrder(() => inspectFiles(files, tools));
+  const found = recognise(inspection, files, job);
+  const opened = openedAmong(files, inspection);
 
   const needOf = ({ name, files: own }: Candidate) => ({
     name,
@@ -97,7 +96,7 @@ async function admitFolder(
   });
   const [largest] = found.map(needOf).sort((a, b) => b.bytes - a.bytes);
   if (!largest || (await requirePlan(largest, admission))) {
-    return { candidates: found, pickedUri, container: 'folder' };
+    return { candidates: found, pickedUri, container: 'folder', opened };
   }
 
   const candidates = found.filter(candidate =>
@@ -112,7 +111,18 @@ async function admitFolder(
       .filter(candidate => !candidates.includes(candidate))
       .map(({ name }) => ({ name, reason: t('importing.overPlan') })),
   );
-  return { candidates, pickedUri, container: 'folder' };
+  return { candidates, pickedUri, container: 'folder', opened };
+}
+
+/** Hidden files and folders are no part of what the user picked. */
+export async function listFolder(files: Files, uri: string) {
+  const listed = await files.listTree(uri);
+  return listed.filter(({ name }) => !/(^|\/)\./.test(name));
+}
+
+export function openedAmong(files: SourceFile[], { skipped }: Inspection) {
+  const unopened = new Set(skipped.map(({ name }) => name));
+  return files.filter(({ name }) => !unopened.has(name));
 }
 
 export function requirePlan(

@@ -164,14 +164,14 @@ async function surveyAll(
 
 async function survey(
   { format, inputs }: Candidate,
-  { pickedUri: uri, container }: Admitted,
+  { pickedUri: uri, container, opened }: Admitted,
   tools: ImportTools,
 ): Promise<TablePlan[]> {
   return container && format.surveyTogether
     ? [
         await format.surveyTogether(inputs, tools, {
           uri,
-          isFolder: container === 'folder',
+          files: opened ?? null,
         }),
       ]
     : format.survey(inputs[0], tools, {});

@@ -87,6 +87,7 @@ async function fill(
         open: from => format.open(recipe.plan.settings, tools, from),
         async finish(reader) {
           await checkStillThere();
+          filling.job.skip(reader.passedOver?.() ?? []);
           await addLaterSheets(
             recipe,
             (await reader.laterTables?.()) ?? [],

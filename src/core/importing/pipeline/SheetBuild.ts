@@ -6,9 +6,17 @@ import type {
 } from '../../../ports/records/sheet';
 import type { Change } from '../../../ports/SheetStore';
 import type { Foundation } from '../../Foundation';
+import type { Cells } from '../../storage/Cells';
+import {
+  chunkCopy,
+  newChunkFileName,
+  readFilesSql,
+} from '../../storage/chunkFiles';
 import type { ChunkIndex } from '../../storage/ChunkIndex';
 import { ChunkWriter, type ChunkFile } from '../../storage/ChunkWriter';
+import { FLAG, ROW } from '../../storage/rowColumns';
 import { settleChunks } from '../../storage/settleChunks';
+import { storedRowsSql } from '../../storage/storedRowsSql';
 import { ColumnJudge } from '../../storage/typing/ColumnJudge';
 
 export type StorageDeps = Foundation & { chunks: ChunkIndex };
@@ -68,6 +76,39 @@ export class SheetBuild {
     if (file.rowCount > 0) {
       this.chunks = [...this.chunks, this.nextChunk(file, start)];
     }
+  }
+
+  /** Writes the row's chunk again, so that no other row moves. */
+  async replaceRow(row: number, cells: Cells): Promise<void> {
+    const { database, paths, ports } = this.deps;
+    const { writer, signal } = this;
+
+    const single = { ...(await writer.write(cells)), firstRow: row };
+    const [old] = this.chunks.filter(chunk => chunk.firstRow <= row).slice(-1);
+
+    const sheet = { columns: writer.judge.columns() };
+    const folder = paths.sheet(this.recipe.sheetId);
+    const [before, added] = [old, single].map(chunk =>
+      storedRowsSql({ sheet, folder, chunks: [chunk] }),
+    );
+    const rows = `SELECT * FROM (${before}) WHERE ${ROW} <> ${row}
+      UNION ALL ${added} ORDER BY ${ROW}`;
+
+    const fileName = newChunkFileName();
+    const path = writer.pathOf({ fileName });
+    const { sql, layout } = chunkCopy(rows, sheet.columns, path);
+
+    writer.fileNames.push(fileName);
+    await database.query(sql, { lane: 'chunk', signal });
+    await ports.files.sync(path);
+
+    const [[flaggedCount]] = await database.rows<[number]>(
+      `SELECT count(${FLAG}) FROM ${readFilesSql([path])}`,
+      { lane: 'chunk', signal },
+    );
+    this.chunks = this.chunks.map(chunk =>
+      chunk === old ? { ...old, fileName, layout, flaggedCount } : chunk,
+    );
   }
 
   /** Shows a sheet's first rows before their types are known. */

@@ -38,6 +38,8 @@ export interface SegmentRules<S extends Segment> {
    * `truncated` and `corrupt`. Throws to refuse it in the format's own words.
    */
   check?(piece: Piece<S>): void | Promise<void>;
+  /** A segment that is `truncated` or `corrupt` then just ends. */
+  keepsDamaged?: boolean;
   /** The lines that a cut passed. Its line feeds unless given. */
   countLines?(cut: Cut, startState: number): number;
 }

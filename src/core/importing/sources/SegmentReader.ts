@@ -104,7 +104,9 @@ export class SegmentReader<S extends Segment> implements TableReader {
       line + (this.rules.countLines?.(cut, start) ?? cut.lineFeeds);
 
     await this.rules.check?.(piece);
-    refuseFault(piece, lastLine);
+    if (cut.stop === 'tooLong' || !this.rules.keepsDamaged) {
+      refuseFault(piece, lastLine);
+    }
 
     if (cut.stop === 'cut') {
       const reached = {

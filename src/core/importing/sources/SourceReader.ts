@@ -1,5 +1,4 @@
 import {
-  CutAction,
   type ByteMover,
   type ByteRange,
   type ByteStream,
@@ -16,14 +15,8 @@ import { UserError } from '../../common/errors';
 import type { Paths } from '../../common/Paths';
 import { readHead } from '../archives/readHead';
 import { SPARE_DISK_BYTES } from '../limits';
-import { buildCutTable } from './cutTables';
+import { CUT_ANYWHERE, NEVER_CUT } from './cutTables';
 import { currentUri } from './lastingUris';
-
-const NEVER_CUT = buildCutTable(1, () => ({ next: 0 }));
-const CUT_ANYWHERE = buildCutTable(1, () => ({
-  next: 0,
-  action: CutAction.End,
-}));
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 

@@ -7,6 +7,13 @@ export interface CutStep {
   write?: readonly number[];
 }
 
+export const NEVER_CUT = buildCutTable(1, () => ({ next: 0 }));
+
+export const CUT_ANYWHERE = buildCutTable(1, () => ({
+  next: 0,
+  action: CutAction.End,
+}));
+
 /** Tabulates a state machine that starts in state 0. */
 export function buildCutTable(
   stateCount: number,

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BottomSheet } from '../../components';
+import { isLogSheet } from '../../core/logs/logRoles';
+import { canRescan } from '../../core/logs/Logs';
+import { useAppNavigation } from '../../navigation/hooks';
+import { sizes, spacing } from '../../theme';
+import { ActionRows } from '../sheet/panels/ActionRows';
+import { useOpenSheet } from '../sheet/SheetContext';
+import { LogTool } from './LogTool';
+import { RescanTool } from './rescan/RescanTool';
+import { useNextError } from './useNextError';
+import { usePivotActions } from './usePivotActions';
+
+/** Above the grid of a log sheet. Other sheets have none. */
+export function LogBar() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { sheet, table, view } = useOpenSheet();
+  const { filters } = view;
+
+  const { goToNextError, isSeeking } = useNextError();
+  const pivots = usePivotActions(sheet.id, table.columns, filters);
+  const [showsPivots, setShowsPivots] = useState(false);
+  const closePivots = () => setShowsPivots(false);
+
+  if (!isLogSheet(table.columns)) {
+    return null;
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('logs.tools')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tools}
+    >
+      <LogTool
+        icon="chart-box-outline"
+        label={t('logs.overview.title')}
+        onPress={() =>
+          navigation.push('LogOverview', { sheetId: sheet.id, filters })
+        }
+      />
+      <LogTool
+        icon="alert-circle-outline"
+        tone="danger"
+        label={t('logs.nextError.action')}
+        isBusy={isSeeking}
+        onPress={goToNextError}
+      />
+      <LogTool
+        icon="poll"
+        label={t('logs.pivots.action')}
+        onPress={() => setShowsPivots(true)}
+      />
+      {canRescan(sheet) && <RescanTool sheet={sheet} />}
+
+      <BottomSheet
+        visible={showsPivots}
+        title={t('logs.pivots.title')}
+        subtitle={t(
+          filters.length > 0 ? 'logs.pivots.ofFiltered' : 'logs.pivots.ofAll',
+        )}
+        onClose={closePivots}
+      >
+        <ActionRows actions={pivots} onClose={closePivots} />
+      </BottomSheet>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.sm },
+  tools: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    maxWidth: sizes.form,
+  },
+});
