@@ -13,20 +13,19 @@ import { latestRevision, placeKey } from './SheetEdits';
 export interface ComputedColumn {
   /** With its stored index. */
   column: Column;
+  /** A SELECT of `value` and `spelling` for each of a piece's rows, in order. */
+  cellsSql(piece: Piece): string;
+}
+
+interface StoredCells {
+  column: Column;
   value: string;
   spelling: string;
-  /** Selects from a piece's rows, in their order, with `value` and `spelling` in reach. */
-  select(list: string, rowsSql: string): string;
 }
 
-export interface CopyOptions {
+interface CopyOptions {
   computed?: ComputedColumn;
   onWritten?(): void;
-}
-
-export function rowsOf(sheet: OverlaidSheet, { chunk }: Piece): string {
-  const rows = { start: chunk.firstRow, end: chunk.firstRow + chunk.rowCount };
-  return sheet.sql({ rows });
 }
 
 /** Writes pieces of a sheet as they read now. A failure leaves no file behind. */
@@ -48,9 +47,8 @@ export async function writeCopies(
   async function write(piece: Piece): Promise<WorkingCopy> {
     const fileName = newEditFileName('copy');
     const path = `${sheet.folder}/${fileName}`;
-    const rows = rowsOf(sheet, piece);
     const { sql, layout } = chunkCopy(
-      computed?.select(list, rows) ?? `SELECT ${list} FROM (${rows})`,
+      `SELECT ${list} FROM ${rowsOf(sheet, piece, computed)}`,
       stored.map(each => each.column),
       path,
     );
@@ -84,12 +82,25 @@ export async function writeCopies(
   }
 }
 
+function rowsOf(
+  sheet: OverlaidSheet,
+  piece: Piece,
+  computed?: ComputedColumn,
+): string {
+  const { firstRow, rowCount } = piece.chunk;
+  const rows = `(${sheet.sql({ rows: { start: firstRow, end: firstRow + rowCount } })})`;
+
+  return computed
+    ? `${rows} POSITIONAL JOIN (${computed.cellsSql(piece)})`
+    : rows;
+}
+
 /** By stored index. The place of a removed formula column holds blanks. */
 function storedCells(
   { columns, layout }: OverlaidSheet,
   computed?: ComputedColumn,
 ) {
-  const stored: Omit<ComputedColumn, 'select'>[] = [];
+  const stored: StoredCells[] = [];
 
   for (const column of columns) {
     const index = storedIndex(column.index, layout);
@@ -100,13 +111,14 @@ function storedCells(
     };
   }
   if (computed) {
-    stored[computed.column.index] = computed;
+    const { column } = computed;
+    stored[column.index] = { column, value: 'value', spelling: 'spelling' };
   }
 
   return Array.from(stored, (cells, index) => cells ?? blanks(index));
 }
 
-function blanks(index: number): Omit<ComputedColumn, 'select'> {
+function blanks(index: number): StoredCells {
   return {
     column: {
       index,

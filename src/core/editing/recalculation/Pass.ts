@@ -135,11 +135,11 @@ export class Pass {
 
     try {
       onProgress(0);
-      const result = await this.evaluate(work, sheet, column, isCircular);
+      const formula = await this.evaluate(work, sheet, column, isCircular);
       await fillColumn(this.deps, work, {
         sheet,
         column,
-        result,
+        formula,
         stamps: new Map(stale),
         onProgress,
       });

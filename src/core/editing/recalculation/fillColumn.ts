@@ -1,63 +1,59 @@
+import pLimit from 'p-limit';
 import type { FormulaColumn, ResultCensus } from '../../../ports/records/edit';
 import type { Operand } from '../../formulas/Operand';
 import { Scope } from '../../formulas/sql/Scope';
-import { finite } from '../../formulas/sql/Value';
+import {
+  codeOf,
+  finite,
+  slotOf,
+  tabulate,
+  type Value,
+} from '../../formulas/sql/Value';
 import type { Workspace } from '../../sheets/Workspace';
 import { ROW } from '../../storage/rowColumns';
 import { columnFor, type OverlaidSheet, type Piece } from '../Overlay';
-import { rowsOf, writeCopies, type ComputedColumn } from '../writeCopies';
+import { writeCopies, type ComputedColumn } from '../writeCopies';
 import type { RecalculationDeps } from './Inputs';
 import { censusSql, resultType, storedResult } from './resultType';
 
-export interface Fill {
+interface Fill {
   sheet: OverlaidSheet;
   column: FormulaColumn;
-  result: Operand;
-  /** The pieces to fill, each with the stamp of its inputs. */
+  formula: Operand;
+  /** The pieces to fill, in order, each with the stamp of its inputs. */
   stamps: Map<Piece, string>;
   onProgress(fraction: number): void;
 }
 
-const JUDGING_SHARE = 0.15;
+/** A formula's values in a scratch file. */
+interface Results {
+  value: Value;
+  /** Selects what `value` names, for a piece's rows in order. */
+  of(piece: Piece): string;
+}
 
-/** Judges the results' type, writes them, then swaps all the new copies in at once. */
+/** Computes the values, judges their type, writes them, then swaps all the copies in at once. */
 export async function fillColumn(
   deps: RecalculationDeps,
   work: Workspace,
-  { sheet, column, result, stamps, onProgress }: Fill,
+  { sheet, column, formula, stamps, onProgress }: Fill,
 ): Promise<void> {
   const pieces = [...stamps.keys()];
-  const scope = new Scope(sheet.sql());
-  const value = finite(result.read(scope, 0), scope);
+  const results = await computeResults(work, sheet, pieces, formula);
 
-  let done = 0;
-  const advance = (share: number) =>
-    onProgress((done += share / pieces.length));
-
+  const inTurn = pLimit(deps.ports.device.cores);
   const censuses = await Promise.all(
-    sheet.pieces.map(async piece => {
+    sheet.pieces.map(piece => {
       const kept = !stamps.has(piece) && piece.copy?.fills[column.col]?.census;
-      if (kept) {
-        return kept;
-      }
-
-      const sql = scope.select(censusSql(value), rowsOf(sheet, piece));
-      const [census] = await work.rows<ResultCensus>(sql, { lane: 'chunk' });
-      advance(JUDGING_SHARE);
-      return census;
+      return kept || inTurn(takeCensus, work, results, piece);
     }),
   );
+  const typed = { ...column, sqlType: resultType(censuses, results.value) };
 
-  const typed = { ...column, sqlType: resultType(censuses, value) };
-  const computed: ComputedColumn = {
-    column: columnFor(typed, sheet.layout.importedCount + column.slot),
-    ...storedResult(value, typed.sqlType, scope),
-    select: (list, rows) =>
-      scope.select(list, rows) + (scope.keepsOrder ? '' : ` ORDER BY ${ROW}`),
-  };
+  let written = 0;
   const copies = await writeCopies(deps, work, sheet, pieces, {
-    computed,
-    onWritten: () => advance(1 - JUDGING_SHARE),
+    computed: computedColumn(sheet, typed, results),
+    onWritten: () => onProgress(++written / pieces.length),
   });
 
   await deps.store.commit(column.sheetId, (_, revision) => ({
@@ -69,4 +65,70 @@ export async function fillColumn(
       return { ...copy, fills: { ...copy.fills, [column.col]: fill } };
     }),
   }));
+}
+
+/** One narrow query for all the pieces, so that a long lookup table is joined once. */
+async function computeResults(
+  work: Workspace,
+  sheet: OverlaidSheet,
+  pieces: Piece[],
+  formula: Operand,
+): Promise<Results> {
+  const start = pieces[0]?.chunk.firstRow ?? 0;
+  const end = Math.max(
+    0,
+    ...pieces.map(({ chunk }) => chunk.firstRow + chunk.rowCount),
+  );
+
+  const scope = new Scope(sheet.sql({ rows: { start, end } }));
+  const computed = finite(formula.read(scope, 0), scope);
+  const { written } = computed;
+  const { columns, readBack } = tabulate(
+    written
+      ? { written }
+      : { ...computed, error: codeOf(slotOf(computed, 'error')) },
+  );
+
+  const order = scope.keepsOrder ? '' : ` ORDER BY ${ROW}`;
+  const file = await work.write(scope.select(columns.join(', ')) + order);
+
+  return {
+    value: readBack(name => name),
+    of: ({ chunk }) => {
+      const first = chunk.firstRow - start;
+
+      return `SELECT * FROM ${file.sql}
+        WHERE file_row_number BETWEEN ${first} AND ${first + chunk.rowCount - 1}`;
+    },
+  };
+}
+
+async function takeCensus(work: Workspace, results: Results, piece: Piece) {
+  const [census] = await work.rows<ResultCensus>(
+    `SELECT ${censusSql(results.value)} FROM (${results.of(piece)})`,
+    { lane: 'chunk' },
+  );
+  return census;
+}
+
+function computedColumn(
+  { layout }: OverlaidSheet,
+  column: FormulaColumn,
+  results: Results,
+): ComputedColumn {
+  const index = layout.importedCount + column.slot;
+
+  return {
+    column: columnFor(column, index),
+    cellsSql(piece) {
+      const scope = new Scope(results.of(piece));
+      const { value, spelling } = storedResult(
+        results.value,
+        column.sqlType,
+        scope,
+      );
+
+      return scope.select(`${value} AS value, ${spelling} AS spelling`);
+    },
+  };
 }

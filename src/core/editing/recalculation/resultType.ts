@@ -30,7 +30,7 @@ export function censusSql(value: Value): string {
 /** The commonest type wins. Numbers that end within a few places are kept exact. */
 export function resultType(
   censuses: ResultCensus[],
-  { format, written }: Value,
+  { format }: Value,
 ): SqlType {
   const [numbers, texts, bools] = [0, 1, 2].map(at =>
     censuses.reduce((sum, census) => sum + census[at], 0),
@@ -42,7 +42,7 @@ export function resultType(
   if (bools > Math.max(numbers, texts)) {
     return 'BOOLEAN';
   }
-  if (written || numbers === 0 || texts > numbers || format === 'time') {
+  if (numbers === 0 || texts > numbers || format === 'time') {
     return 'VARCHAR';
   }
   if (format) {

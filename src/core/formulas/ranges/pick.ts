@@ -3,7 +3,7 @@ import { fail } from '../faults';
 import { columnOf, columnsOf, type Operand } from '../Operand';
 import { WHOLE } from '../sql/coercions';
 import { POSITION, type Scope } from '../sql/Scope';
-import { choose, errorWhen, SLOTS, unless, type Value } from '../sql/Value';
+import { choose, errorWhen, tabulate, unless, type Value } from '../sql/Value';
 import { scanCells } from './scanCells';
 
 /** Gives the cell at a position, counting across then down from 0. */
@@ -83,22 +83,13 @@ async function cellReader(
   }
 
   const scan = scanCells([table]);
-  const [cell] = scan.cells;
-  const slots = [...SLOTS, 'written' as const].filter(slot => cell[slot]);
-  const columns = slots.map(slot => `${cell[slot]} AS picked_${slot}`);
+  const { columns, readBack } = tabulate(scan.cells[0]);
   const cells = await calculation.table(
     scan.scope.select([POSITION, ...columns].join(', ')),
   );
 
   return (position, scope) => {
     const on = (alias: string) => `${alias}.${POSITION} = ${position}`;
-    const joined = scope.join('LEFT', cells, on);
-
-    return {
-      ...Object.fromEntries(
-        slots.map(slot => [slot, joined(`picked_${slot}`)]),
-      ),
-      format: cell.format,
-    };
+    return readBack(scope.join('LEFT', cells, on));
   };
 }

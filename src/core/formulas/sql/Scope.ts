@@ -1,3 +1,5 @@
+import { t } from '../../../i18n';
+import { UserError } from '../../common/errors';
 import { ROW, spellingOf, valueOf } from '../../storage/rowColumns';
 
 /** BIGINT: where a row stands in its range, from 0. */
@@ -15,6 +17,9 @@ interface Layer {
   selected: string[];
   joins: string[];
 }
+
+/** The engine limits how deeply a query may nest. */
+const MAX_LAYERS = 150;
 
 const NAME_OR_LITERAL = /^(\w+|'[^']*'|\([\d.e+-]+\))$/;
 
@@ -81,12 +86,16 @@ export class Scope {
     return (name: string) => `source${index}_${name}`;
   }
 
-  select(list: string, from = this.base()): string {
+  select(list: string): string {
+    if (this.layers.length > MAX_LAYERS) {
+      throw new UserError(t('formulas.tooDeep'));
+    }
+
     const rows = this.layers.reduce(
       (below, { selected, joins }) =>
         `SELECT ${['below.*', ...selected].join(', ')}
          FROM (${below}) AS below ${joins.join(' ')}`,
-      from,
+      this.base(),
     );
 
     return `SELECT ${list} FROM (${rows})`;

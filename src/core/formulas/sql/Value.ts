@@ -103,6 +103,19 @@ export function cellFrom(row: EngineValue[], format?: DateFormat): CellValue {
   return bool === null ? { kind: 'blank' } : { kind: 'bool', value: !!bool };
 }
 
+/** For a value that passes through a table: what to select, and how to read it again. */
+export function tabulate(value: Value) {
+  const parts = [...SLOTS, 'written' as const].filter(part => value[part]);
+
+  return {
+    columns: parts.map(part => `${value[part]} AS kept_${part}`),
+    readBack: (named: (column: string) => string): Value => ({
+      ...Object.fromEntries(parts.map(part => [part, named(`kept_${part}`)])),
+      format: value.format,
+    }),
+  };
+}
+
 /** The first that is not NULL, among those that exist. */
 export function firstOf(...parts: (string | undefined)[]): string | undefined {
   const present = parts.filter(part => part !== undefined);
@@ -110,7 +123,7 @@ export function firstOf(...parts: (string | undefined)[]): string | undefined {
 }
 
 export function codeOf(error: string): string {
-  return `split_part(${error}, ' ', 1)`;
+  return `string_split(${error}, ' ')[1]`;
 }
 
 /** Whether the value is text, or stands in a text column. */
