@@ -7,6 +7,7 @@ import {
 import { Platform } from 'react-native';
 import NativeDevice from '../../../modules/device/spec/NativeDevice';
 import { UserError } from '../../core/common/errors';
+import { decodeLeniently } from '../../core/common/webAddress';
 import { t } from '../../i18n';
 import type { SourceFolder } from '../../ports/Documents';
 import type { SourceFile } from '../../ports/Files';
@@ -82,5 +83,5 @@ function lastingUri(picked: Picked): string | null {
 }
 
 function nameIn(uri: string): string {
-  return decodeURIComponent(uri).replace(/.*[/:]/, '');
+  return decodeLeniently(uri).split(/[/:]/).filter(Boolean).pop() ?? uri;
 }
