@@ -7,6 +7,7 @@ import { makeStyles } from '../../theme';
 import { EditingBar } from '../editing/EditingBar';
 import { useEditing } from '../editing/useEditing';
 import { ColumnQuestion } from '../importSettings/ColumnQuestion';
+import { LogBar } from '../logs/LogBar';
 import { CellButtons } from './bars/CellButtons';
 import { ImportBar } from './bars/ImportBar';
 import { Notices, type ViewFailure } from './bars/Notices';
@@ -41,6 +42,7 @@ export function SheetBody(failure: ViewFailure) {
   });
 
   const areToolsAbove = height < SHORT_WINDOW && width >= WIDE_WINDOW;
+  const isBrowsing = !editing.isTyping && !isSearching;
   const isRange = !!selection && !isSameCell(selection.anchor, selection.focus);
 
   const header = isSearching ? (
@@ -54,8 +56,9 @@ export function SheetBody(failure: ViewFailure) {
   return (
     <Screen header={header} width="full" scroll={false}>
       <ImportBar sheet={sheet} />
+      {isBrowsing && <LogBar />}
       {!editing.isTyping && <ViewChips />}
-      {!editing.isTyping && !isSearching && <ColumnQuestion sheet={sheet} />}
+      {isBrowsing && <ColumnQuestion sheet={sheet} />}
       <Notices {...failure} />
 
       <Stack grow style={styles.grid}>

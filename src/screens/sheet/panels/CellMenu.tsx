@@ -7,6 +7,7 @@ import { columnLetter } from '../../../core/editing/address';
 import { hideValue, onlyValue } from '../../../core/sheets/filters/editFilters';
 import { useCopy } from '../../../hooks/useCopy';
 import { useQuery } from '../../../hooks/useQuery';
+import { useLogCellActions } from '../../logs/useLogCellActions';
 import { useOpenSheet } from '../SheetContext';
 import { ActionRows, type MenuAction } from './ActionRows';
 
@@ -47,7 +48,9 @@ export function CellMenu({ cell, cellLook, extraActions }: CellMenuProps) {
   const filterBy = (edit: typeof onlyValue) => () =>
     setView({ ...view, filters: edit(view.filters, column, text) });
 
+  const logActions = useLogCellActions(cell, data);
   const actions: MenuAction[] = [
+    ...logActions,
     text !== null && {
       icon: 'content-copy',
       label: t('common.copy'),
