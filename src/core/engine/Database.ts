@@ -30,6 +30,8 @@ export interface DatabaseLimits {
   threads: number;
   memoryMB: number;
   spillFolder: string;
+  /** Queries that the `chunk` lane runs at once. One a thread unless given. */
+  chunksAtOnce?: number;
 }
 
 // An interrupt that lands just before its query starts is lost, so it repeats.
@@ -41,18 +43,19 @@ export class Database {
   private readonly allowance: MemoryAllowance;
   private readonly idle: EngineConnection[] = [];
   private readonly running = new Map<Promise<unknown>, () => void>();
+  private chunkDatabase: Database | null = null;
   private closed = false;
 
   private constructor(
     private readonly instance: EngineInstance,
-    { threads, memoryMB }: DatabaseLimits,
+    { threads, memoryMB, chunksAtOnce = threads }: DatabaseLimits,
   ) {
     this.allowance = new MemoryAllowance(memoryMB);
     this.lanes = {
       page: pLimit(2),
       query: pLimit(2),
       background: pLimit(1),
-      chunk: pLimit(threads),
+      chunk: pLimit(chunksAtOnce),
     };
   }
 
@@ -75,11 +78,39 @@ export class Database {
     return database;
   }
 
+  /**
+   * Gives the `chunk` lane an instance of its own, with no worker threads and
+   * none of the other lanes' tables. A caller spins while a worker holds its
+   * only task, which would waste a fifth of an import's time.
+   */
+  static async openWithChunksApart(
+    engine: Engine,
+    limits: DatabaseLimits,
+  ): Promise<Database> {
+    const [database, chunkDatabase] = await Promise.all([
+      Database.open(engine, limits),
+      Database.open(engine, {
+        ...limits,
+        threads: 1,
+        chunksAtOnce: limits.threads,
+        spillFolder: `${limits.spillFolder}-chunks`,
+      }),
+    ]);
+
+    await chunkDatabase.query('SET GLOBAL parquet_metadata_cache = false');
+    database.chunkDatabase = chunkDatabase;
+    return database;
+  }
+
   /** Rejects with Cancelled on abort, once the engine has let go of the work. */
   async query(
     sql: string,
     { lane = 'query', signal }: QueryOptions = {},
   ): Promise<QueryResult> {
+    if (lane === 'chunk' && this.chunkDatabase) {
+      return this.chunkDatabase.query(sql, { lane, signal });
+    }
+
     try {
       return await this.enqueue(sql, lane, signal);
     } catch (error) {
@@ -105,6 +136,7 @@ export class Database {
   async close(): Promise<void> {
     this.closed = true;
     this.running.forEach(stop => stop());
+    await this.chunkDatabase?.close();
     await Promise.allSettled([...this.running.keys()]);
 
     await Promise.all(

@@ -6,8 +6,8 @@ import { openCore } from '../../support/core';
 
 const CASES = join(__dirname, '../../fixtures/cases');
 
-const tableCases = readdirSync(CASES).filter(
-  name => !/\.expected\.json$|\.log(\.gz)?$/.test(name),
+const cases = readdirSync(CASES).filter(
+  name => !name.endsWith('.expected.json'),
 );
 
 /** An expected file lists only the columns that it is sure of. */
@@ -23,7 +23,7 @@ function narrowedTo(expected, { rowCount, columns, rows }) {
   };
 }
 
-test.each(tableCases)('%s gives its expected result', async name => {
+test.each(cases)('%s gives its expected result', async name => {
   const { sheets: expected } = JSON.parse(
     readFileSync(join(CASES, `${name}.expected.json`), 'utf8'),
   );
