@@ -2,7 +2,7 @@ import type { Column } from '../../ports/records/sheet';
 import { mayHaveStrays, straySql } from '../sheets/cellSql';
 import { writeGroups } from '../sheets/grouped';
 import { writePercentiles } from '../sheets/percentiles';
-import type { ScratchFile, Workspace } from '../sheets/Workspace';
+import type { Workspace } from '../sheets/Workspace';
 import { valueOf } from '../storage/rowColumns';
 import type { Measure } from './PivotPlan';
 
@@ -30,21 +30,14 @@ export async function figuresFromRows(
     return [];
   }
 
-  const values =
-    agg === 'distinct' && mayHaveStrays(column)
-      ? ['value', 'stray']
-      : ['value'];
-  const levels = levelsOf(rows);
-  const counts = await countValues(work, rows, column, [
-    ...levels[0].keys,
-    ...values,
-  ]);
+  const cells = `SELECT *, ${valueOf(column.index)} AS value, ${straySql(column)} AS stray
+    FROM (${rows.sql})`;
 
   const selects: string[] = [];
-  for (const { keys, isTotal } of levels) {
+  for (const { keys, isTotal } of levelsOf(rows)) {
     const figures = await (agg === 'distinct'
-      ? countDistinct(work, counts, keys, values, keys === levels[0].keys)
-      : writePercentiles(work, `FROM ${counts.sql}`, keys, FRACTIONS[agg]));
+      ? countDistinct(work, { ...rows, sql: cells }, keys, column)
+      : writePercentiles(work, cells, keys, FRACTIONS[agg]));
 
     const selected = [...keys, `${isTotal} AS is_total`, `figure AS ${name}`];
     selects.push(`SELECT ${selected.join(', ')} FROM ${figures.sql}`);
@@ -63,41 +56,27 @@ function levelsOf({ rowKeys, hasSlots }: SlottedRows) {
   );
 }
 
-function countValues(
-  work: Workspace,
-  { sql, rowCount }: SlottedRows,
-  column: Column,
-  keys: string[],
-) {
-  const named = `SELECT *, ${valueOf(column.index)} AS value, ${straySql(column)} AS stray FROM (${sql})`;
-
-  return writeGroups(work, {
-    input: `SELECT ${keys.join(', ')} FROM (${named})`,
-    rowCount,
-    keys,
-    aggregates: ['count(*) AS amount'],
-  });
-}
-
 async function countDistinct(
   work: Workspace,
-  counts: ScratchFile,
+  { sql, rowCount }: SlottedRows,
   keys: string[],
-  values: string[],
-  hasEachOnce: boolean,
+  column: Column,
 ) {
-  const regroup = (file: ScratchFile, by: string[], aggregates: string[]) =>
-    writeGroups(work, {
-      input: `FROM ${file.sql}`,
-      rowCount: file.rowCount,
-      keys: by,
-      aggregates,
-    });
+  const values = mayHaveStrays(column) ? ['value', 'stray'] : ['value'];
+  const both = [...keys, ...values];
 
-  const distinct = hasEachOnce
-    ? counts
-    : await regroup(counts, [...keys, ...values], []);
-  const figure = values.map(value => `count(${value})`).join(' + ');
+  const distinct = await writeGroups(work, {
+    input: `SELECT ${both.join(', ')} FROM (${sql})`,
+    rowCount,
+    keys: both,
+    aggregates: [],
+  });
 
-  return regroup(distinct, keys, [`${figure} AS figure`]);
+  const counts = values.map(value => `count(${value})`);
+  return writeGroups(work, {
+    input: `FROM ${distinct.sql}`,
+    rowCount: distinct.rowCount,
+    keys,
+    aggregates: [`${counts.join(' + ')} AS figure`],
+  });
 }

@@ -46,17 +46,13 @@ export async function profileColumn(
   const { columns } = await checkStrays(work, snapshot, [request.column]);
   const column = columns[request.column];
 
-  const stray = `${straySql(column)} AS stray`;
-  const [kept, added] = mayHaveStrays(column) ? [[stray], []] : [[], [stray]];
-
-  const file = await writeGroups(work, {
-    input: `SELECT ${[`${valueOf(column.index)} AS value`, ...kept].join(', ')}
-      FROM (${filteredSql(snapshot, request.filters, [column.index])})`,
-    rowCount: snapshot.sheet.rowCount,
-    keys: mayHaveStrays(column) ? ['value', 'stray'] : ['value'],
-    aggregates: ['count(*) AS amount', ...added],
-  });
-  const counts = file.sql;
+  const cells = filteredSql(snapshot, request.filters, [column.index]);
+  const counts = await countValues(
+    work,
+    cells,
+    snapshot.sheet.rowCount,
+    column,
+  );
 
   const [[rows, blanks, mistyped, distinct, min, max]] =
     await work.rows<Totals>(`
@@ -70,7 +66,7 @@ export async function profileColumn(
   const isMeasured = column.type === 'number' || column.type === 'date';
   const spread =
     isMeasured && min !== null
-      ? await measureSpread(work, counts, column)
+      ? await measureSpread(work, cells, column)
       : await findCommonest(work, counts);
 
   const shown = (text: string | null) =>
@@ -78,6 +74,26 @@ export async function profileColumn(
 
   const extremes = { min: shown(min), max: shown(max) };
   return { rows, blanks, distinct, mistyped, ...extremes, ...spread };
+}
+
+/** A file of each `value` or `stray`, with the `amount` of cells that hold it. */
+async function countValues(
+  work: Workspace,
+  cells: string,
+  rowCount: number,
+  column: Column,
+) {
+  const keys = mayHaveStrays(column) ? ['value', 'stray'] : ['value'];
+  const noStray = mayHaveStrays(column) ? [] : ['NULL::VARCHAR AS stray'];
+  const named = `SELECT ${valueOf(column.index)} AS value, ${straySql(column)} AS stray FROM (${cells})`;
+
+  const file = await writeGroups(work, {
+    input: `SELECT ${keys.join(', ')} FROM (${named})`,
+    rowCount,
+    keys,
+    aggregates: ['count(*) AS amount', ...noStray],
+  });
+  return file.sql;
 }
 
 function extremeSql(end: 'min' | 'max', column: Column): string {
@@ -98,24 +114,24 @@ async function findCommonest(work: Workspace, counts: string): Promise<Spread> {
 /** Dates are measured as milliseconds. */
 async function measureSpread(
   work: Workspace,
-  counts: string,
+  cells: string,
   column: Column,
 ): Promise<Spread> {
   const isDate = column.type === 'date';
-  const numbers = `
-    SELECT ${isDate ? 'epoch_ms(value)' : 'value'}::DOUBLE AS value, amount
-    FROM ${counts} WHERE value IS NOT NULL`;
+  const cell = valueOf(column.index);
+  const numbers = `SELECT ${isDate ? `epoch_ms(${cell})` : cell}::DOUBLE AS value
+    FROM (${cells}) WHERE ${cell} IS NOT NULL`;
 
   const middle = await writePercentiles(work, numbers, [], 0.5);
   const [[low, high, mean, median]] = await work.rows<number[]>(`
-    SELECT min(value), max(value), fsum(value * amount) / sum(amount), (FROM ${middle.sql})
+    SELECT min(value), max(value), favg(value), (FROM ${middle.sql})
     FROM (${numbers})`);
 
   const edges = binEdges(column, low, high);
   const passed = edges.slice(1).map(edge => `(value >= ${edge}::DOUBLE)::INT`);
   const filled = new Map(
     await work.rows<[number, number]>(`
-      SELECT ${[0, ...passed].join(' + ')} AS bin, sum(amount)
+      SELECT ${[0, ...passed].join(' + ')} AS bin, count(*)
       FROM (${numbers}) GROUP BY bin`),
   );
 
