@@ -107,7 +107,7 @@ export class Scanner {
       }
     }
 
-    this.tally = this.tallyHere();
+    this.tally = this.tallyHere(this.tally.records);
     return (writes ? new Uint8Array(output.buffer) : input).subarray(
       0,
       this.outputAt,
@@ -205,7 +205,7 @@ export class Scanner {
     if (action !== Confirm) {
       this.isMarked = true;
       if (tally.bytes + this.inputAt >= this.targetBytes) {
-        this.candidate = { ...this.tallyHere(), records: tally.records + 1 };
+        this.candidate = this.tallyHere(tally.records + 1);
       }
     }
 
@@ -216,13 +216,16 @@ export class Scanner {
     }
   }
 
-  private tallyHere(): Tally {
-    const { bytes, written } = this.tally;
+  /** Spelled out, since a spread would give the hot loops objects of many shapes. */
+  private tallyHere(records: number): Tally {
+    const { bytes, written, lineFeeds, state } = this.tally;
 
     return {
-      ...this.tally,
       bytes: bytes + this.inputAt,
       written: written + this.outputAt,
+      records,
+      lineFeeds,
+      state,
     };
   }
 }

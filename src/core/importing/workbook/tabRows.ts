@@ -45,7 +45,7 @@ export async function withTabRows<T>(
     );
     return await work(await readCells(table, workbook, tools));
   } finally {
-    await database.query(`DROP TABLE IF EXISTS ${table}`, { lane: 'page' });
+    await database.query(`DROP TABLE IF EXISTS ${table}`, { lane: 'chunk' });
   }
 }
 
