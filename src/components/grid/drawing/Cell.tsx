@@ -19,7 +19,7 @@ export const Cell = memo(function CellView(props: CellProps) {
   const { columns, edges, styles } = paint;
 
   const isRight = align ? align === 'right' : columns[place].type === 'number';
-  const box = { left: edges[place], width: edges[place + 1] - edges[place] };
+  const box = { width: edges[place + 1] - edges[place] };
 
   return (
     <Text

@@ -62,12 +62,11 @@ export function Rows({ paint, selection, part: Part }: RowsProps) {
 
 export const ScrolledRow = memo(function ScrolledRowView(props: RowProps) {
   const { paint, row, top } = props;
-  const width = paint.edges[paint.edges.length - 1];
 
   return (
     <View
       id={scrolledRowId(paint, row)}
-      style={[paint.styles.row, { top, width }]}
+      style={[paint.styles.row, { top, left: paint.edges[props.firstPlace] }]}
     >
       {cellsOf(props, hasMatch(paint, row))}
     </View>

@@ -12,8 +12,7 @@ export function gridStyles(
 ) {
   const hairline = StyleSheet.hairlineWidth;
   const line = {
-    position: 'absolute',
-    top: 0,
+    position: 'static',
     height: metrics.rowHeight,
     paddingTop: (metrics.rowHeight - metrics.lineHeight) / 2,
     lineHeight: metrics.lineHeight,
@@ -24,6 +23,7 @@ export function gridStyles(
   return StyleSheet.create({
     row: {
       position: 'absolute',
+      flexDirection: 'row',
       left: 0,
       height: metrics.rowHeight,
       pointerEvents: 'box-none',
@@ -72,7 +72,6 @@ export function gridStyles(
 
     rowNumber: {
       ...line,
-      left: 0,
       paddingHorizontal: GUTTER_PADDING,
       fontSize: metrics.smallFont,
       textAlign: 'right',
