@@ -128,10 +128,7 @@ function namesUnits([line, ...below]: Line[]): boolean {
   return (
     below.length > 1 &&
     !line.kinds.some(isValue) &&
-    line.kinds.some(
-      (kind, column) =>
-        kind === 'label' && shareOf(below, column, isValue) === 1,
-    ) &&
+    labelsValues(line, below) &&
     line.kinds.every(
       (kind, column) => kind === 'blank' || UNIT.test(line.cells[column] ?? ''),
     )

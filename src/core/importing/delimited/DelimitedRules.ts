@@ -14,9 +14,8 @@ import {
 import {
   countLines,
   cutTableOf,
-  Escaping,
-  escapingOf,
   isInQuotes,
+  mayBeMalformed,
   type Dialect,
 } from './dialect';
 import { lineOfLastField } from './lineOfLastField';
@@ -56,7 +55,7 @@ export class DelimitedRules implements SegmentRules<Segment> {
     const mayBeRegular =
       this.wasRegular &&
       piece.firstLine !== unitsLine &&
-      escapingOf(piece.cut.state) !== Escaping.Any;
+      !mayBeMalformed(piece.cut.state);
 
     if (
       mayBeRegular &&

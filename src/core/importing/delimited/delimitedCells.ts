@@ -7,8 +7,7 @@ import {
   EARLY_QUOTE,
   ESCAPE,
   ESCAPE_CODES,
-  Escaping,
-  escapingOf,
+  escapedBy,
   FIELD_END,
 } from './dialect';
 
@@ -19,7 +18,7 @@ const BUFFER_BYTES = 2_100_000;
 const CONTENT = sqlText(`[^ \t\x1a${FIELD_END}]`);
 
 /** Left unnoticed, such a row would double every sum. */
-const TOTALS = `('Total', 'TOTAL', 'Grand Total', 'Grand total')`;
+export const TOTALS = `('Total', 'TOTAL', 'Grand Total', 'Grand total')`;
 
 /** Empty fields at the end of a row are only trailing separators. */
 const USED_FIELDS = `CASE WHEN fields[-1] <> '' THEN len(fields)
@@ -38,7 +37,7 @@ export const columnKey = String;
 /** The quick way, which the engine refuses unless every row is regular. */
 export function regularCells({ path, cut }: Piece, names: string[]): Cells {
   const fields = names.map((_, index) => `f${index}`);
-  const hasLineBreaks = escapingOf(cut.state) === Escaping.LineBreaks;
+  const escaped = escapedBy(cut.state);
 
   return {
     from: `read_csv(${sqlText(path)},
@@ -46,13 +45,14 @@ export function regularCells({ path, cut }: Piece, names: string[]): Cells {
       delim = ${sqlText(FIELD_END)}, quote = '', escape = '', new_line = '\\n',
       header = false, auto_detect = false, hive_partitioning = false,
       parallel = false, buffer_size = ${BUFFER_BYTES})
-      WHERE CASE WHEN f0 IN ${TOTALS} THEN error('a row to flag')
+      WHERE CASE WHEN f0 IN ${TOTALS} OR ${isHeaderSql(names, at => fields[at])}
+        THEN error('a row to flag')
         WHEN f0 >= '!' THEN true
         ELSE regexp_matches(concat(${fields.join(', ')}), ${CONTENT}) END`,
     columns: fields.map((field, index) => ({
       key: columnKey(index),
       name: names[index],
-      text: hasLineBreaks ? unescapedSql(field, ['\n', '\r']) : field,
+      text: unescapedSql(field, escaped),
     })),
   };
 }
@@ -64,7 +64,7 @@ export function irregularCells(
   width: number,
 ): Cells {
   const { names } = heading;
-  const isEscaped = escapingOf(piece.cut.state) !== Escaping.None;
+  const escaped = escapedBy(piece.cut.state);
   const lineBreaks = `len(regexp_extract_all(record, ${sqlText(`${ESCAPE}r${ESCAPE}n|${ESCAPE}[rn]`)}))`;
 
   const records = `SELECT record,
@@ -83,9 +83,7 @@ export function irregularCells(
       { length: Math.max(width, names.length) },
       (_, index) => {
         const field = `nullif(fields[${index + 1}], '')`;
-        const text = isEscaped
-          ? unescapedSql(field, [...ESCAPE_CODES.keys()])
-          : field;
+        const text = unescapedSql(field, escaped);
 
         return { key: columnKey(index), name: names[index] ?? '', text };
       },
@@ -116,9 +114,24 @@ function flagSql({ names, unitsLine = 0 }: Heading): string {
       THEN ${sqlText(t('importing.flags.strayQuote'))}
     WHEN line = ${unitsLine} THEN ${sqlText(t('importing.flags.units'))}
     WHEN fields[1] IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))}
+    WHEN ${isHeaderSql(names, at => `fields[${at + 1}]`)} THEN ${sqlText(t('importing.flags.header'))}
     WHEN len(fields) = ${expected} THEN NULL
     WHEN len(fields) < ${expected} THEN ${reason('short', 'len(fields)')}
     WHEN ${USED_FIELDS} > ${expected} THEN ${reason('long', USED_FIELDS)} END`;
+}
+
+/** Files joined end to end repeat their header. */
+function isHeaderSql(
+  names: string[],
+  field: (index: number) => string,
+): string {
+  const named = [...names.keys()].filter(index => names[index]).slice(0, 3);
+
+  return named.length > 1
+    ? named
+        .map(index => `${field(index)} = ${sqlText(names[index])}`)
+        .join(' AND ')
+    : 'false';
 }
 
 function splitSql(record: string): string {
@@ -136,6 +149,10 @@ function requotedSql(record: string): string {
 }
 
 function unescapedSql(field: string, characters: string[]): string {
+  if (characters.length === 0) {
+    return field;
+  }
+
   const plain = replaceAllSql(
     field,
     characters.map(character => [

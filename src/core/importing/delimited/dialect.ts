@@ -1,5 +1,5 @@
 import { CutAction, type Cut, type CutTable } from '../../../ports/ByteMover';
-import { buildCutTable, type CutStep } from '../sources/cutTables';
+import { buildCutTable } from '../sources/cutTables';
 
 export interface Dialect {
   /** One ASCII character. */
@@ -35,14 +35,12 @@ enum Place {
 
 const PLACES = 5;
 
-/** The most that the source has needed so far. A state holds this and a Place. */
-export enum Escaping {
-  None,
-  LineBreaks,
-  Any,
-}
-
-const ESCAPINGS = 3;
+/**
+ * A state holds a Place, and how far down ESCAPE_CODES the source has needed so
+ * far: not at all, for line feeds, for returns too, or for anything.
+ */
+const ESCAPINGS = 4;
+const ANY_ESCAPE = ESCAPINGS - 1;
 
 interface Move {
   to: Place;
@@ -53,18 +51,22 @@ const tables = new Map<string, CutTable>();
 
 export function cutTableOf(dialect: Dialect): CutTable {
   const key = dialect.separator + dialect.isPadded;
-  const table =
-    tables.get(key) ??
-    buildCutTable(PLACES * ESCAPINGS, (state, byte) =>
-      step(dialect, state, byte),
-    );
+  const table = tables.get(key) ?? tabulate(dialect);
 
   tables.set(key, table);
   return table;
 }
 
-export function escapingOf(state: number): Escaping {
-  return Math.floor(state / PLACES);
+/** The characters that may have been escaped on the way to this state. */
+export function escapedBy(state: number): string[] {
+  return [...ESCAPE_CODES.keys()].slice(
+    0,
+    mayBeMalformed(state) ? undefined : escapingOf(state),
+  );
+}
+
+export function mayBeMalformed(state: number): boolean {
+  return escapingOf(state) === ANY_ESCAPE;
 }
 
 export function isInQuotes(state: number): boolean {
@@ -83,17 +85,31 @@ export function countLines(
   );
 }
 
-function step(dialect: Dialect, state: number, byte: number): CutStep {
-  const { to, write } = move(
-    dialect,
-    state % PLACES,
-    String.fromCharCode(byte),
-  );
+function tabulate(dialect: Dialect): CutTable {
+  const base = buildCutTable(PLACES, (place, byte) => {
+    const { to, write } = move(dialect, place, String.fromCharCode(byte));
+
+    return {
+      next: to + PLACES * escapingIn(write),
+      action: write === '\n' ? CutAction.End : CutAction.None,
+      write: [write.charCodeAt(0), write.charCodeAt(1)].slice(0, write.length),
+    };
+  });
+
+  const forEachEscaping = <T>(part: (escaping: number) => T[]) =>
+    ([] as T[]).concat(
+      ...Array.from({ length: ESCAPINGS }, (_, escaping) => part(escaping)),
+    );
 
   return {
-    next: to + PLACES * Math.max(escapingOf(state), escapingIn(write)),
-    action: write === '\n' ? CutAction.End : CutAction.None,
-    write: write.split('').map(character => character.charCodeAt(0)),
+    start: base.start,
+    next: forEachEscaping(escaping =>
+      base.next.map(state =>
+        Math.max(state, (state % PLACES) + PLACES * escaping),
+      ),
+    ),
+    action: forEachEscaping(() => base.action),
+    output: forEachEscaping(() => base.output ?? []),
   };
 }
 
@@ -141,12 +157,12 @@ function move(
     : { to: Place.Unquoted, write: literal };
 }
 
-function escapingIn(written: string): Escaping {
-  if (written.length < 2) {
-    return Escaping.None;
-  }
+function escapingOf(state: number): number {
+  return Math.floor(state / PLACES);
+}
 
-  return written === `${ESCAPE}n` || written === `${ESCAPE}r`
-    ? Escaping.LineBreaks
-    : Escaping.Any;
+function escapingIn(written: string): number {
+  return written.length < 2
+    ? 0
+    : [`${ESCAPE}n`, `${ESCAPE}r`].indexOf(written) + 1 || ANY_ESCAPE;
 }

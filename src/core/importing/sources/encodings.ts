@@ -30,16 +30,16 @@ export function otherScriptEncoding(sample: Uint8Array): string | undefined {
   return OTHER_SCRIPTS.exec(likelyEncodings(sample)[0])?.input;
 }
 
-/** Detection is slow, and ASCII tells it nothing, so it starts at the first accent. */
-function likelyEncodings(sample: Uint8Array): string[] {
-  const first = sample.findIndex(byte => byte >= FIRST_NON_ASCII);
-  if (first < 0) {
-    return ['UTF-8'];
-  }
+/** Detection is slow, so it sees only a little, and only what is not UTF-8. */
+function likelyEncodings(head: Uint8Array): string[] {
+  const first = head.findIndex(byte => byte >= FIRST_NON_ASCII);
+  const sample = head.subarray(first, first + SAMPLE_BYTES);
 
-  return analyse(sample.subarray(first, first + SAMPLE_BYTES))
-    .filter(match => match.confidence >= SURE_ENOUGH)
-    .map(match => match.name);
+  return first < 0 || !utf8Text(sample).includes('\ufffd')
+    ? ['UTF-8']
+    : analyse(sample)
+        .filter(match => match.confidence >= SURE_ENOUGH)
+        .map(match => match.name);
 }
 
 /**

@@ -10,6 +10,8 @@ import { tellsTypeSql, valueSql } from './valueSql';
 export interface Census {
   column: number;
   texts: number;
+  /** The texts that look like dates of some kind. */
+  dateLike: number;
   /** Only the notations that read at least one text. */
   fits: Partial<Record<Notation, NotationFit & { texts: number }>>;
   /** A text that two notations read differently. */
@@ -23,7 +25,7 @@ export interface CensusRequest {
   notations: readonly Notation[];
 }
 
-type CensusRow = [number, number, string | null, ...number[]];
+type CensusRow = [number, number, number, string | null, ...number[]];
 
 /** Columns that hold only blanks and placeholders are left out. */
 export async function takeCensus(
@@ -31,9 +33,50 @@ export async function takeCensus(
   request: CensusRequest,
   options: QueryOptions,
 ): Promise<Census[]> {
+  const { notations, texts } = request;
+  if (!notations.includes('iso')) {
+    return count(database, request, options);
+  }
+
+  // Spelled dates take longest to plan, and read whatever `iso` reads as it does.
+  const quick = notations.filter(
+    notation => notation !== 'dmy' && notation !== 'mdy',
+  );
+  const censuses = await count(
+    database,
+    { ...request, notations: quick },
+    options,
+  );
+  const settled = censuses
+    .filter(
+      census =>
+        census.dateLike < census.texts ||
+        census.fits.iso?.texts === census.texts,
+    )
+    .map(({ fits, ...census }) => ({
+      ...census,
+      fits: { ...fits, dmy: fits.iso, mdy: fits.iso },
+    }));
+  if (settled.length === censuses.length) {
+    return settled;
+  }
+
+  const done = new Set(settled.map(({ column }) => column));
+  const rest = texts.filter(([column]) => !done.has(column));
+  return [
+    ...settled,
+    ...(await count(database, { ...request, texts: rest }, options)),
+  ];
+}
+
+async function count(
+  database: Database,
+  request: CensusRequest,
+  options: QueryOptions,
+): Promise<Census[]> {
   const rows = await database.rows<CensusRow>(censusSql(request), options);
 
-  return rows.map(([column, texts, doubt, ...measures]) => {
+  return rows.map(([column, texts, dateLike, doubt, ...measures]) => {
     const fits: Census['fits'] = {};
 
     request.notations.forEach((notation, at) => {
@@ -43,7 +86,7 @@ export async function takeCensus(
       }
     });
 
-    return { column, texts, doubt, fits };
+    return { column, texts, dateLike, doubt, fits };
   });
 }
 
@@ -63,9 +106,10 @@ function censusSql({ from, texts, notations }: CensusRequest): string {
     notation => `${widestSql(notation)} AS as_${notation}`,
   );
 
-  return `SELECT col, count(*), min(cell) FILTER (${doubtSql(notations)}),
+  return `SELECT col, count(*), count(*) FILTER (has_date_parts),
+    min(cell) FILTER (${doubtSql(notations)}),
     ${notations.flatMap(measuresSql).join(', ')}
-    FROM (SELECT col, cell, ${values.join(', ')} FROM (${sorted}))
+    FROM (SELECT col, cell, has_date_parts, ${values.join(', ')} FROM (${sorted}))
     GROUP BY col`;
 }
 
