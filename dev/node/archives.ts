@@ -6,7 +6,7 @@ import { constants } from 'node:zlib';
 import { ZipFile } from 'yazl';
 import type { Archives } from '../../src/ports/Archives';
 
-const READ_BYTES = 1024 * 1024;
+const READ_BYTES = 256 * 1024;
 
 export const nodeArchives: Archives = {
   async zipFolder(folderPath, zipPath, signal) {

@@ -15,9 +15,11 @@ export interface ExportedTable {
   rowCount: number;
   /** Whether every row stands at its own number. */
   isFileOrder: boolean;
+  isSorted: boolean;
   rowsSql: string;
   /** A few rows from all over the sheet. */
   sampleSql: string;
+  sampleCount: number;
 }
 
 const SAMPLE_PLACES = 4;
@@ -36,6 +38,7 @@ export async function exportedTable(
           `SELECT count(*) FROM (${filteredSql(snapshot, filters, [])})`,
         )
       : [[snapshot.sheet.rowCount]];
+  const sample = sampleRows(snapshot.sheet.rowCount);
 
   return {
     snapshot,
@@ -43,10 +46,12 @@ export async function exportedTable(
     margin: marginBeside(snapshot, indexes),
     rowCount,
     isFileOrder: filters.length === 0 && sort.length === 0,
+    isSorted: sort.length > 0,
     rowsSql: viewSql(snapshot, view, indexes),
+    sampleCount: sample.length,
     sampleSql: snapshot.sql({
       columns: indexes,
-      rows: sampleRows(snapshot.sheet.rowCount),
+      rows: sample,
     }),
   };
 }
@@ -73,5 +78,5 @@ function sampleRows(rowCount: number): number[] {
       Math.floor((rowCount * (at % SAMPLE_PLACES)) / SAMPLE_PLACES) +
       Math.floor(at / SAMPLE_PLACES),
   );
-  return [...new Set(rows)];
+  return [...new Set(rows)].filter(row => row < rowCount);
 }

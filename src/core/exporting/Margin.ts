@@ -2,13 +2,18 @@ import type { Column, ColumnType, SqlType } from '../../ports/records/sheet';
 import type { MarginCell } from '../editing/Overlay';
 import { sqlTextList } from '../engine/sql';
 import type { Workspace } from '../sheets/Workspace';
-import { ROW, spellingOf, textOf, valueOf } from '../storage/rowColumns';
+import { ROW } from '../storage/rowColumns';
 import type { ExportedTable } from './ExportedTable';
 
-/** How a format writes a cell, from its `rowColumns`. NULL for a blank. */
-export type CellSql = (
-  column: Pick<Column, 'index' | 'type' | 'sqlType'>,
-) => string;
+/** A cell's type, and expressions for what its `rowColumns` hold. */
+export interface Cell extends Pick<Column, 'type' | 'sqlType'> {
+  value: string;
+  text: string;
+  spelling: string;
+}
+
+/** How a format writes a cell. NULL for a blank. */
+export type CellSql = (cell: Cell) => string;
 
 type WrittenCell = MarginCell & { written: string };
 
@@ -19,61 +24,50 @@ const SQL_TYPES: Record<ColumnType, SqlType> = {
   bool: 'BOOLEAN',
 };
 
-/** Lays a table's rows out together with the cells right of and below them. */
-export class Margin {
-  /** An expression over the `rowColumns` for each of the file's columns. */
-  readonly rowCells: string[];
-  /** The same for the rows below the data, which need only their ROW. */
-  readonly belowCells: string[];
+/** The cells right of and below the data, as expressions that need only a ROW. */
+export interface Margin {
+  /** One for each column past the table's own. */
+  right: string[];
+  /** One for each of the file's columns. */
+  below: string[];
   /** How many rows follow the data, blank ones between them included. */
-  readonly rowsBelow: number;
+  rowsBelow: number;
+}
 
-  private constructor(
-    table: ExportedTable,
-    cellSql: CellSql,
-    cells: WrittenCell[],
-  ) {
-    const { rowCount } = table.snapshot.sheet;
-    const width = cells.reduce(
-      (most, { col }) => Math.max(most, col + 1),
-      table.columns.length,
+export async function marginOf(
+  table: ExportedTable,
+  cellSql: CellSql,
+  work: Workspace,
+): Promise<Margin> {
+  const written = [...new Set(table.margin.map(sqlTypeOf))].map(sqlType =>
+    writeCells(
+      table.margin.filter(cell => sqlTypeOf(cell) === sqlType),
+      cellSql,
+      work,
+    ),
+  );
+  const cells = (await Promise.all(written)).flat();
+
+  const { rowCount } = table.snapshot.sheet;
+  const width = cells.reduce(
+    (most, { col }) => Math.max(most, col + 1),
+    table.columns.length,
+  );
+  const lookups = (among: WrittenCell[]) =>
+    Array.from({ length: width }, (_, col) =>
+      lookupSql(among.filter(cell => cell.col === col)),
     );
 
-    const lookups = (isBelow: boolean) =>
-      Array.from({ length: width }, (_, col) =>
-        lookupSql(
-          cells.filter(
-            cell => cell.col === col && cell.row >= rowCount === isBelow,
-          ),
-        ),
-      );
-
-    this.rowCells = [
-      ...table.columns.map(cellSql),
-      ...lookups(false).slice(table.columns.length),
-    ];
-    this.belowCells = lookups(true);
-    this.rowsBelow = cells.reduce(
+  return {
+    right: lookups(cells.filter(({ row }) => row < rowCount)).slice(
+      table.columns.length,
+    ),
+    below: lookups(cells.filter(({ row }) => row >= rowCount)),
+    rowsBelow: cells.reduce(
       (most, { row }) => Math.max(most, row + 1 - rowCount),
       0,
-    );
-  }
-
-  static async around(
-    table: ExportedTable,
-    cellSql: CellSql,
-    work: Workspace,
-  ): Promise<Margin> {
-    const written = [...new Set(table.margin.map(sqlTypeOf))].map(sqlType =>
-      writeCells(
-        table.margin.filter(cell => sqlTypeOf(cell) === sqlType),
-        cellSql,
-        work,
-      ),
-    );
-
-    return new Margin(table, cellSql, (await Promise.all(written)).flat());
-  }
+    ),
+  };
 }
 
 /** Writes cells of one type as a column of that type would be written. */
@@ -82,19 +76,16 @@ async function writeCells(
   cellSql: CellSql,
   work: Workspace,
 ): Promise<WrittenCell[]> {
-  const column = {
-    index: 0,
-    type: cells[0].type,
-    sqlType: sqlTypeOf(cells[0]),
-  };
+  const sqlType = sqlTypeOf(cells[0]);
+  const names = { value: 'value', text: 'text', spelling: 'text' };
   const values = sqlTextList(cells.map(({ value }) => String(value)));
   const texts = sqlTextList(cells.map(({ text }) => text));
 
   const rows = await work.rows<[string]>(`
-    SELECT ${cellSql(column)} FROM (
+    SELECT ${cellSql({ ...names, sqlType, type: cells[0].type })} FROM (
       SELECT unnest([${cells.map(({ row }) => row)}]) AS ${ROW},
-        TRY_CAST(unnest(${values}) AS ${column.sqlType}) AS ${valueOf(0)},
-        unnest(${texts}) AS ${textOf(0)}, unnest(${texts}) AS ${spellingOf(0)})`);
+        TRY_CAST(unnest(${values}) AS ${sqlType}) AS value,
+        unnest(${texts}) AS text)`);
 
   return cells.map((cell, at) => ({ ...cell, written: rows[at][0] }));
 }

@@ -4,6 +4,8 @@ import { formatSize } from '../common/format';
 import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
 import type { Workspace } from '../sheets/Workspace';
+import { ROWS_PER_GROUP } from '../storage/chunkFiles';
+import type { ExportedTable } from './ExportedTable';
 
 export interface ExportProgress {
   stage: 'preparing' | 'writing' | 'compressing';
@@ -19,6 +21,10 @@ interface Deps extends Foundation {
 
 const MEASURE_EVERY_MS = 150;
 
+const LARGEST_BATCH_BYTES = 40_000_000;
+const ROWS_PER_SORTED_BATCH = 122_880;
+const BYTES_PER_HELD_CELL = 16;
+
 /** The size is only estimated, so the bar stops short of its end. */
 const LAST_FRACTION = 0.99;
 
@@ -30,6 +36,7 @@ export class Output {
 
   private expectedBytes = 1;
   private finishedBytes = 0;
+  private isStreamed = false;
 
   private constructor(private readonly deps: Deps) {
     this.folder = deps.paths.newScratch();
@@ -44,16 +51,14 @@ export class Output {
     await job(output).finally(() => deps.ports.files.remove(output.folder));
   }
 
-  /** Sizes the export by a sample of its lines. Refuses what would not fit. */
-  async expect(
-    rowCount: number,
-    lineSql: string,
-    sampleSql: string,
-  ): Promise<void> {
-    const [[lineBytes]] = await this.work.rows<[number]>(
-      `SELECT coalesce(avg(strlen(${lineSql})), 0) + 1 FROM (${sampleSql})`,
+  /** Sizes the export by what the table's sample becomes. Refuses what would not fit. */
+  async expect(table: ExportedTable, writtenSample: string): Promise<void> {
+    const [[bytes]] = await this.work.rows<[number]>(
+      `SELECT coalesce(sum(strlen(line) + 1), 0) FROM (${writtenSample}) AS lines(line)`,
     );
-    this.expectedBytes = Math.max(rowCount * lineBytes, 1);
+    const rowBytes = bytes / (table.sampleCount || 1);
+    this.expectedBytes = Math.max(table.rowCount * rowBytes, 1);
+    this.isStreamed = batchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
 
     if (this.expectedBytes > (await this.deps.ports.files.freeBytes())) {
       throw new UserError(
@@ -76,7 +81,7 @@ export class Output {
 
     try {
       await this.work.rows(
-        `COPY (${select}) TO ${sqlText(path)} (FORMAT csv, HEADER false, ${options})`,
+        `COPY (${this.isStreamed ? streamed(select) : select}) TO ${sqlText(path)} (FORMAT csv, HEADER false, ${options})`,
       );
     } finally {
       isWriting = false;
@@ -131,4 +136,25 @@ export class Output {
       this.deps.onProgress?.({ stage: 'writing', fraction });
     }
   }
+}
+
+/** To write in order on every core, the engine holds a batch of rows on each. */
+function batchBytes(
+  { columns, isSorted, snapshot }: ExportedTable,
+  rowBytes: number,
+): number {
+  const chunkRows = snapshot.chunks.reduce(
+    (most, chunk) => Math.max(most, chunk.rowCount),
+    0,
+  );
+  const rows = isSorted
+    ? ROWS_PER_SORTED_BATCH
+    : Math.min(chunkRows, ROWS_PER_GROUP);
+
+  return rows * (rowBytes + columns.length * BYTES_PER_HELD_CELL);
+}
+
+/** One source that has no batches makes the engine write rows as they come, on one core. */
+function streamed(select: string): string {
+  return `FROM (${select}) AS written(first) UNION ALL BY NAME SELECT NULL AS first FROM range(0)`;
 }

@@ -2,7 +2,7 @@ import { sqlText, sqlTextList } from '../engine/sql';
 import type { Workspace } from '../sheets/Workspace';
 import { ROW, spellingOf, textOf, valueOf } from '../storage/rowColumns';
 import type { ExportedTable } from './ExportedTable';
-import { Margin, type CellSql } from './Margin';
+import { marginOf, type CellSql } from './Margin';
 import type { Output } from './Output';
 
 const FORMULA_START = String.raw`^\s*[-=+@]`;
@@ -18,19 +18,24 @@ export async function writeCsv(
   output: Output,
 ): Promise<void> {
   const { work } = output;
-  const { rowCells, belowCells, rowsBelow } = await Margin.around(
-    table,
-    cellSql,
-    work,
+  const { right, below, rowsBelow } = await marginOf(table, cellSql, work);
+
+  const own = table.columns.map(({ index, ...types }) =>
+    cellSql({
+      ...types,
+      value: valueOf(index),
+      text: textOf(index),
+      spelling: spellingOf(index),
+    }),
   );
+  const rowCells = [...own, ...right];
 
   const [header, needsMark] = await Promise.all([
     headerLine(table, rowCells.length, work),
     hasAccents(table, work),
     output.expect(
-      table.rowCount,
-      `concat(${rowCells.join(`, ',', `)})`,
-      table.sampleSql,
+      table,
+      `SELECT concat_ws(',', ${rowCells.join(', ')}) FROM (${table.sampleSql})`,
     ),
   ]);
 
@@ -45,25 +50,22 @@ export async function writeCsv(
   if (rowsBelow > 0) {
     const first = table.snapshot.sheet.rowCount;
     const rows = `range(${first}, ${first + rowsBelow}) AS below(${ROW})`;
-    await output.append(
-      `SELECT ${named(belowCells)} FROM ${rows}`,
-      path,
-      QUOTING,
-    );
+    await output.append(`SELECT ${named(below)} FROM ${rows}`, path, QUOTING);
   }
 }
 
-const cellSql: CellSql = ({ index, type }) =>
+/** A typed cell is printed last of all, since a sort carries less that way. */
+const cellSql: CellSql = ({ type, value, text, spelling }) =>
   type === 'text'
-    ? inertSql(textOf(index))
-    : `CASE WHEN ${valueOf(index)} IS NULL THEN ${inertSql(textOf(index))} ELSE ${textOf(index)} END`;
+    ? inertSql(text)
+    : `CASE WHEN ${spelling} IS NULL THEN ${value}::VARCHAR
+        WHEN ${value} IS NULL THEN ${inertSql(spelling)} ELSE ${spelling} END`;
 
 /** An apostrophe keeps a spreadsheet from running text. Comparing first spares most cells the patterns. */
 function inertSql(text: string): string {
-  return `CASE WHEN (${text} < '0' OR (${text} >= '=' AND ${text} < 'A'))
-    THEN CASE WHEN regexp_matches(${text}, '${FORMULA_START}') AND NOT regexp_full_match(${text}, '${HARMLESS}')
-      THEN '''' || ${text} ELSE ${text} END
-    ELSE ${text} END`;
+  return `CASE WHEN ${text} >= 'A' OR ${text} BETWEEN '0' AND ';' THEN ${text}
+    WHEN regexp_full_match(${text}, '${HARMLESS}') THEN ${text}
+    ELSE regexp_replace(${text}, '${FORMULA_START}', '''\\0') END`;
 }
 
 function named(cells: string[]): string {

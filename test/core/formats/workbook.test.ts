@@ -97,6 +97,23 @@ test('finds a table far from A1, and a column that starts late', async () => {
   ]);
 });
 
+test('flags rows of units and totals, which do not change a column’s type', async () => {
+  const book = new ExcelJS.Workbook();
+  book.addWorksheet().addRows([
+    ['item', 'weight'],
+    [null, '(kg)'],
+    ['nuts', 2],
+    ['bolts', 3],
+    ['Total', 5],
+  ]);
+
+  expect(await open(book.xlsx.writeBuffer())).toMatchObject({
+    types: ['text', 'number'],
+    rowCount: 4,
+    flaggedCount: 2,
+  });
+});
+
 test('keeps rows and cells apart when only some say where they are', async () => {
   const tab = `<sheetData><row r="3">${['a', 'b', 'c'].map(inline).join('')}</row>
     <row r='4'><c t="n" r="B4"><v>1</v></c><c><v>2</v></c></row>

@@ -1,5 +1,5 @@
 import { replaceAllSql } from '../../engine/replaceAllSql';
-import { ROW, spellingOf, textOf, valueOf } from '../../storage/rowColumns';
+import { ROW } from '../../storage/rowColumns';
 import type { CellSql } from '../Margin';
 import { STYLES } from './packageParts';
 
@@ -21,9 +21,9 @@ const ENTITIES = [
 ];
 
 /** A cell's XML after `<c r="A1"`. What Excel cannot hold exactly goes as text. */
-export const cellXmlSql: CellSql = ({ index, type, sqlType }) => {
-  const value = valueOf(index);
-  const text = textXmlSql(textOf(index));
+export const cellXmlSql: CellSql = cell => {
+  const { type, sqlType, value, spelling } = cell;
+  const text = textXmlSql(cell.text);
 
   const either = (fits: string, attributes: string, content: string) =>
     `CASE WHEN ${fits} THEN concat(${attributes}, ${content}, '</v></c>') ELSE ${text} END`;
@@ -52,7 +52,7 @@ export const cellXmlSql: CellSql = ({ index, type, sqlType }) => {
     }
     case 'number': {
       const usual = sqlType === 'BIGINT' ? styled('whole') : `'><v>'`;
-      const style = `if(ends_with(${spellingOf(index)}, '%'), ${styled('percent')}, ${usual})`;
+      const style = `if(ends_with(${spelling}, '%'), ${styled('percent')}, ${usual})`;
 
       return either(keepsDigitsSql(value, sqlType), style, value);
     }

@@ -32,7 +32,7 @@ ${[style(0), style(0, 1), style(164), style(165), style(1), style(10)].join('\n'
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
-export const TAB_END = '</sheetData></worksheet>';
+export const TAB_END = '</row></sheetData></worksheet>';
 
 export function tabPart(tab: number): string {
   return `worksheets/sheet${tab + 1}.xml`;

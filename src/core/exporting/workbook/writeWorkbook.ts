@@ -8,7 +8,7 @@ import type { RowRange } from '../../sheets/Table';
 import type { Workspace } from '../../sheets/Workspace';
 import { ROW, textOf } from '../../storage/rowColumns';
 import type { ExportedTable } from '../ExportedTable';
-import { Margin } from '../Margin';
+import { marginOf, type Margin } from '../Margin';
 import type { Output } from '../Output';
 import {
   cellXmlSql,
@@ -23,6 +23,7 @@ import {
   tabPart,
   tabStart,
 } from './packageParts';
+import { rowsXmlSql } from './rowsXmlSql';
 
 /** Excel's limit, less the header that every tab repeats. */
 const ROWS_PER_TAB = 1_048_575;
@@ -84,10 +85,10 @@ export async function writeWorkbook(
 
 async function gather(table: ExportedTable, output: Output): Promise<Contents> {
   const { work } = output;
-  const margin = await Margin.around(table, cellXmlSql, work);
+  const margin = await marginOf(table, cellXmlSql, work);
 
   const sample = `SELECT *, '${Math.min(table.rowCount, ROWS_PER_TAB / 2).toFixed()}' AS number FROM (${table.sampleSql})`;
-  await output.expect(table.rowCount, rowXmlSql(margin.rowCells), sample);
+  await output.expect(table, rowsXmlSql(sample, table.columns, margin.right));
 
   return {
     table,
@@ -104,7 +105,7 @@ async function writeTab(
   path: string,
   output: Output,
 ): Promise<void> {
-  const lastCell = columnLetter(margin.rowCells.length - 1) + (end - start + 1);
+  const lastCell = columnLetter(margin.below.length - 1) + (end - start + 1);
   const dataEnd = Math.max(Math.min(end, table.rowCount), start);
   const hasRowsBelow = dataEnd < end;
 
@@ -114,7 +115,11 @@ async function writeTab(
     `${VERBATIM}, PREFIX ${sqlText(prefix)}, SUFFIX ${sqlText(suffix)}`;
 
   await output.write(
-    `SELECT ${rowXmlSql(margin.rowCells)} AS xml FROM (${numbered(rowsAt({ start, end: dataEnd }))})`,
+    rowsXmlSql(
+      numbered(rowsAt({ start, end: dataEnd })),
+      table.columns,
+      margin.right,
+    ),
     path,
     between(tabStart(lastCell, widths) + header, hasRowsBelow ? '\n' : TAB_END),
   );
@@ -124,22 +129,13 @@ async function writeTab(
       range + ${table.snapshot.sheet.rowCount - table.rowCount} AS ${ROW} FROM range(${dataEnd}, ${end})`;
 
     await output.append(
-      `SELECT ${rowXmlSql(margin.belowCells)} AS xml FROM (${numbered(rows)})`,
+      rowsXmlSql(numbered(rows), [], margin.below),
       path,
       between('\n', TAB_END),
     );
   }
 }
 
-/** Takes Excel's number for the row from a column named `number`. */
-function rowXmlSql(cells: string[]): string {
-  const placed = cells.map(
-    (cell, at) => `'<c r="${columnLetter(at)}' || (number || '"') || (${cell})`,
-  );
-  return `concat('<row r="', number, '">', ${placed.join(', ')}, '</row>')`;
-}
-
-/** A sorted or filtered view is written out once, so that each tab can take its part. */
 async function positioned(
   table: ExportedTable,
   work: Workspace,
@@ -150,6 +146,12 @@ async function positioned(
       `SELECT *, ${ROW} AS ${POSITION} FROM (${table.snapshot.sql({ columns, rows })})`;
   }
 
+  if (table.rowCount <= ROWS_PER_TAB) {
+    return ({ start }) =>
+      `SELECT *, row_number() OVER () - 1 AS ${POSITION} FROM (${table.rowsSql}) WHERE ${start === 0}`;
+  }
+
+  // The view is written out once, so that each tab can take its part.
   const file = await work.write(table.rowsSql);
   return ({
     start,
@@ -158,6 +160,7 @@ async function positioned(
     WHERE file_row_number >= ${start} AND file_row_number < ${end}`;
 }
 
+/** It is left open, as every row is. */
 async function headerXml(
   { columns }: ExportedTable,
   work: Workspace,
@@ -170,7 +173,7 @@ async function headerXml(
     ([xml], at) => `<c r="${columnLetter(at)}1" s="${STYLES.header}"${xml}`,
   );
 
-  return `<row r="1">${cells.join('')}</row>`;
+  return `<row r="1">${cells.join('')}`;
 }
 
 /** Excel shows #### for a date that its column is too narrow for. */

@@ -21,6 +21,8 @@ export interface Tab extends Segment {
   workbook: Workbook;
   /** Lines count the rows that are saved, which leaves out most blank ones. */
   firstDataLine: number;
+  /** Whether the first row of data only gives units. */
+  hasUnits: boolean;
   firstColumn: number;
   /** From `firstColumn` on. */
   names: string[];
@@ -51,10 +53,10 @@ export async function surveyTab(
     return null;
   }
 
-  const { headerRow, start } =
+  const { headerRow, start, hasUnits } =
     chosen === undefined
       ? findTable(rows)
-      : { headerRow: chosen, start: chosen };
+      : { headerRow: chosen, start: chosen, hasUnits: false };
   const table = rows.filter(row => row.number >= start);
   const header = table.find(row => row.number === headerRow);
   const firstDataLine = header
@@ -72,7 +74,14 @@ export async function surveyTab(
   );
 
   return {
-    settings: { ...segment, workbook, firstDataLine, firstColumn, names },
+    settings: {
+      ...segment,
+      workbook,
+      firstDataLine,
+      hasUnits,
+      firstColumn,
+      names,
+    },
     detected: { headerRow },
   };
 }
@@ -86,12 +95,14 @@ function findTable(rows: Row[]) {
       : [row],
   );
   const left = leftEdge(rows);
-  const { headerRow, firstDataRow } = findHeader(
-    spaced.map(({ cells }) => [...cells].slice(left)),
-  );
+  const {
+    headerRow,
+    firstDataRow,
+    hasUnits = false,
+  } = findHeader(spaced.map(({ cells }) => [...cells].slice(left)));
 
   const start = spaced[headerRow ? headerRow - 1 : firstDataRow].number;
-  return { headerRow: headerRow && start, start };
+  return { headerRow: headerRow && start, start, hasUnits };
 }
 
 function leftEdge(rows: Row[]): number {

@@ -1,8 +1,10 @@
 import { Buffer } from 'buffer';
 import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
+import { sqlText } from '../../engine/sql';
 import type { Cells } from '../../storage/Cells';
 import { hasSignature, isZip } from '../archives/signatures';
+import { TOTALS } from '../delimited/delimitedCells';
 import type { Format, ImportTools, Input } from '../Format';
 import type { SegmentRules } from '../sources/Segment';
 import { SegmentReader } from '../sources/SegmentReader';
@@ -55,21 +57,28 @@ function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
   };
 }
 
-function cellsOf({ firstColumn, names }: Tab, rows: TabRows): Cells {
+function cellsOf(tab: Tab, rows: TabRows): Cells {
+  const { firstColumn, firstDataLine, hasUnits, names } = tab;
+  const textOf = (column: number) => `texts[list_position(cols, ${column})]`;
+
   const columns = new Set([
     ...names.map((_, at) => firstColumn + at),
     ...rows.columns,
   ]);
 
   return {
-    from: `(SELECT list(col) AS cols, list(text) AS texts FROM (${rows.cellsSql})
+    from: `(SELECT line, list(col) AS cols, list(text) AS texts FROM (${rows.cellsSql})
       GROUP BY line HAVING count(text) > 0 ORDER BY line)`,
 
     columns: [...columns].map(column => ({
       key: String(column),
       name: names[column - firstColumn] ?? '',
-      text: `texts[list_position(cols, ${column})]`,
+      text: textOf(column),
     })),
+
+    flag: `CASE
+      WHEN ${hasUnits} AND line = ${firstDataLine} THEN ${sqlText(t('importing.flags.units'))}
+      WHEN ${textOf(firstColumn)} IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))} END`,
   };
 }
 
