@@ -9,9 +9,7 @@ export class ChunkWriter {
   private readonly input: DecodedBytes;
   private readonly steps: Steps;
   /** Two, taking turns: one fills while the other goes to disk. */
-  private readonly outputs = [0, 1].map(
-    () => new DataView(new ArrayBuffer(2 * PIECE_BYTES)),
-  );
+  private readonly outputs: DataView[];
   private state: number;
   private working: Promise<Cut> | null = null;
   private isClosed = false;
@@ -20,6 +18,9 @@ export class ChunkWriter {
     this.input = new DecodedBytes(sources, spec);
     this.steps = packSteps(spec.table);
     this.state = spec.table.start;
+
+    const size = spec.table.output ? 2 * PIECE_BYTES : 0;
+    this.outputs = [0, 1].map(() => new DataView(new ArrayBuffer(size)));
   }
 
   next(request: CutRequest): Promise<Cut> {

@@ -107,7 +107,7 @@ export class Exporter {
   ): Promise<number> {
     const { deps } = this;
 
-    await deps.overlays.settled(options.signal);
+    await deps.overlays.settled(options.signal, [sheetId]);
     const snapshot = await deps.sheets.snapshot(sheetId);
 
     return Workspace.during(deps, options.signal, async work => {
