@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { sizes, spacing } from '../../theme';
 import { ActionRows } from '../sheet/panels/ActionRows';
 import { useOpenSheet } from '../sheet/SheetContext';
+import { ErrorSummary } from './ErrorSummary';
 import { LogTool } from './LogTool';
 import { RescanTool } from './rescan/RescanTool';
 import { useNextError } from './useNextError';
@@ -20,7 +21,7 @@ export function LogBar() {
   const { sheet, table, view } = useOpenSheet();
   const { filters } = view;
 
-  const { goToNextError, isSeeking } = useNextError();
+  const { goToNextError, isSeeking, errorRow } = useNextError();
   const pivots = usePivotActions(sheet.id, table.columns, filters);
   const [showsPivots, setShowsPivots] = useState(false);
   const closePivots = () => setShowsPivots(false);
@@ -30,34 +31,38 @@ export function LogBar() {
   }
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('logs.tools')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.tools}
-    >
-      <LogTool
-        icon="chart-box-outline"
-        label={t('logs.overview.title')}
-        onPress={() =>
-          navigation.push('LogOverview', { sheetId: sheet.id, filters })
-        }
-      />
-      <LogTool
-        icon="alert-circle-outline"
-        tone="danger"
-        label={t('logs.nextError.action')}
-        isBusy={isSeeking}
-        onPress={goToNextError}
-      />
-      <LogTool
-        icon="poll"
-        label={t('logs.pivots.action')}
-        onPress={() => setShowsPivots(true)}
-      />
-      {canRescan(sheet) && <RescanTool sheet={sheet} />}
+    <>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label={t('logs.tools')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.tools}
+      >
+        <LogTool
+          icon="chart-box-outline"
+          label={t('logs.overview.title')}
+          onPress={() =>
+            navigation.push('LogOverview', { sheetId: sheet.id, filters })
+          }
+        />
+        <LogTool
+          icon="alert-circle-outline"
+          tone="danger"
+          label={t('logs.nextError.action')}
+          isBusy={isSeeking}
+          onPress={goToNextError}
+        />
+        <LogTool
+          icon="poll"
+          label={t('logs.pivots.action')}
+          onPress={() => setShowsPivots(true)}
+        />
+        {canRescan(sheet) && <RescanTool sheet={sheet} />}
+      </ScrollView>
+
+      {errorRow !== null && <ErrorSummary row={errorRow} />}
 
       <BottomSheet
         visible={showsPivots}
@@ -69,7 +74,7 @@ export function LogBar() {
       >
         <ActionRows actions={pivots} onClose={closePivots} />
       </BottomSheet>
-    </ScrollView>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { nextError } from '../../core/logs/nextError';
+import type { SheetTable } from '../../core/sheets/SheetTable';
 import { useOpenSheet } from '../sheet/SheetContext';
 
 /** Steps to the next error below the selection, or else below the top of the screen. */
@@ -11,6 +12,7 @@ export function useNextError() {
   const { table, selection, arrangement, reveal } = useOpenSheet();
 
   const [isSeeking, setSeeking] = useState(false);
+  const [latest, setLatest] = useState<{ table: SheetTable; row: number }>();
   const seeking = useRef<AbortController>(null);
   useEffect(() => () => seeking.current?.abort(), [table]);
 
@@ -23,6 +25,7 @@ export function useNextError() {
       return toast.show(t('logs.nextError.none'));
     }
 
+    setLatest({ table, row: found.row });
     reveal({ row: found.row, column: found.column });
     if (found.row <= after) {
       toast.show(t('logs.nextError.wrapped'), { tone: 'primary' });
@@ -41,5 +44,7 @@ export function useNextError() {
       .finally(() => setSeeking(false));
   }
 
-  return { goToNextError, isSeeking };
+  const isOnError =
+    latest?.table === table && latest.row === selection?.anchor.row;
+  return { goToNextError, isSeeking, errorRow: isOnError ? latest.row : null };
 }

@@ -143,7 +143,8 @@ export class LogReader implements TableReader {
   /** What a `#Fields` line says holds on into the pieces after it. */
   private async followDirectives(): Promise<void> {
     const pieces = this.latestPieces.filter(
-      ({ segment }) => this.settings.logs[segment.log].format === 'w3c',
+      ({ segment, cut }) =>
+        cut.bytes > 0 && this.settings.logs[segment.log].format === 'w3c',
     );
     const texts = this.textsOf(pieces);
     const found =

@@ -47,9 +47,9 @@ export function filledLines(text: string): string[] {
 export function entriesIn(lines: string[], format: LogFormatName): Captures[] {
   const definition = DEFINITIONS[format === 'w3c' ? 'plain' : format];
 
-  return lines.flatMap(
-    line => capture(definition, line.slice(0, SAMPLE_LENGTH)) ?? [],
-  );
+  return lines
+    .map(line => capture(definition, line.slice(0, SAMPLE_LENGTH)))
+    .filter(entry => entry !== null);
 }
 
 function detect({ headText, name }: Input): LogHead | null {

@@ -1,22 +1,30 @@
-import type { ByteStream } from '../../../ports/ByteMover';
+import type { ByteStream, Cut } from '../../../ports/ByteMover';
 import type { SourcePosition } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
-import { rawMessage, UserError } from '../../common/errors';
+import { UserError } from '../../common/errors';
 import { formatCount, formatSize } from '../../common/format';
-import { sqlText } from '../../engine/sql';
 import type { Batch, ImportTools, TableReader } from '../Format';
 import { MAX_RECORD_BYTES } from '../limits';
-import { encodingAfterFault } from './encodings';
+import { recoverEncodings } from './recoverEncodings';
 import type { Piece, Segment, SegmentRules } from './Segment';
 
 const MAX_PIECES = 256;
 
-const NOT_UTF8 = /invalid unicode|(?:in)?valid utf-?8/i;
+/** Opening a file takes longer than copying a small one, so several are begun early. */
+const SEGMENTS_AHEAD = 8;
+const BYTES_AHEAD = 1_000_000;
+
+interface Taken {
+  stream: ByteStream | null;
+  path: string;
+  cut: Cut;
+}
 
 /** Cuts segments into batches at their record ends, one segment after another. */
 export class SegmentReader<S extends Segment> implements TableReader {
   private position: SourcePosition;
   private stream: ByteStream | null = null;
+  private readonly ahead = new Map<number, Promise<Taken>>();
   private readonly totalBytes: number;
   private storedBytesRead = 0;
 
@@ -31,12 +39,10 @@ export class SegmentReader<S extends Segment> implements TableReader {
   }
 
   async next(targetBytes: number): Promise<Batch | null> {
-    const { files, newScratch } = this.tools;
+    const { files } = this.tools;
     const start = this.position;
-    const folder = newScratch();
 
-    await files.makeFolder(folder);
-    const pieces = await this.cutPieces(folder, targetBytes);
+    const pieces = await this.cutPieces(targetBytes);
     if (pieces.length === 0) {
       return null;
     }
@@ -46,24 +52,29 @@ export class SegmentReader<S extends Segment> implements TableReader {
       start,
       end: this.position,
       progress: (passed + this.storedBytesRead) / this.totalBytes,
-      convert: write =>
-        this.rules.convert(pieces, write).then(() => files.remove(folder)),
-      recover: async error =>
-        NOT_UTF8.test(rawMessage(error))
-          ? this.withRightEncodings(start, pieces)
-          : null,
+      convert: async write => {
+        await this.rules.convert(pieces, write);
+        await Promise.all(pieces.map(({ path }) => files.remove(path)));
+      },
+      recover: error =>
+        recoverEncodings(
+          error,
+          { start, pieces, segments: this.segments },
+          this.tools,
+        ),
     };
   }
 
   async close(): Promise<void> {
+    const begun = [...this.ahead.values()];
+
     await this.stream?.close();
-    this.stream = null;
+    await Promise.allSettled(
+      begun.map(async taken => (await taken).stream?.close()),
+    );
   }
 
-  private async cutPieces(
-    folder: string,
-    targetBytes: number,
-  ): Promise<Piece<S>[]> {
+  private async cutPieces(targetBytes: number): Promise<Piece<S>[]> {
     const pieces: Piece<S>[] = [];
     let wanted = targetBytes;
 
@@ -72,7 +83,8 @@ export class SegmentReader<S extends Segment> implements TableReader {
       pieces.length < MAX_PIECES &&
       this.segments[this.position.segment]
     ) {
-      const piece = await this.cutPiece(`${folder}/${pieces.length}`, wanted);
+      this.beginAhead(Math.min(targetBytes, BYTES_AHEAD));
+      const piece = await this.cutPiece(wanted);
 
       wanted -= piece.cut.bytes;
       if (piece.cut.bytes > 0) {
@@ -83,22 +95,73 @@ export class SegmentReader<S extends Segment> implements TableReader {
     return pieces;
   }
 
-  private async cutPiece(path: string, targetBytes: number): Promise<Piece<S>> {
-    const { segment: index, offset, line, encodings } = this.position;
+  private beginAhead(targetBytes: number): void {
+    const { segment, encodings } = this.position;
+    const last = Math.min(segment + SEGMENTS_AHEAD, this.segments.length - 1);
+
+    for (let index = segment + 1; index <= last; index++) {
+      if (!this.ahead.has(index)) {
+        const taken = this.take(
+          { ...this.startOf(index), encodings },
+          targetBytes,
+          null,
+        );
+
+        // Its failure is thrown when its turn comes.
+        taken.catch(() => {});
+        this.ahead.set(index, taken);
+      }
+    }
+  }
+
+  /** Gives the stream back only if there is more in it. */
+  private async take(
+    position: SourcePosition,
+    targetBytes: number,
+    open: ByteStream | null,
+  ): Promise<Taken> {
+    const { segment, encoding, table, start } = this.readingAt(position);
+    const stream =
+      open ??
+      (await this.tools.sources.openStream({
+        range: segment.range,
+        encoding,
+        skip: position.offset,
+        table: start === table.start ? table : { ...table, start },
+      }));
+
+    const path = this.tools.newScratch();
+    const maxBytes = targetBytes + MAX_RECORD_BYTES;
+    let hasMore = false;
+
+    try {
+      const cut = await stream.next({ path, targetBytes, maxBytes });
+      hasMore = cut.stop === 'cut';
+      return { stream: hasMore ? stream : null, path, cut };
+    } finally {
+      if (!hasMore) {
+        await stream.close();
+      }
+    }
+  }
+
+  private readingAt({ segment: index, encodings, state }: SourcePosition) {
     const segment = this.segments[index];
     const encoding = encodings?.[index] ?? segment.encoding;
     const table = this.rules.table(segment);
-    const start = this.position.state ?? table.start;
 
-    this.stream ??= await this.tools.sources.openStream({
-      range: segment.range,
-      encoding,
-      skip: offset,
-      table: start === table.start ? table : { ...table, start },
-    });
+    return { segment, encoding, table, start: state ?? table.start };
+  }
 
-    const maxBytes = targetBytes + MAX_RECORD_BYTES;
-    const cut = await this.stream.next({ path, targetBytes, maxBytes });
+  private async cutPiece(targetBytes: number): Promise<Piece<S>> {
+    const { segment: index, offset, line, encodings } = this.position;
+    const { segment, encoding, start } = this.readingAt(this.position);
+
+    const { stream, path, cut } = await (this.ahead.get(index) ??
+      this.take(this.position, targetBytes, this.stream));
+    this.ahead.delete(index);
+    this.stream = stream;
+
     const piece = { segment, path, offset, firstLine: line, encoding, cut };
     const lastLine =
       line + (this.rules.countLines?.(cut, start) ?? cut.lineFeeds);
@@ -119,7 +182,6 @@ export class SegmentReader<S extends Segment> implements TableReader {
     } else {
       this.position = { ...this.startOf(index + 1), encodings };
       this.storedBytesRead = 0;
-      await this.close();
     }
 
     return piece;
@@ -128,40 +190,6 @@ export class SegmentReader<S extends Segment> implements TableReader {
   private startOf(segment: number): SourcePosition {
     const { skip = 0, firstLine = 1 } = this.segments[segment] ?? {};
     return { segment, offset: skip, line: firstLine };
-  }
-
-  private async withRightEncodings(
-    start: SourcePosition,
-    pieces: Piece<S>[],
-  ): Promise<SourcePosition | null> {
-    const corrected: SourcePosition['encodings'] = {};
-
-    for (const { segment, encoding, path } of pieces) {
-      if (encoding === 'utf-8' && !(await this.isUtf8(path))) {
-        corrected[this.segments.indexOf(segment)] = await encodingAfterFault(
-          segment.range,
-          this.tools.sources,
-        );
-      }
-    }
-
-    return Object.keys(corrected).length > 0
-      ? { ...start, encodings: { ...start.encodings, ...corrected } }
-      : null;
-  }
-
-  private isUtf8(path: string): Promise<boolean> {
-    const { database, signal } = this.tools;
-
-    return database
-      .query(`SELECT strlen(content) FROM read_text(${sqlText(path)})`, {
-        lane: 'chunk',
-        signal,
-      })
-      .then(
-        () => true,
-        error => !NOT_UTF8.test(rawMessage(error)),
-      );
   }
 }
 

@@ -18,6 +18,9 @@ import { SPARE_DISK_BYTES } from '../limits';
 import { CUT_ANYWHERE, NEVER_CUT } from './cutTables';
 import { currentUri } from './lastingUris';
 
+/** Enough of a file to tell its format by. */
+export const HEAD_BYTES = 8192;
+
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
 type SourceSpec = StreamSpec & { range: SourceRange };
@@ -32,9 +35,18 @@ interface Deps {
 
 /** Reads stored ranges, whose `uri` the ports would not always understand. */
 export class SourceReader {
+  private readonly heads = new WeakMap<SourceRange, Promise<Uint8Array>>();
   private readonly copies = new Map<string, Promise<string>>();
+  private readonly closers = new Set<() => Promise<void>>();
 
-  constructor(private readonly deps: Deps) {}
+  constructor(private readonly deps: Deps) {
+    onAbort(deps.signal, () => this.closers.forEach(close => close()));
+  }
+
+  /** The first bytes as they are now, inflated. */
+  async rereadHead(range: SourceRange, length: number): Promise<Uint8Array> {
+    return readHead(this.deps.files, await this.locate(range), length);
+  }
 
   /** The first bytes, inflated and in UTF-8. Fewer at the end or at a fault. */
   async readHead(
@@ -42,12 +54,18 @@ export class SourceReader {
     length: number,
     encoding: TextEncoding = 'utf-8',
   ): Promise<Uint8Array> {
-    if (encoding === 'utf-8') {
-      return readHead(this.deps.files, await this.locate(range), length);
+    if (encoding !== 'utf-8') {
+      const spec = { range, encoding, skip: 0, table: CUT_ANYWHERE };
+      return this.readFirstCut(spec, length, length);
+    }
+    if (length > HEAD_BYTES) {
+      return this.rereadHead(range, length);
     }
 
-    const spec = { range, encoding, skip: 0, table: CUT_ANYWHERE };
-    return this.readFirstCut(spec, length, length);
+    // Telling what a file is takes several looks at its start.
+    const head = this.heads.get(range) ?? this.rereadHead(range, HEAD_BYTES);
+    this.heads.set(range, head);
+    return (await head).subarray(0, length);
   }
 
   /** Up to `length` bytes of what a table writes before its first cut. */
@@ -89,12 +107,15 @@ export class SourceReader {
 
     let closing: Promise<void> | undefined;
     const close = () => (closing ??= stream.close());
-    const unlink = onAbort(signal, close);
+    this.closers.add(close);
+    if (signal.aborted) {
+      await close();
+    }
 
     return {
       next: request =>
         stream.next(request).finally(() => throwIfCancelled(signal)),
-      close: () => close().finally(unlink),
+      close: () => close().finally(() => this.closers.delete(close)),
     };
   }
 

@@ -7,6 +7,7 @@ import type { ImportTools, Input, SkippedFile } from '../Format';
 import { passedOver } from '../jobs/Job';
 import { encodingOf, utf8Text } from './encodings';
 import { wholeFile } from './ranges';
+import { HEAD_BYTES } from './SourceReader';
 
 export interface Inspection {
   inputs: Input[];
@@ -14,7 +15,6 @@ export interface Inspection {
   isArchive: boolean;
 }
 
-const HEAD_BYTES = 8192;
 const FILES_AT_ONCE = 8;
 
 /** Opens a picked file, and reads the head of everything in it. */

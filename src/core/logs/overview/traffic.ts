@@ -89,14 +89,14 @@ export async function measureTraffic(
   return { period, starts, classes };
 }
 
-/** The period with the most errors, of the class that has the most. */
+/** The period with the most errors, of the class that has the most. One is no peak. */
 export function worstPeriod({ starts, classes }: Traffic) {
   const [errors] = classes
     .filter(({ name }) => name === 'failed' || name === 'error')
     .sort((a, b) => b.total - a.total);
   const count = Math.max(0, ...(errors?.counts ?? []));
 
-  return errors?.filter && count > 0
+  return errors?.filter && count > 1
     ? {
         count,
         start: starts[errors.counts.indexOf(count)],

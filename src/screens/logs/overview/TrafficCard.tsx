@@ -38,6 +38,7 @@ export function TrafficCard({
   const { traffic, roles } = overview;
   const { period, starts, classes } = traffic;
 
+  const isUnclassed = classes.every(({ name }) => name === 'other');
   const data = useMemo(
     (): ChartData => ({
       xName: t(time.isUtc ? 'logs.overview.utc' : 'logs.overview.asLogged'),
@@ -45,14 +46,15 @@ export function TrafficCard({
       times: starts,
       stacked: true,
       series: classes.map(({ name, counts }) => ({
-        name: t(`logs.classes.${name}`),
+        name: t(`logs.classes.${isUnclassed ? 'all' : name}`),
         values: counts,
         additive: true,
       })),
     }),
-    [t, time, period, starts, classes],
+    [t, time, period, starts, classes, isUnclassed],
   );
 
+  const colors = classes.map(({ name }) => chart.series[CLASS_SERIES[name]]);
   const during = (start: number) => periodFilter(time, period, start);
   const worst = worstPeriod(traffic);
 
@@ -67,7 +69,7 @@ export function TrafficCard({
         <Chart
           type="bar"
           data={data}
-          colors={classes.map(({ name }) => chart.series[CLASS_SERIES[name]])}
+          colors={isUnclassed ? undefined : colors}
           onPressPoint={point => showRows(during(starts[point]))}
         />
       </View>
@@ -76,10 +78,9 @@ export function TrafficCard({
         <Row
           icon="chart-bell-curve"
           tone="danger"
-          label={t('logs.overview.worst', {
-            time: startLabel(period, worst.start),
-          })}
+          label={t('logs.overview.worst')}
           description={t('logs.overview.worstHint', {
+            time: startLabel(period, worst.start),
             count: worst.count,
             period: periodName(period),
           })}
@@ -92,7 +93,7 @@ export function TrafficCard({
 
 const styles = StyleSheet.create({
   chart: {
-    height: 260,
+    height: 280,
     paddingTop: spacing.gap,
     paddingHorizontal: spacing.sm,
   },

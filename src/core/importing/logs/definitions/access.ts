@@ -13,36 +13,45 @@ const REQUEST = raw`"(?:-|(?<method>[A-Za-z][^\s"\\]*) (?<url>${QUOTED}*?)(?: (?
 const REPLY = raw`(?:-|(?<status>\d{3})) (?:-|(?<bytes>\d{1,18})\b)`;
 const HEADERS = raw`(?: "(?:-|(?<referrer>${QUOTED}*))"(?: "(?:-|(?<agent>${QUOTED}*))(?:"|$))?)? *`;
 
-const UP_TO_AGENT = [1, 2, 3, 4, 5, 6].map(at => `length(quoted[${at}])`);
+/** The five parts, their six quotes and the space before the agent. */
+const UP_TO_EXTRA =
+  'length(head) + length(request) + length(reply) + length(origin) + length(browser) + 7';
 
-/** Splitting takes a third of the pattern's time. */
+/**
+ * Splitting on quotes and counting from the ends takes a third of the pattern's
+ * time. A head ends in the 30 characters of ` [14/Mar/2025:09:26:53 +0100] `,
+ * and a request in the 9 of ` HTTP/1.1`.
+ */
 const shortcut: Shortcut = {
   steps: [
-    `string_split(entry, '"') AS quoted`,
-    `string_split(quoted[1], ' ') AS client, string_split(quoted[2], ' ') AS request,
-      string_split(quoted[3], ' ') AS reply`,
+    `string_split(entry, '"') AS parts`,
+    `parts[1] AS head, parts[2] AS request, parts[3] AS reply,
+      parts[4] AS origin, parts[6] AS browser`,
+    `strpos(head, ' - ') AS dash, strpos(request, ' ') AS gap`,
+    `substr(head, 1, dash - 1) AS client, length(head) - 30 - (dash + 2) AS login_length,
+      length(request) - 9 - gap AS url_length`,
   ],
   applies: raw`NOT contains(entry, '\"')
-    AND (len(quoted) = 3 OR len(quoted) >= 7 AND quoted[5] = ' ')
-    AND len(client) BETWEEN 6 AND 7 AND client[-5] = '-' AND strlen(client[-2]) = 6
-    AND NOT contains(quoted[1], ',')
-    AND len(request) = 3 AND request[1] BETWEEN 'A' AND 'Z' AND starts_with(request[3], 'HTTP/')
-    AND regexp_full_match(quoted[3], ' \d{3} (?:-|\d{1,18}) ?')`,
+    AND (len(parts) = 3 OR len(parts) >= 7 AND parts[5] = ' ')
+    AND dash > 1 AND login_length > 0 AND substr(head, -30, 2) = ' ['
+    AND NOT contains(client, ',') AND client NOT LIKE '% % %'
+    AND request BETWEEN 'A' AND 'Z' AND url_length > 0 AND substr(request, -9, 6) = ' HTTP/'
+    AND regexp_full_match(reply, ' \d{3} (?:-|\d{1,18}) ?')`,
   captures: {
-    host: 'client[-7]',
-    ip: 'client[-6]',
-    user: `nullif(client[-4], '-')`,
-    time: 'client[-3][2:]',
-    zone: 'client[-2][:5]',
-    method: 'request[1]',
-    url: `nullif(request[2], '')`,
-    protocol: 'request[3]',
-    status: 'reply[2]',
-    bytes: `nullif(reply[3], '-')`,
-    referrer: `if(quoted[4] IN ('', '-'), NULL, quoted[4])`,
-    agent: `if(quoted[6] IN ('', '-'), NULL, quoted[6])`,
-    extra: `CASE WHEN len(quoted) > 7 OR quoted[7] <> ''
-      THEN nullif(ltrim(entry[${UP_TO_AGENT.join(' + ')} + 7:], ' '), '') END`,
+    host: `if(contains(client, ' '), split_part(client, ' ', 1), NULL)`,
+    ip: `if(contains(client, ' '), split_part(client, ' ', 2), client)`,
+    user: `if(contains(head, ' - - ['), NULL, substr(head, dash + 3, login_length))`,
+    time: 'substr(head, -28, 20)',
+    zone: 'substr(head, -7, 5)',
+    method: 'substr(request, 1, gap - 1)',
+    url: 'substr(request, gap + 1, url_length)',
+    protocol: 'substr(request, -8, 8)',
+    status: 'substr(reply, 2, 3)',
+    bytes: `if(contains(reply, '-'), NULL, substr(reply, 6))`,
+    referrer: `if(origin IN ('', '-'), NULL, origin)`,
+    agent: `if(browser IN ('', '-'), NULL, browser)`,
+    extra: `CASE WHEN len(parts) > 7 OR len(parts) = 7 AND NOT ends_with(entry, '"')
+      THEN nullif(ltrim(substr(entry, ${UP_TO_EXTRA} + 1), ' '), '') END`,
   },
 };
 

@@ -18,7 +18,7 @@ export async function checkNotRotated(
     const { path, name, fingerprint } = logs[log];
     const isStillThere =
       same.has(path) ||
-      (await sources.readHead(range, fingerprint.length).then(
+      (await sources.rereadHead(range, fingerprint.length).then(
         head => beginsWith(head, fingerprint),
         () => false,
       ));
