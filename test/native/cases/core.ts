@@ -29,10 +29,14 @@ const SOURCES = {
 };
 
 const FIXTURES = [
+  'access-garbage-requests.log',
   'dates-1904.xlsx',
   'inline-strings.xlsx',
   'late-json-keys.jsonl',
   'late-type-change-deep.zip',
+  'multi-member.log.gz',
+  'stack-trace.log',
+  'w3c-fields-change.log',
   'multi-member.log.gz',
   'stray-quotes.csv',
   'windows-1252.csv',
