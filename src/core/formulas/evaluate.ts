@@ -13,6 +13,7 @@ import { CannotFill, ERROR_CODES, Failure, fault } from './faults';
 import { findFunction } from './functions';
 import type { FunctionDefinition } from './functions/define';
 import { BINARY_OPERATORS, UNARY_OPERATORS } from './functions/operators';
+import { ignoresOrder } from './ignoresOrder';
 import {
   columnOf,
   constant,
@@ -39,12 +40,14 @@ export async function evaluate(
   calculation: Calculation,
   openSheet: OpenSheet,
 ): Promise<Operand> {
+  const isOrderFree = ignoresOrder(formula);
   const cells = await Promise.all(
     references.map(async reference =>
       referencedCells(
         await openSheet(reference.sheetId),
         reference,
         calculation,
+        isOrderFree,
       ),
     ),
   );

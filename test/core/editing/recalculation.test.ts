@@ -84,6 +84,29 @@ test('a formula shown under a filter can be saved again without changing its mea
   ]);
 });
 
+test('long ranges keep their filter and their order', async () => {
+  const numbers = Array.from({ length: 1000 }, (_, at) => at + 1);
+  const sheet = await openSheet(
+    services,
+    `n,odd\n${numbers.map(n => `${n},${n % 2}\n`).join('')}`,
+  );
+  const odd = await sheet.view({
+    ...filteredTo(1, '1'),
+    sort: sortedBy(0, true).sort,
+  });
+
+  await sheet.set('A1001', '0.5');
+  await sheet.set('C1', '=SUMIF(A:A,">10")&" "&SUM(A2:A501)', odd);
+  await sheet.set('C2', '=SUM(A1:A499-A2:A500)&" "&COUNT(A:B)', odd);
+  await sheet.set('C3', '=MATCH(995,A:A,0)', odd);
+
+  expect(await Promise.all(['C1', 'C2', 'C3'].map(sheet.shown))).toEqual([
+    '249975 249001.5',
+    '998 1000',
+    '3',
+  ]);
+});
+
 test('a total among the rows of a sorted view is not a cycle', async () => {
   const sheet = await openSheet(services);
   await sheet.set('B1', '=SUM(B1:B2)', await sheet.view(sortedBy(1)));

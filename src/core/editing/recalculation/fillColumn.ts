@@ -89,17 +89,16 @@ async function computeResults(
       : { ...computed, error: codeOf(slotOf(computed, 'error')) },
   );
 
-  const order = scope.keepsOrder ? '' : ` ORDER BY ${ROW}`;
-  const file = await work.write(scope.select(columns.join(', ')) + order);
+  let file = await work.write(scope.select([ROW, ...columns].join(', ')));
+  if (!scope.keepsOrder) {
+    // In one query, the joins and the sort would compete for memory.
+    file = await work.write(`SELECT * FROM ${file.sql} ORDER BY ${ROW}`);
+  }
 
   return {
     value: readBack(name => name),
-    of: ({ chunk }) => {
-      const first = chunk.firstRow - start;
-
-      return `SELECT * FROM ${file.sql}
-        WHERE file_row_number BETWEEN ${first} AND ${first + chunk.rowCount - 1}`;
-    },
+    of: ({ chunk: { firstRow, rowCount } }) =>
+      `SELECT * FROM ${file.sql} WHERE ${ROW} >= ${firstRow} AND ${ROW} < ${firstRow + rowCount}`,
   };
 }
 

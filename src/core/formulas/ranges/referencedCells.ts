@@ -21,6 +21,7 @@ export async function referencedCells(
   sheet: OverlaidSheet | null,
   reference: Reference,
   calculation: Calculation,
+  isOrderFree: boolean,
 ): Promise<Operand> {
   const span = sheet && columnSpan(reference, sheet.layout);
   if (!sheet || !span) {
@@ -36,7 +37,11 @@ export async function referencedCells(
     case 'all':
       return rectangle(sheet, span, spanRows(sheet, 0, layout.rowCount));
     case 'pinned':
-      return rectangle(sheet, span, await pinnedRows(sheet, rows, calculation));
+      return rectangle(
+        sheet,
+        span,
+        await pinnedRows(sheet, rows, calculation, isOrderFree),
+      );
     case 'span':
       return rectangle(
         sheet,

@@ -61,6 +61,7 @@ export async function pinnedRows(
   sheet: OverlaidSheet,
   pinned: PinnedRows,
   calculation: Calculation,
+  isOrderFree: boolean,
 ): Promise<RangeRows> {
   const { rowCount } = sheet.layout;
   const { count, below } = pinned;
@@ -71,6 +72,16 @@ export async function pinnedRows(
     return (await calculation.rows<[number]>(sql, 'page')).flat();
   };
   const rows = count <= MAX_LISTED_ROWS ? await rowsWhere('true') : undefined;
+  const margin = { start: rowCount, end: rowCount + below, position: count };
+
+  // One bit for each row takes far less memory than a join.
+  const bits = `SELECT bitstring_agg(${ROW}, 0, ${rowCount}) FROM (${order})`;
+  const unorderedSql = (columns: number[]) =>
+    withMargin(
+      `SELECT ${ROW} AS ${POSITION}, * FROM (${sheet.sql({ columns })})
+       WHERE get_bit((${bits}), ${ROW}::INTEGER) = 1`,
+      margin,
+    );
 
   return {
     key: `${pinned.fileName} ${below}`,
@@ -84,12 +95,9 @@ export async function pinnedRows(
     sql: columns =>
       withMargin(
         `SELECT * FROM (${sheet.sql({ columns, rows })}) JOIN (${order}) USING (${ROW})`,
-        {
-          start: rowCount,
-          end: rowCount + below,
-          position: count,
-        },
+        margin,
       ),
+    unorderedSql: isOrderFree && !rows ? unorderedSql : undefined,
   };
 }
 

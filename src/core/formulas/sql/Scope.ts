@@ -11,6 +11,8 @@ export interface RowSource {
   key: string;
   /** A SELECT with `POSITION` and the `rowColumns` of these columns. */
   sql(columns: number[]): string;
+  /** A cheaper form whose positions mean nothing, for a source that is read alone. */
+  unorderedSql?(columns: number[]): string;
 }
 
 interface Layer {
@@ -113,7 +115,9 @@ export class Scope {
       ].map(name => `source${index}.${name} AS source${index}_${name}`),
     );
     const tables = this.sources.map(({ source, columns }, index) => {
-      const table = `(${source.sql([...columns])}) AS source${index}`;
+      const read =
+        (this.sources.length === 1 && source.unorderedSql) || source.sql;
+      const table = `(${read([...columns])}) AS source${index}`;
       return index === 0 ? table : `JOIN ${table} USING (${POSITION})`;
     });
 

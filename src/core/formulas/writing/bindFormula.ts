@@ -12,8 +12,7 @@ import type { OverlaidSheet } from '../../editing/Overlay';
 import type { Foundation } from '../../Foundation';
 import type { SheetTable } from '../../sheets/SheetTable';
 import { Workspace } from '../../sheets/Workspace';
-import { findFunction } from '../functions';
-import { functionsIn } from '../syntax/parseFormula';
+import { ignoresOrder } from '../ignoresOrder';
 import {
   extent,
   findReferences,
@@ -74,15 +73,6 @@ export async function bindFormula(
 
 export function reorders({ sort, filters }: View): boolean {
   return sort.length + filters.length > 0;
-}
-
-/** Whether sorting all of the rows could not change the formula's value. */
-export function ignoresOrder(formula: string): boolean {
-  return (
-    !formula.includes('{') &&
-    findReferences(formula).every(({ sheetName }) => sheetName === null) &&
-    !functionsIn(formula).some(name => findFunction(name)?.readsOrder)
-  );
 }
 
 /** In a formula column, a row number without `$` stands for the row being filled. */

@@ -1,6 +1,7 @@
 import type { BoundFormula, Reference } from '../../../ports/records/edit';
 import type { OverlaidSheet } from '../../editing/Overlay';
 import type { SheetTable } from '../../sheets/SheetTable';
+import { ignoresOrder } from '../ignoresOrder';
 import { columnSpan } from '../ranges/referencedRows';
 import {
   findReferences,
@@ -9,7 +10,7 @@ import {
   type Edge,
   type WrittenReference,
 } from '../syntax/references';
-import { ignoresOrder, reorders } from './bindFormula';
+import { reorders } from './bindFormula';
 
 export interface ShownFormula {
   text: string;
