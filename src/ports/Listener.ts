@@ -1,9 +1,15 @@
 /** A TCP listener for sharing. Everything above bytes is the core's. */
 export interface Listener {
-  /** This device's addresses on its networks. */
-  addresses(): Promise<string[]>;
   /** Port 0 takes any free one. */
-  listen(port: number, onPeer: (socket: PeerSocket) => void): Promise<OpenPort>;
+  listen(port: number, events: ListenerEvents): Promise<OpenPort>;
+}
+
+export interface ListenerEvents {
+  onPeer(socket: PeerSocket): void;
+  /** This device's address on its network, now and whenever it changes. */
+  onAddress(address: string | null): void;
+  /** The system may have taken the port back, so it must be opened again. */
+  onLost(): void;
 }
 
 export interface OpenPort {
@@ -13,9 +19,12 @@ export interface OpenPort {
 
 export interface PeerSocket {
   remoteAddress: string;
-  /** Nothing is read from the peer until this is called. */
+  /** Must be called within `onPeer`, or the first bytes may be missed. */
   read(onData: (bytes: Uint8Array) => void, onClose: () => void): Promise<void>;
+  /**
+   * Resolves once the system has taken the bytes, so a slow peer slows the
+   * writer. It may never settle if the socket closes first.
+   */
   write(bytes: Uint8Array): Promise<void>;
-  end(): Promise<void>;
-  destroy(): Promise<void>;
+  close(): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { typedColumn } from '../../storage/typedColumn';
 import { hasSignature } from '../archives/signatures';
 import { localCopy } from '../archives/unpack';
 import type { Format, ImportTools } from '../Format';
+import { spelledColumn } from './spelledColumns';
 
 type Settings = Pick<SourceEntry, 'range' | 'size'>;
 
@@ -91,8 +92,10 @@ async function describe(path: string, { database, signal }: ImportTools) {
   const aliases = described.map((_, at) => `cell${at}`);
   return {
     from: `${table} AS source(${aliases.join(', ')})`,
-    columns: described.map(([name, type], at) =>
-      typedColumn(name, aliases[at], type),
+    columns: described.map(
+      ([name, type], at) =>
+        spelledColumn(name, aliases[at], type) ??
+        typedColumn(name, aliases[at], type),
     ),
     rowCount,
     rowBytes: Math.max(
