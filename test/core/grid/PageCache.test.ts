@@ -113,6 +113,20 @@ test('after a change, the old cells stay until the new ones come', async () => {
   expect(cache.text(3, 1)).toBe('new 3:1');
 });
 
+test('a slow read from before a change does not bring the old cells back', async () => {
+  const { cache, requests, answer, show } = openCache();
+  const slowRead = cache.load(0, undefined);
+  const slow = requests.shift();
+
+  cache.refresh();
+  show(0);
+  await answer('new ');
+  slow.resolve([{ sourceRow: 0, cells: ['old'] }]);
+  await slowRead;
+
+  expect(cache.text(0, 0)).toBe('new 0:0');
+});
+
 test('a page that fails is reported, and asked for again only on a retry', async () => {
   const { cache, requests, errors, answer, show } = openCache();
 

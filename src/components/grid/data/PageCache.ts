@@ -15,7 +15,7 @@ interface Page {
 }
 
 export interface PageListener {
-  onPage(range: CellRange, rows: PageRow[], isShown: boolean): void;
+  onPage(range: CellRange, rows: PageRow[]): void;
   onError(error: unknown): void;
 }
 
@@ -94,8 +94,13 @@ export class PageCache {
     const range = rangeOf(id, this.table.columns.length);
     const rows = await this.table.page(range, signal);
 
+    // A slow read from before a change must not replace one from after it.
+    if (generation < (this.pages.peek(id)?.generation ?? 0)) {
+      return;
+    }
+
     this.pages.set(id, { range, rows, generation, stamp: ++this.arrivals });
-    this.listener.onPage(range, rows, this.shown.includes(id));
+    this.listener.onPage(range, rows);
   }
 
   isFresh(id: PageId): boolean {

@@ -24,7 +24,7 @@ export interface FeedCell {
 /** Keeps a grid supplied from a table, and follows the table's changes. */
 export class TableFeed<T extends Table = Table> {
   readonly state: Watched<FeedState>;
-  /** Grows when cells that are on screen arrive. */
+  /** Grows with every page, since rows may be drawn before they are asked for. */
   readonly arrivals = new Watched(0);
   readonly pages: PageCache;
 
@@ -40,12 +40,10 @@ export class TableFeed<T extends Table = Table> {
     });
 
     this.pages = new PageCache(table, {
-      onPage: (range, rows, isShown) => {
+      onPage: (range, rows) => {
         lengths.measure(range.columns, rows);
 
-        if (isShown) {
-          this.arrivals.set(this.arrivals.get() + 1);
-        }
+        this.arrivals.set(this.arrivals.get() + 1);
       },
       onError: error => this.fail(error),
     });
