@@ -1,52 +1,63 @@
-import { sqlText } from '../../engine/sql';
+import { replaceAllSql } from '../../engine/replaceAllSql';
+import { sqlText, sqlTextList } from '../../engine/sql';
 import type { CellColumn } from '../../storage/Cells';
 import { MAX_COLUMNS } from '../limits';
 import { FLATTENED_LEVELS, type Field, type Shape } from './Shape';
 
-export interface Flattened {
+interface Flattened {
   from: string;
   columns: CellColumn[];
   /** Whether the shape has a place for everything in a record. */
   isCovered: string;
 }
 
-const keysOf = ({ id }: Field) => `keys_${id}`;
-const itemsOf = ({ id }: Field) => `items_${id}`;
-const placeOf = ({ id }: Field) => `place_${id}`;
-const contentOf = ({ id }: Field) => (id === 0 ? 'record' : `content_${id}`);
+const POINTER_ESCAPES = [
+  ['~', '~0'],
+  ['/', '~1'],
+];
+
+const keysOf = ({ id }: Field) => `k${id}`;
+const itemsOf = ({ id }: Field) => `i${id}`;
+const placesOf = ({ id }: Field) => `p${id}`;
+const cellOf = ({ id }: Field) => `c${id}`;
+
+/** A field's JSON text, where it holds an object. */
+const objectOf = ({ id }: Field) => (id === 0 ? 'record' : `o${id}`);
 
 /**
  * Takes apart the JSON objects in the `record` column of `records`, a level at
- * a time. Of a repeated key the first counts, unless `lastCounts`, which is slower.
+ * a time. The work is done for whole objects, since each expression for a column
+ * costs memory. Of a repeated key the first counts, unless `lastCounts`.
  */
 export function flattenSql(
   records: string,
   shape: Shape,
   lastCounts: boolean,
 ): Flattened {
-  const checks: string[] = [];
-  let from = `(${records})`;
+  const objects: Field[] = [];
+  const layers: string[][] = [];
 
-  for (let objects = [shape.root]; objects.length > 0;) {
-    const layers = [
-      objects.map(object => entriesSql(object, lastCounts)),
-      objects.flatMap(placesSql),
-      objects.flatMap(contentsSql),
-    ];
-
-    for (const layer of layers) {
-      from = `(SELECT ${['*', ...layer].join(', ')} FROM ${from})`;
-    }
-    checks.push(...objects.flatMap(checksSql));
-    objects = objects
-      .flatMap(membersOf)
-      .filter(({ members }) => members.size > 0);
+  for (
+    let level = [shape.root];
+    level.length > 0;
+    level = level.flatMap(innerObjects)
+  ) {
+    objects.push(...level);
+    layers.push(
+      level.map(object => entriesSql(object, lastCounts)),
+      level.map(placesSql),
+      level.flatMap(innerObjectsSql),
+    );
   }
+  layers.push(objects.flatMap(cellsSql));
 
   return {
-    from,
+    from: layers.reduce(
+      (from, layer) => `(SELECT ${['*', ...layer].join(', ')} FROM ${from})`,
+      `(${records})`,
+    ),
     columns: shape.columns.map(columnOf),
-    isCovered: checks.join(' AND '),
+    isCovered: objects.flatMap(checksSql).join(' AND '),
   };
 }
 
@@ -68,17 +79,25 @@ export function sightingsSql(records: string): string {
     GROUP BY path ORDER BY min(place) LIMIT ${(MAX_COLUMNS + 1) * FLATTENED_LEVELS}`;
 }
 
-function membersOf(object: Field): Field[] {
-  return [...object.members.values()];
+/** Each known member, with an expression for what it holds, as text. */
+function membersOf(object: Field) {
+  return [...object.members].map(([key, field], at) => ({
+    key,
+    field,
+    content: `${itemsOf(object)}[${placesOf(object)}[${at + 1}]]`,
+  }));
+}
+
+function isObject(field: Field): boolean {
+  return field.members.size > 0;
+}
+
+function innerObjects(object: Field): Field[] {
+  return [...object.members.values()].filter(isObject);
 }
 
 function entriesSql(object: Field, lastCounts: boolean): string {
-  const text =
-    object.path.length === 0
-      ? contentOf(object)
-      : `CASE WHEN ${isObjectSql(object)} THEN ${contentOf(object)} END`;
-
-  const map = `json_transform(${text}, '"MAP(VARCHAR, VARCHAR)"')`;
+  const map = `json_transform(${objectOf(object)}, '"MAP(VARCHAR, VARCHAR)"')`;
   const ordered = (list: string) =>
     lastCounts ? `list_reverse(${list})` : list;
 
@@ -86,77 +105,72 @@ function entriesSql(object: Field, lastCounts: boolean): string {
     ${ordered(`map_values(${map})`)} AS ${itemsOf(object)}`;
 }
 
-/** Keys nearly always come in the same order, which saves the search. */
-function placesSql(object: Field): string[] {
-  const keys = keysOf(object);
+/** Where each known key is. Keys nearly always come in the same order, which saves the search. */
+function placesSql(object: Field): string {
+  const known = [...object.members.keys()];
+  const list = `${sqlTextList(known)}::VARCHAR[]`;
 
-  return [...object.members].map(
-    ([key, member], at) =>
-      `CASE WHEN ${keys}[${at + 1}] = ${sqlText(key)} THEN ${at + 1}
-        ELSE list_position(${keys}, ${sqlText(key)}) END AS ${placeOf(member)}`,
+  return `CASE WHEN ${keysOf(object)} = ${list} THEN [${known.map((_, at) => at + 1)}]
+    WHEN ${keysOf(object)} IS NOT NULL
+    THEN list_transform(${list}, lambda known: list_position(${keysOf(object)}, known))
+    END AS ${placesOf(object)}`;
+}
+
+function innerObjectsSql(object: Field): string[] {
+  return membersOf(object)
+    .filter(({ field }) => isObject(field))
+    .map(
+      ({ key, field, content }) =>
+        `CASE WHEN ${holdsObjectSql(object, sqlText(key), content)} THEN ${content} END AS ${objectOf(field)}`,
+    );
+}
+
+/** An empty object has no members to show, so it is shown as it stands. */
+function cellsSql(object: Field): string[] {
+  return membersOf(object).map(({ field, content }) =>
+    isObject(field)
+      ? `CASE WHEN ${objectOf(field)} IS NULL OR (${field.isColumn} AND ${objectOf(field)} = '{}')
+        THEN ${content} END AS ${cellOf(field)}`
+      : `${content} AS ${cellOf(field)}`,
   );
 }
 
-function contentsSql(object: Field): string[] {
-  return membersOf(object).map(
-    member => `${itemsOf(object)}[${placeOf(member)}] AS ${contentOf(member)}`,
-  );
-}
-
+/** That no key is new, and that none holds a value or an object for the first time. */
 function checksSql(object: Field): string[] {
+  const keys = keysOf(object);
   const members = membersOf(object);
-  const found = members.map(
-    member => `(${placeOf(member)} IS NOT NULL)::INTEGER`,
-  );
+  const objectKeys = members
+    .filter(({ field }) => isObject(field))
+    .map(({ key }) => key);
+
+  const isNewObject = `CASE WHEN starts_with(item, '{"')
+    AND NOT list_contains(${sqlTextList(objectKeys)}::VARCHAR[], ${keys}[place])
+    THEN ${holdsObjectSql(object, `${keys}[place]`, 'item')} END`;
+  const mayNest = object.path.length + 1 < FLATTENED_LEVELS;
 
   return [
-    `coalesce(len(${keysOf(object)}), 0) = ${sumSql(found)}`,
-    ...members.map(memberCheckSql),
+    `len(${keys}) IS NOT DISTINCT FROM list_count(${placesOf(object)})`,
+    `CASE WHEN ${mayNest} AND ${objectOf(object)} LIKE '%{%{%'
+      THEN len(list_filter(${itemsOf(object)}, lambda item, place: ${isNewObject})) = 0 ELSE true END`,
+    ...members
+      .filter(({ field }) => !field.isColumn)
+      .map(({ field }) => `${cellOf(field)} IS NULL`),
   ];
 }
 
-function memberCheckSql(member: Field): string {
-  const content = contentOf(member);
+/** As text, an object looks like a string that holds one. Only then is its parent asked. */
+function holdsObjectSql(parent: Field, key: string, content: string): string {
+  const json = objectOf(parent);
+  const pointer = `'/' || ${replaceAllSql(key, POINTER_ESCAPES)}`;
 
-  if (!member.isColumn) {
-    return `(${content} IS NULL OR ${isObjectSql(member)})`;
-  }
-  return member.members.size > 0
-    ? 'true'
-    : `CASE WHEN ${isObjectSql(member)} THEN ${content} = '{}' ELSE true END`;
-}
-
-/** As text, an object looks like a string that holds one. Only then is the record asked. */
-function isObjectSql(field: Field): string {
-  if (field.path.length >= FLATTENED_LEVELS) {
-    return 'false';
-  }
-
-  const pointer = field.path
-    .map(key => `/${key.replaceAll('~', '~0').replaceAll('/', '~1')}`)
-    .join('');
-
-  return `CASE WHEN starts_with(${contentOf(field)}, '{') THEN
-    CASE WHEN contains(record, '"{') THEN json_type(record, ${sqlText(pointer)}) = 'OBJECT' ELSE true END
-    ELSE false END`;
+  return `CASE WHEN starts_with(${content}, '{') THEN
+    CASE WHEN contains(${json}, '"{') THEN json_type(${json}, ${pointer}) = 'OBJECT' ELSE true END END`;
 }
 
 function columnOf(field: Field): CellColumn {
-  const content = contentOf(field);
-
   return {
     key: JSON.stringify(field.path),
     name: field.path.join('.'),
-    text: `CASE WHEN ${content} <> '' AND NOT ${isObjectSql(field)} THEN ${content} END`,
+    text: `nullif(${cellOf(field)}, '')`,
   };
-}
-
-/** Balanced, since the engine limits how deeply an expression may nest. */
-function sumSql(terms: string[]): string {
-  if (terms.length < 2) {
-    return terms[0] ?? '0';
-  }
-
-  const half = Math.ceil(terms.length / 2);
-  return `(${sumSql(terms.slice(0, half))} + ${sumSql(terms.slice(half))})`;
 }
