@@ -1,6 +1,6 @@
 import type { Column } from '../../ports/records/sheet';
 import type { Filter } from '../../ports/records/view';
-import { inEveryCase, LEVELS } from '../importing/logs/definitions/levels';
+import { LEVELS } from '../importing/logs/definitions/levels';
 import type { SheetTable } from '../sheets/SheetTable';
 import { logRoles } from './logRoles';
 import { condition, oneOf, statusClass } from './logViews';
@@ -57,4 +57,13 @@ export async function nextError(
   }
 
   return null;
+}
+
+/** `error`, `ERROR` and `Error`. */
+function inEveryCase(levels: string[]): string[] {
+  return levels.flatMap(level => [
+    level,
+    level.toUpperCase(),
+    level[0].toUpperCase() + level.slice(1),
+  ]);
 }

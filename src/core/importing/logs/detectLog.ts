@@ -74,7 +74,9 @@ function detect({ headText, name }: Input): LogHead | null {
 
 function isW3c(lines: string[], hasLogName: boolean): boolean {
   const hasOnlyBegun =
-    hasLogName && lines.length > 0 && lines.every(line => line[0] === '#');
+    hasLogName &&
+    lines.length > 0 &&
+    lines.every(line => /^#[\w-]*(:|$)/.test(line));
 
   return hasOnlyBegun || lines.some(line => /^#Fields:[^,]*$/.test(line));
 }

@@ -16,12 +16,3 @@ export const LEVELS = {
 };
 
 export const ALL_LEVELS = Object.values(LEVELS).flat();
-
-/** `error`, `ERROR` and `Error`. */
-export function inEveryCase(levels: string[]): string[] {
-  return levels.flatMap(level => [
-    level,
-    level.toUpperCase(),
-    level[0].toUpperCase() + level.slice(1),
-  ]);
-}

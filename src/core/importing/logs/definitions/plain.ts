@@ -1,4 +1,4 @@
-import { ALL_LEVELS, inEveryCase } from './levels';
+import { ALL_LEVELS } from './levels';
 import type { PatternDefinition } from './LogDefinition';
 import { ANY_STAMP, DATED_STAMPS } from './stamps';
 
@@ -9,18 +9,23 @@ const LEADS = [
   raw`\[?[A-Z][a-z]{2} `,
   raw`\[?(?<level>[A-Z]{4}[A-Z]*)\]?:?  *\[?`,
   raw`[a-z]{2}[a-z]*="?`,
+  raw`[A-Z], \[`,
 ];
 
 const GAP = raw`:?[ \t]*(?:[-|][ \t]+)?`;
-const LEVEL = raw`(?<level>(?:${inEveryCase(ALL_LEVELS).join('|')})\d?)`;
+const QUIET_LEVEL = raw`(?<level>(?:${ALL_LEVELS.map(withEitherInitial).join('|')})\d?)`;
 const LOUD_LEVEL = `(?<level>${ALL_LEVELS.join('|').toUpperCase()})`;
 
 // A level that follows the stamp leaves the message. One further on stays in it.
 const LEVEL_PLACES = [
-  raw`(?:${LOUD_LEVEL}\b|\[${LEVEL} *\]|${LEVEL}[:\t])${GAP}`,
-  raw`(?<message>(?:\[\w*:|level=)${LEVEL})`,
+  raw`\[?(?:${LOUD_LEVEL}\b(?: *\])?|${QUIET_LEVEL} *[\]:\t])${GAP}`,
+  raw`(?<message>(?:\[\w*:|level=)${QUIET_LEVEL})`,
   raw`(?<message>(?:[!-~]+ +){0,4}?[!-~]*?\b${LOUD_LEVEL}\b)`,
 ];
+
+function withEitherInitial(word: string): string {
+  return `[${word[0]}${word[0].toUpperCase()}]${word.slice(1)}`;
+}
 
 /** An application's log, and the error logs of nginx and Apache. */
 export const plain: PatternDefinition = {
@@ -63,6 +68,10 @@ export const plain: PatternDefinition = {
     {
       text: 'INFO [14-Mar-2025 09:26:53 UTC] Error budget reset',
       cells: { level: 'INFO', message: 'Error budget reset' },
+    },
+    {
+      text: 'W, [2025-03-14T09:26:53.120934 #12]  WARN -- : Slow query',
+      cells: { timestamp: '2025-03-14 09:26:53', level: 'WARN' },
     },
     {
       text: 'time="2025-03-14T09:26:53Z" level=fatal msg="no disk"',

@@ -54,7 +54,7 @@ function capturesSql(definition: PatternDefinition, shortcut: Shortcut) {
           own === name ? `found.group_${at}` : [],
         ),
         ...(name === rest
-          ? [`if(found.whole = '', '', entry[length(found.whole) + 1:])`]
+          ? [`if(found.whole = '', '', substr(entry, length(found.whole) + 1))`]
           : []),
       ];
 

@@ -6,7 +6,9 @@ const LEAP_YEAR = 2000;
 
 /** The TIMESTAMP that the captured parts of a stamp spell, in UTC if zoned. */
 export function timeSql(stamps: string[], mayLackYear: boolean): string {
-  const dated = `try_strptime("time", ${sqlTextList(stamps)})`;
+  // Each format that fails is slow, so both of ISO's spellings take the first.
+  const text = stamps.length > 1 ? `replace("time", 'T', ' ')` : '"time"';
+  const dated = `try_strptime(${text}, ${sqlTextList(stamps)})`;
   const local = mayLackYear
     ? `CASE WHEN "time" < 'A' THEN ${dated} ELSE ${yearlessSql()} END`
     : dated;
