@@ -40,11 +40,14 @@ export function numberSql(
   const sign = `CASE WHEN regexp_matches(${text}, '[-−(]') THEN '-' ELSE '' END`;
   const digits = `regexp_replace(${text}, '[^0-9${markOf(notation)}]+', '', 'g')`;
   const scaling = `CASE WHEN contains(${text}, '%') THEN 'e-2' ELSE '' END`;
+  const narrowed = `translate(${text}, '０１２３４５６７８９．－', '0123456789.-')`;
 
   return `CASE ${bare}
     WHEN ${matchesSql(text, dressedPattern(notation, places))}
       AND NOT ${matchesSql(text, PHONE_OR_ADDRESS)}
-    THEN ${cast(`concat(${sign}, ${withPoint(digits)}, ${scaling})`)} END`;
+    THEN ${cast(`concat(${sign}, ${withPoint(digits)}, ${scaling})`)}
+    WHEN regexp_matches(${text}, '[０-９]')
+    THEN ${numberSql(narrowed, 'plain', places)} END`;
 }
 
 /** The decimal places and whole digits of a cell that spells a number. */
@@ -52,7 +55,7 @@ export function numberSizeSql(text: string, notation: NumberNotation) {
   const mark = markOf(notation);
   const shift = `2 * contains(${text}, '%')::INTEGER`;
   const digitsOf = (part: number) =>
-    raw`strlen(regexp_replace(split_part(${text}, '${mark}', ${part}), '\D+', '', 'g'))`;
+    `strlen(regexp_replace(split_part(replace(${text}, '．', '${mark}'), '${mark}', ${part}), '[^0-9０-９]+', '', 'g'))`;
 
   return {
     precision: raw`CASE WHEN regexp_matches(${text}, '\d[eE][-+\d]')
