@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { useWatched } from '../../hooks/useWatched';
 import { useAppNavigation } from '../../navigation/hooks';
 import { themeChosen } from '../../redux/slice/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/store';
@@ -83,8 +84,9 @@ export function SettingsScreen() {
 
 function Connections() {
   const { t } = useTranslation();
-  const { plans } = useServices();
+  const { plans, sharing } = useServices();
   const { navigate } = useAppNavigation();
+  const isSharing = useWatched(sharing.session.state).enabled;
 
   return (
     <RowGroup title={t('settings.connections')}>
@@ -100,7 +102,13 @@ function Connections() {
         tone="violet"
         label={t('settings.sharing')}
         description={t('settings.sharingHint')}
-        badge={<ProBadge feature="sharing" />}
+        badge={
+          isSharing ? (
+            <Badge tone="success" label={t('sharing.on')} />
+          ) : (
+            <ProBadge feature="sharing" />
+          )
+        }
         onPress={async () =>
           (await plans.require({ feature: 'sharing' })) && navigate('Sharing')
         }

@@ -147,6 +147,13 @@ describe('with one sheet shared', () => {
     expect(await ask('payroll')).toBe(await ask('unheard_of'));
   });
 
+  test('a number too large for JSON comes as its exact digits', async () => {
+    const sql = 'SELECT 9007199254740990 + count(*), count(*) FROM sales';
+    const answer = await approving(owner, assistant.call('run_query', { sql }));
+
+    expect(answer.rows).toEqual([['9007199254740993', 3]]);
+  });
+
   test('a peer can keep only four requests waiting', async () => {
     const ask = () => assistant.call('run_query', { sql: BY_CITY });
     const waiting = [ask(), ask(), ask(), ask()];

@@ -41,6 +41,9 @@ export class Unpaired extends UserError {
   }
 }
 
+/** The other device answered, and said no. */
+export class Refused extends UserError {}
+
 /** This device as the peer of another Longsheet. */
 export class OtherDevice {
   readonly link = new Watched<DeviceLink | null>(null);
@@ -177,5 +180,5 @@ function explain({ status, body }: HttpReply): UserError {
     return new UserError(t('sharing.connect.notLongsheet'));
   }
 
-  return status === 401 ? new Unpaired() : new UserError(refusal.error);
+  return status === 401 ? new Unpaired() : new Refused(refusal.error);
 }

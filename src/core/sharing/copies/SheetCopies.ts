@@ -50,24 +50,22 @@ export class SheetCopies {
 
   /** Each slice is read only when the peer has taken the one before. */
   readonly send = async (exchange: PeerExchange): Promise<void> => {
-    const { access, handouts, ports } = this.deps;
+    const { handouts, ports } = this.deps;
     const { connection, headers, peer } = exchange;
     const id = idIn(exchange);
 
-    const handout = handouts.get(peer, id);
-    const size = await this.sizeOf(handout.parquetPath);
+    const { parquetPath } = handouts.get(peer, id);
+    const size = await this.sizeOf(parquetPath);
     const start = resumePoint(headers, size);
 
     await connection.writeHead(fileHead(id, start, size));
 
-    for (
-      let at = start;
-      at < size && access.allows(handout);
-      at += SLICE_BYTES
-    ) {
-      await connection.write(
-        await ports.files.readBytes(handout.parquetPath, at, SLICE_BYTES),
-      );
+    for (let at = start; at < size; at += SLICE_BYTES) {
+      const slice = await ports.files.readBytes(parquetPath, at, SLICE_BYTES);
+
+      // This keeps the copy from expiring, and throws once it is withdrawn.
+      handouts.get(peer, id);
+      await connection.write(slice);
     }
   };
 

@@ -1,5 +1,4 @@
 import { t } from '../../../i18n';
-import type { EngineValue } from '../../../ports/Engine';
 import type { Peer } from '../../../ports/records/share';
 import type { CheckedQuery } from '../../ask/query/Queries';
 import { findNamed, readableName } from '../../ask/scope/identifiers';
@@ -7,11 +6,7 @@ import type { Scope, ScopeTable } from '../../ask/scope/Scope';
 import { UserError } from '../../common/errors';
 import { NotShared, type Claim } from '../access/Access';
 import type { ServingDeps } from '../SharingDeps';
-
-export const PAGE_ROWS = 200;
-
-// Assistants cut a tool's reply off at about 25,000 tokens.
-const PAGE_CHARACTERS = 40_000;
+import { readPage } from './readPage';
 
 /** What one peer can learn of the shared sheets, in one call. */
 export class PeerQueries {
@@ -102,17 +97,16 @@ export class PeerQueries {
   }
 
   private async page(id: string, start: number) {
-    const { access, ask, handouts } = this.deps;
+    const { access, handouts } = this.deps;
     const handout = handouts.get(this.peer, id);
 
-    const result = await access.during(handout, this.signal, () =>
-      ask.queries.read(handout, { start, end: start + PAGE_ROWS }),
+    const { columns, rows } = await access.during(handout, this.signal, () =>
+      readPage(this.deps, handout, start),
     );
-    const rows = rowsThatFit(result.rows);
     const end = start + rows.length;
 
     return {
-      columns: result.columns,
+      columns,
       rows,
       totalRows: handout.rowCount,
       nextCursor: end < handout.rowCount ? `${id}-${end}` : null,
@@ -146,14 +140,4 @@ function summaryOf({ name, rowCount, columns, unionOf }: ScopeTable) {
 
 function sheetsReadBy({ tables }: CheckedQuery): string[] {
   return tables.flatMap(table => table.sheetIds);
-}
-
-/** Always one at least, since no cell is ever cut short. */
-function rowsThatFit(rows: EngineValue[][]): EngineValue[][] {
-  let length = 0;
-  const firstOver = rows.findIndex(
-    row => (length += JSON.stringify(row).length) > PAGE_CHARACTERS,
-  );
-
-  return firstOver < 0 ? rows : rows.slice(0, Math.max(firstOver, 1));
 }

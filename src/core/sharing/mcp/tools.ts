@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UserError } from '../../common/errors';
-import { PAGE_ROWS, type PeerQueries } from './PeerQueries';
+import type { PeerQueries } from './PeerQueries';
+import { PAGE_ROWS } from './readPage';
 
 // These words are for the assistant's model, so they are not translated.
 

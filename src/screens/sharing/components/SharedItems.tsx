@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Row, RowGroup } from '../../../components';
+import { useShareables } from '../useShareables';
+import { SharedPicker } from './SharedPicker';
+
+export function SharedItems() {
+  const { t } = useTranslation();
+  const [isPicking, setPicking] = useState(false);
+
+  const items = useShareables();
+  const shared = items.filter(item => item.isChosen && !item.isIncluded);
+
+  return (
+    <>
+      <RowGroup
+        title={t('sharing.shared.title')}
+        footnote={t('sharing.shared.footnote')}
+      >
+        {shared.map(({ id, look, choose }) => (
+          <Row
+            key={id}
+            {...look}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t('sharing.shared.stop', { name: look.label })}
+                onPress={() => choose(false)}
+              />
+            }
+          />
+        ))}
+        <Row
+          icon="plus"
+          tone={shared.length > 0 ? 'neutral' : 'primary'}
+          label={t('sharing.shared.choose')}
+          description={shared.length > 0 ? undefined : t('sharing.shared.none')}
+          onPress={() => setPicking(true)}
+        />
+      </RowGroup>
+
+      {isPicking && (
+        <SharedPicker items={items} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}
