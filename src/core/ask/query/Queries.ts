@@ -81,7 +81,7 @@ export class Queries {
       const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
 
       this.inTurn(async () => {
-        await this.deps.overlays.settled();
+        await this.deps.overlays.settled(signal, sheetIds);
         const parsed = await parseAsWritten(this.deps.database, sql);
         const query = await this.guarded(sheetIds, parsed);
 

@@ -11,7 +11,7 @@ export const CLAUSES = wordSet(`
 /** The `class` of an expression. */
 export const EXPRESSIONS = wordSet(`
   BETWEEN CASE CAST COLLATE COLUMN_REF COMPARISON CONJUNCTION CONSTANT FUNCTION
-  OPERATOR POSITIONAL_REFERENCE STAR SUBQUERY WINDOW`);
+  OPERATOR POSITIONAL_REFERENCE STAR SUBQUERY TYPE WINDOW`);
 
 export const AGGREGATES = wordSet(`
   any_value approx_count_distinct approx_quantile arg_max arg_min array_agg avg

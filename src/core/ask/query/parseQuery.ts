@@ -5,6 +5,7 @@ import type { Database } from '../../engine/Database';
 import { sqlText } from '../../engine/sql';
 import type { SqlNode } from './parseTree';
 import { QueryRefused } from './QueryRefused';
+import { reviveNode } from './reviveNode';
 
 export interface ParsedQuery {
   sql: string;
@@ -59,17 +60,12 @@ export async function parseAsWritten(
     `SELECT json_serialize_sql(${sqlText(sql)}, skip_null := true, skip_empty := true)::VARCHAR`,
     { lane: 'page' },
   );
-  const parsed: Serialized = JSON.parse(json, withoutCteWrappers);
+  const parsed: Serialized = JSON.parse(json, reviveNode);
 
   if (parsed.statements?.length !== 1) {
     throw new QueryRefused(whyNotOneSelect(sql, parsed));
   }
   return { sql, tree: parsed.statements[0].node };
-}
-
-/** A MATERIALIZED CTE wraps its query in a node that repeats the definition. */
-function withoutCteWrappers(_key: string, value: SqlNode | null) {
-  return value?.type === 'CTE_NODE' ? value.child : value;
 }
 
 function whyNotOneSelect(sql: string, parsed: Serialized): string {
@@ -87,6 +83,6 @@ function whyNotOneSelect(sql: string, parsed: Serialized): string {
 
 function meaningOf({ tree }: ParsedQuery): string {
   return JSON.stringify(tree, (key, value) =>
-    key === 'query_location' ? undefined : value,
+    key.startsWith('query_location') ? undefined : value,
   );
 }

@@ -50,6 +50,8 @@ export interface SqlNode {
   subquery_type?: string;
   cast_type?: { id: string };
   value?: SqlConstant;
+  /** How DuckDB 2 writes a constant. */
+  literal?: { kind: string; text?: string };
 }
 
 interface SqlConstant {

@@ -116,7 +116,7 @@ function constantPhrase(node: SqlNode): string {
 
   return node.value?.is_null
     ? t('ask.phrase.nothing')
-    : String(numberConstant(node) ?? '…');
+    : String(numberConstant(node) ?? node.literal?.text ?? '…');
 }
 
 function castPhrase(node: SqlNode): string {
