@@ -95,6 +95,7 @@ test('a folder is asked about through a custom server', async () => {
 
   await page.getByRole('radio', { name: 'Custom server' }).click();
   await page.getByLabel('Base URL').fill(`${server.url}/v1`);
+  await page.getByLabel('Key (optional)').fill('s3cret');
   await button(page, 'Test connection').click();
   await button(page, 'gemma3').click();
   await button(page, 'Save').click();
@@ -116,4 +117,9 @@ test('a folder is asked about through a custom server', async () => {
   expect(model).toBe('gemma3');
   expect(messages[1].content).toContain('Earlier query: SELECT b.region');
   expect(messages[1].content).not.toContain('34.3');
+
+  await button(page, /^Model:/).click();
+  await page.locator('input[value=s3cret]').waitFor();
+  await page.getByLabel('Base URL').fill(`${server.url}/another`);
+  await page.locator('input[value=s3cret]').waitFor({ state: 'detached' });
 });

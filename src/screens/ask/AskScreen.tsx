@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { IconButton, LockedState, Screen } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { uniqueName } from '../../core/library/names';
 import { usePlanAllows } from '../../hooks/usePlanAllows';
 import { useRouteParams } from '../../navigation/hooks';
 import { spacing } from '../../theme';
@@ -42,8 +43,11 @@ export function AskScreen() {
   }
 
   async function offerOwn(sql: string): Promise<void> {
+    const asked = turns.map(turn => turn.question);
+    const title = uniqueName(t('ask.editor.ownQuestion'), asked);
+
     await queries.check(scopeSheetIds, sql);
-    await conversation.offer(t('ask.editor.ownQuestion'), sql, null);
+    await conversation.offer(title, sql, null);
   }
 
   if (!isAllowed) {
