@@ -31,7 +31,7 @@ export class PivotTable extends ResultTable {
   }
 
   get isClosed(): boolean {
-    return this.work.isClosed;
+    return this.work.signal.aborted;
   }
 
   /** Whether some column groups were gathered under "Other". */

@@ -39,7 +39,7 @@ export class Pivots {
     work: Workspace,
     { sheetId, filters, layout }: PivotRequest,
   ): Promise<PivotInput> {
-    await this.deps.overlays.settled();
+    await this.deps.overlays.settled(work.signal, [sheetId]);
 
     const snapshot = await this.deps.sheets.snapshot(sheetId);
     const { rows, cols, measures } = planPivot(layout, snapshot.columns);

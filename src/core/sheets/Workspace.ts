@@ -11,7 +11,7 @@ export interface ScratchFile {
   rowCount: number;
 }
 
-const ROW_GROUP_SIZE = 32_768;
+const ROWS_PER_GROUP = { usual: 32_768, large: 2048 };
 
 /** The queries and scratch files of one piece of work, which end together. */
 export class Workspace {
@@ -19,6 +19,7 @@ export class Workspace {
   private readonly running = new Set<Promise<unknown>>();
   private readonly paths: string[] = [];
   private readonly unlink: () => void;
+  private rowsPerGroup = ROWS_PER_GROUP.usual;
 
   /** `signal` stops the queries. The files stay until `close`. */
   constructor(
@@ -41,8 +42,13 @@ export class Workspace {
     }
   }
 
-  get isClosed(): boolean {
-    return this.closing.signal.aborted;
+  get signal(): AbortSignal {
+    return this.closing.signal;
+  }
+
+  /** Each thread holds a whole group of a file's rows, so these get small groups. */
+  expectLargeRows(): void {
+    this.rowsPerGroup = ROWS_PER_GROUP.large;
   }
 
   async rows<Row extends EngineValue[]>(
@@ -73,7 +79,7 @@ export class Workspace {
 
     const [[rowCount]] = await this.rows<[number]>(
       `COPY (${select}) TO ${sqlText(path)} (FORMAT parquet, COMPRESSION lz4,
-        ROW_GROUP_SIZE ${ROW_GROUP_SIZE}, DICTIONARY_SIZE_LIMIT 0)`,
+        ROW_GROUP_SIZE ${this.rowsPerGroup}, DICTIONARY_SIZE_LIMIT 0)`,
       options,
     );
 

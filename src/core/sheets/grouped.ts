@@ -48,8 +48,9 @@ function groupsSql({ keys, aggregates }: Grouping, input: string): string {
     GROUP BY ${keys.join(', ') || '()'}`;
 }
 
+/** Hashed twice, or a slice's keys would all collide in the engine's own table. */
 function hashSql({ keys }: Grouping): string {
-  return `hash(${keys.join(', ') || '0'})`;
+  return `hash(hash(${keys.join(', ') || '0'}))`;
 }
 
 async function looksTooLarge(work: Workspace, grouping: Grouping) {
@@ -63,20 +64,18 @@ async function looksTooLarge(work: Workspace, grouping: Grouping) {
   return keys > MANY_KEYS;
 }
 
-/** Sorting spills well, and sorted by hash, each group lies within one slice. */
+/** Rows are sliced by the hash of their keys, so each group lies within one slice. */
 async function groupInSlices(work: Workspace, grouping: Grouping) {
-  const sorted = await work.write(`
-    SELECT *, (${hashSql(grouping)} % ${HASHES})::USMALLINT AS key_hash
-    FROM (${grouping.input}) ORDER BY key_hash`);
+  const hashed = await hashedRows(work, grouping);
 
   const paths: string[] = [];
   let width = Math.min(
     HASHES,
-    Math.ceil((HASHES * SLICE_ROWS) / sorted.rowCount),
+    Math.ceil((HASHES * SLICE_ROWS) / hashed.rowCount),
   );
 
   for (let start = 0; start < HASHES;) {
-    const slice = `FROM ${sorted.sql} WHERE key_hash BETWEEN ${start} AND ${Math.min(start + width, HASHES) - 1}`;
+    const slice = `FROM ${hashed.sql} WHERE key_hash BETWEEN ${start} AND ${Math.min(start + width, HASHES) - 1}`;
     const writing = work.write(groupsSql(grouping, slice));
     const file = await (width > 1 ? unlessOutOfMemory(writing) : writing);
 
@@ -85,10 +84,24 @@ async function groupInSlices(work: Workspace, grouping: Grouping) {
       start += width;
     } else {
       width = Math.ceil(width / 4);
+      work.expectLargeRows();
     }
   }
 
   return `FROM read_parquet(${sqlTextList(paths)})`;
+}
+
+/** With many slices, sorting once is quicker than a whole scan for each. */
+async function hashedRows(work: Workspace, grouping: Grouping) {
+  const { input, rowCount } = grouping;
+  const select = `SELECT *, (${hashSql(grouping)} % ${HASHES})::USMALLINT AS key_hash FROM (${input})`;
+
+  const sorted =
+    rowCount > MANY_ROWS
+      ? await unlessOutOfMemory(work.write(`${select} ORDER BY key_hash`))
+      : null;
+
+  return sorted ?? { sql: `(${select})`, rowCount };
 }
 
 async function unlessOutOfMemory<T>(query: Promise<T>): Promise<T | null> {

@@ -36,7 +36,7 @@ export class MatchIndex {
     matcher: Matcher,
   ) {
     this.tests = columns.map(
-      column => `(${matcher.cellSql(view.rows.columns[column])} IS TRUE)`,
+      column => `(${matcher.cellSql(view.rows.columns[column])})`,
     );
   }
 
@@ -49,7 +49,7 @@ export class MatchIndex {
 
     if (!view.order.isFileOrder) {
       // Written first, so that the engine joins knowing how few hits there are.
-      const hits = await work.write(`FROM (${this.hitsSql()}) WHERE hits > 0`);
+      const hits = await work.write(this.hitsSql());
       const placed = await view.order.placeSql(`FROM ${hits.sql}`);
       this.placedHits = (await work.write(placed)).sql;
     }
@@ -77,7 +77,7 @@ export class MatchIndex {
     const [found] = await this.work.rows<[number, number, number]>(
       `SELECT ${POSITION}, ${ROW},
         ${block.before} + sum(hits) OVER (ORDER BY ${POSITION}) AS through
-      FROM (${await this.placedHitsSql(block)}) WHERE hits > 0
+      FROM (${await this.placedHitsSql(block)})
       QUALIFY through > ${index} ORDER BY ${POSITION} LIMIT 1`,
       { signal },
     );
@@ -100,7 +100,7 @@ export class MatchIndex {
     const [[above, row]] = await this.work.rows<[number, number | null]>(
       `SELECT coalesce(sum(hits) FILTER (${POSITION} < ${position}), 0),
         any_value(${ROW}) FILTER (${POSITION} = ${position})
-      FROM (${await this.placedHitsSql(block)}) WHERE hits > 0`,
+      FROM (${await this.placedHitsSql(block)})`,
       { signal },
     );
 
@@ -124,12 +124,13 @@ export class MatchIndex {
     return columns.filter((_, at) => areHit[at]);
   }
 
-  /** Each source row, with the number of its cells that match. */
+  /** The source rows with a match, and how many of their cells match. */
   private hitsSql(rows?: RowRange): string {
-    const hits = sumSql(this.tests.map(test => `${test}::INTEGER`));
+    const hits = sumSql(this.tests.map(test => `if(${test}, 1, 0)`));
 
     return `SELECT ${ROW}, ${hits} AS hits
-      FROM (${this.view.rows.sql({ columns: this.columns, rows })})`;
+      FROM (${this.view.rows.sql({ columns: this.columns, rows })})
+      WHERE ${this.tests.join(' OR ') || 'false'}`;
   }
 
   private async placedHitsSql(block?: RowRange): Promise<string> {
