@@ -1,49 +1,80 @@
-import SQLite, { type SQLiteDatabase } from 'react-native-sqlite-storage';
+import SQLite, {
+  type SQLiteDatabase,
+  type Transaction,
+} from 'react-native-sqlite-storage';
 import pLimit from 'p-limit';
-import type { SqlDriver } from './store/SqlDriver';
+import type { SqlDriver, SqlRow, Statement } from './store/SqlDriver';
 
-SQLite.enablePromise(true);
+type Work<T> = (
+  database: SQLiteDatabase,
+  resolve: (result: T) => void,
+  reject: (error: unknown) => void,
+) => void;
 
+/** Uses the library's callbacks: its promises resolve before the work is done. */
 export function openPhoneSqlDriver(name: string): SqlDriver {
   // The library refuses to close while a transaction is running.
   const inTurn = pLimit(1);
   let opened: SQLiteDatabase | undefined;
 
-  function withDatabase<T>(
-    work: (database: SQLiteDatabase) => Promise<T>,
-  ): Promise<T> {
-    return inTurn(async () => work((opened ??= await open(name))));
+  function withDatabase<T>(work: Work<T>): Promise<T> {
+    return inTurn(async () => {
+      const database = (opened ??= await open(name));
+      return new Promise<T>((resolve, reject) =>
+        work(database, resolve, reject),
+      );
+    });
   }
 
   return {
     select: ({ sql, params }) =>
-      withDatabase(async database => {
-        const [result] = await database.executeSql(sql, params);
-        return result.rows.raw();
+      withDatabase((database, resolve, reject) => {
+        let rows: SqlRow[] = [];
+        const read = (transaction: Transaction) =>
+          transaction.executeSql(sql, params, (_, result) => {
+            rows = result.rows.raw();
+          });
+
+        database.transaction(read, reject, () => resolve(rows));
       }),
 
     batch: statements =>
-      withDatabase(async database => {
-        await database.transaction(transaction => {
-          // A statement that fails rolls back and rejects the whole transaction.
-          statements.forEach(({ sql, params }) =>
-            transaction.executeSql(sql, params),
-          );
-        });
-      }),
+      withDatabase((database, resolve, reject) =>
+        database.transaction(
+          transaction => runFrom(0, statements, transaction),
+          reject,
+          () => resolve(),
+        ),
+      ),
 
     close: () =>
-      withDatabase(async database => {
+      withDatabase((database, resolve, reject) => {
         opened = undefined;
-        await database.close();
+        database.close(resolve, reject);
       }),
   };
 }
 
-// The library's own promise resolves before the file is open, even if it fails.
 function open(name: string): Promise<SQLiteDatabase> {
   return new Promise((resolve, reject) => {
     // On iOS, "default" is a folder that is kept out of backups.
     SQLite.openDatabase({ name, location: 'default' }, resolve, reject);
   });
+}
+
+/**
+ * One at a time, since the library runs a queued batch on past a failure. A
+ * full disk ends the transaction, and the rest would then commit on its own.
+ */
+function runFrom(
+  index: number,
+  statements: Statement[],
+  transaction: Transaction,
+): void {
+  if (index < statements.length) {
+    const { sql, params } = statements[index];
+    transaction.executeSql(sql, params, () =>
+      runFrom(index + 1, statements, transaction),
+    );
+  }
 }
