@@ -2,21 +2,15 @@
 const { rmSync } = require('node:fs');
 const { join } = require('node:path');
 const { build } = require('esbuild');
+const options = require('./bundleOptions.json');
 
+const entryPoints = [join(__dirname, 'main.ts')];
 const outfile = join(
   __dirname,
   `../../node_modules/.cache/headless/${process.pid}.js`,
 );
 
-build({
-  entryPoints: [join(__dirname, 'main.ts')],
-  bundle: true,
-  platform: 'node',
-  mainFields: ['module', 'main'],
-  external: ['@duckdb/*', 'libsql'],
-  logLevel: 'error',
-  outfile,
-}).then(() => {
+build({ ...options, entryPoints, outfile }).then(() => {
   require(outfile);
   rmSync(outfile);
 });

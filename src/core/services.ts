@@ -89,7 +89,7 @@ async function openFoundation(ports: Ports): Promise<Foundation> {
   const library = new Library(store, files, paths);
   await library.load();
 
-  const database = await Database.open(engine, {
+  const database = await Database.openWithChunksApart(engine, {
     threads: device.cores,
     memoryMB: ENGINE_MEMORY_MB,
     spillFolder: paths.newScratch(),
