@@ -24,12 +24,7 @@ export function roundedText(value: number, column: Column): string {
       ? SMALL_NUMBER_DIGITS
       : Math.max(MIN_DECIMALS, scaleOf(column));
 
-  if (value !== 0 && Math.abs(value) < 1) {
-    const digits = Math.max(SMALL_NUMBER_DIGITS, decimals);
-    return String(Number(value.toPrecision(digits)));
-  }
-
-  return groupDigits(value.toFixed(decimals));
+  return withDecimals(value, decimals);
 }
 
 export function timeText(time: number, { sqlType }: Column): string {
@@ -39,11 +34,17 @@ export function timeText(time: number, { sqlType }: Column): string {
 
 /** A figure of unknown origin, without needless decimals. */
 export function readableNumber(value: number): string {
-  if (Number.isInteger(value)) {
-    return groupDigits(String(value));
-  }
+  return withDecimals(value, Number.isInteger(value) ? 0 : MIN_DECIMALS);
+}
 
-  return Math.abs(value) < 1
-    ? String(Number(value.toPrecision(SMALL_NUMBER_DIGITS)))
-    : groupDigits(value.toFixed(MIN_DECIMALS));
+/** A number below one gets more places, where it would otherwise lose its digits. */
+function withDecimals(value: number, decimals: number): string {
+  const fixed = value.toFixed(decimals);
+  const precise = Number(
+    value.toPrecision(Math.max(SMALL_NUMBER_DIGITS, decimals)),
+  );
+
+  return Math.abs(value) < 1 && Number(fixed) !== precise
+    ? String(precise)
+    : groupDigits(fixed);
 }

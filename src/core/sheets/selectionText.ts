@@ -3,7 +3,7 @@ import { UserError } from '../common/errors';
 import { formatCount } from '../common/format';
 import type { CellRange, Table } from './Table';
 
-export const MAX_COPIED_CELLS = 100_000;
+const MAX_COPIED_CELLS = 100_000;
 
 /** A range as tab-separated text, the form that spreadsheets paste. */
 export async function selectionText(

@@ -6,7 +6,7 @@ import type { Rows, SheetSnapshot } from './SheetSnapshot';
 import { filteredSql } from './viewSql';
 import type { Workspace } from './Workspace';
 
-export const MAX_LISTED_VALUES = 1000;
+const MAX_LISTED_VALUES = 1000;
 
 export interface ValueListRequest {
   column: number;
