@@ -15,14 +15,14 @@ import type { History } from './History';
 import { FIRST_FORMULA_COL } from './Layout';
 import type { Overlays } from './Overlays';
 
-export interface ColumnDraft {
+interface ColumnDraft {
   /** Set to change a column that exists. */
   col?: number;
   name: string;
   formula: string;
 }
 
-export interface SampleResult {
+interface SampleResult {
   row: number;
   text: string;
   typed: CellValue;

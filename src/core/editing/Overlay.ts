@@ -109,6 +109,15 @@ export function layOver(
   };
 }
 
+/** From the first row of the first to the end of the last. */
+export function rowsOfPieces(pieces: Piece[]): { start: number; end: number } {
+  const last = pieces[pieces.length - 1].chunk;
+  return {
+    start: pieces[0].chunk.firstRow,
+    end: last.firstRow + last.rowCount,
+  };
+}
+
 /** The edits that are not in the piece's file yet. */
 export function looseEdits({ copy, edits }: Piece): CellEdit[] {
   return copy ? edits.filter(edit => edit.revision > copy.revision) : edits;

@@ -4,7 +4,7 @@ import { EditStore, type EditDeps } from './EditStore';
 import type { Overlay } from './Overlay';
 import { Recalculator } from './recalculation/Recalculator';
 
-export type { MarginCell, Overlay } from './Overlay';
+export type { Overlay } from './Overlay';
 
 /** Lays edits and formula columns over stored sheets, and keeps formulas current. */
 export class Overlays {

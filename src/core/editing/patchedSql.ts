@@ -18,7 +18,7 @@ export interface Patch {
   value: string | null;
 }
 
-export interface PatchedColumn {
+interface PatchedColumn {
   column: Column;
   /** The column's index in `rowsSql`. */
   storedAs: number;

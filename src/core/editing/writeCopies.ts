@@ -6,7 +6,12 @@ import { chunkCopy } from '../storage/chunkFiles';
 import { FLAG, LINE, spellingOf, valueOf } from '../storage/rowColumns';
 import { newEditFileName } from './editFiles';
 import type { EditDeps } from './EditStore';
-import { storedIndex, type OverlaidSheet, type Piece } from './Overlay';
+import {
+  rowsOfPieces,
+  storedIndex,
+  type OverlaidSheet,
+  type Piece,
+} from './Overlay';
 import { latestRevision, placeKey } from './SheetEdits';
 
 /** A column that is computed while the copies are written. */
@@ -87,8 +92,7 @@ function rowsOf(
   piece: Piece,
   computed?: ComputedColumn,
 ): string {
-  const { firstRow, rowCount } = piece.chunk;
-  const rows = `(${sheet.sql({ rows: { start: firstRow, end: firstRow + rowCount } })})`;
+  const rows = `(${sheet.sql({ rows: rowsOfPieces([piece]) })})`;
 
   return computed
     ? `${rows} POSITIONAL JOIN (${computed.cellsSql(piece)})`

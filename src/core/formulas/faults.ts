@@ -2,7 +2,7 @@ import { t } from '../../i18n';
 import type { CellValue, ErrorCode } from '../../ports/records/edit';
 import { UserError } from '../common/errors';
 
-export type ErrorValue = Extract<CellValue, { kind: 'error' }>;
+type ErrorValue = Extract<CellValue, { kind: 'error' }>;
 
 export const ERROR_CODES: readonly ErrorCode[] = [
   '#DIV/0!',

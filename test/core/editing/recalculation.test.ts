@@ -1,3 +1,4 @@
+import { guardedRows } from '../../../dev/headless/sql';
 import { numbersAbove } from '../../../src/core/formulas/writing/autoSum';
 import { Workspace } from '../../../src/core/sheets/Workspace';
 import { openCore } from '../../support/core';
@@ -184,6 +185,19 @@ describe('formula columns', () => {
     await sheet.set('B2', '0.0001');
     expect(await sheet.values('E')).toEqual([59.97, 0.025, 1, 14.5]);
     expect(await sheet.values('F')).toEqual([0.79, 0, 0.01, 0.19]);
+  });
+
+  test('answer questions, with edits and without margin cells', async () => {
+    const sheet = await openSheet(services, ORDERS, 'asked');
+    await sheet.addColumn('=B1*C1', 'total');
+    await sheet.set('E5', '=SUM(E:E)');
+    await sheet.set('A2', 'Table');
+    await sheet.set('B2', '2');
+
+    const sql = "SELECT sum(total) FROM asked WHERE item <> 'Desk'";
+    expect((await guardedRows(services, [sheet.id], sql)).rows).toEqual([
+      [575.47],
+    ]);
   });
 
   test('can be changed, removed and brought back', async () => {

@@ -11,7 +11,7 @@ import { fillColumn } from './fillColumn';
 import type { Dependent, Inputs, RecalculationDeps } from './Inputs';
 import { tidyCopies } from './tidyCopies';
 
-export interface PassOptions {
+interface PassOptions {
   signal: AbortSignal;
   /** Null when the fill has ended. */
   onFill(column: FormulaColumn, progress: number | null): void;

@@ -6,7 +6,7 @@ import { Watched } from '../../common/Watched';
 import { dataStamp, Inputs, type RecalculationDeps } from './Inputs';
 import { Pass } from './Pass';
 
-export interface RecalculationState {
+interface RecalculationState {
   /** `progress` runs from 0 to 1. */
   filling: { column: FormulaColumn; progress: number } | null;
   /** By sheet: why its formulas are out of date, until a pass gets through. */

@@ -2,17 +2,10 @@ import pLimit from 'p-limit';
 import type { FormulaColumn, ResultCensus } from '../../../ports/records/edit';
 import type { Operand } from '../../formulas/Operand';
 import { Scope } from '../../formulas/sql/Scope';
-import {
-  codeOf,
-  finite,
-  slotOf,
-  tabulate,
-  type Value,
-} from '../../formulas/sql/Value';
 import type { Workspace } from '../../sheets/Workspace';
-import { ROW } from '../../storage/rowColumns';
 import { columnFor, type OverlaidSheet, type Piece } from '../Overlay';
 import { writeCopies, type ComputedColumn } from '../writeCopies';
+import { computeResults, type Results } from './computeResults';
 import type { RecalculationDeps } from './Inputs';
 import { censusSql, resultType, storedResult } from './resultType';
 
@@ -25,12 +18,7 @@ interface Fill {
   onProgress(fraction: number): void;
 }
 
-/** A formula's values in a scratch file. */
-interface Results {
-  value: Value;
-  /** Selects what `value` names, for a piece's rows in order. */
-  of(piece: Piece): string;
-}
+const COMPUTING_SHARE = 0.3;
 
 /** Computes the values, judges their type, writes them, then swaps all the copies in at once. */
 export async function fillColumn(
@@ -39,7 +27,9 @@ export async function fillColumn(
   { sheet, column, formula, stamps, onProgress }: Fill,
 ): Promise<void> {
   const pieces = [...stamps.keys()];
-  const results = await computeResults(work, sheet, pieces, formula);
+  const results = await computeResults(work, sheet, pieces, formula, fraction =>
+    onProgress(fraction * COMPUTING_SHARE),
+  );
 
   const inTurn = pLimit(deps.ports.device.cores);
   const censuses = await Promise.all(
@@ -53,7 +43,10 @@ export async function fillColumn(
   let written = 0;
   const copies = await writeCopies(deps, work, sheet, pieces, {
     computed: computedColumn(sheet, typed, results),
-    onWritten: () => onProgress(++written / pieces.length),
+    onWritten: () =>
+      onProgress(
+        COMPUTING_SHARE + (++written / pieces.length) * (1 - COMPUTING_SHARE),
+      ),
   });
 
   await deps.store.commit(column.sheetId, (_, revision) => ({
@@ -65,41 +58,6 @@ export async function fillColumn(
       return { ...copy, fills: { ...copy.fills, [column.col]: fill } };
     }),
   }));
-}
-
-/** One narrow query for all the pieces, so that a long lookup table is joined once. */
-async function computeResults(
-  work: Workspace,
-  sheet: OverlaidSheet,
-  pieces: Piece[],
-  formula: Operand,
-): Promise<Results> {
-  const start = pieces[0]?.chunk.firstRow ?? 0;
-  const end = Math.max(
-    0,
-    ...pieces.map(({ chunk }) => chunk.firstRow + chunk.rowCount),
-  );
-
-  const scope = new Scope(sheet.sql({ rows: { start, end } }));
-  const computed = finite(formula.read(scope, 0), scope);
-  const { written } = computed;
-  const { columns, readBack } = tabulate(
-    written
-      ? { written }
-      : { ...computed, error: codeOf(slotOf(computed, 'error')) },
-  );
-
-  let file = await work.write(scope.select([ROW, ...columns].join(', ')));
-  if (!scope.keepsOrder) {
-    // In one query, the joins and the sort would compete for memory.
-    file = await work.write(`SELECT * FROM ${file.sql} ORDER BY ${ROW}`);
-  }
-
-  return {
-    value: readBack(name => name),
-    of: ({ chunk: { firstRow, rowCount } }) =>
-      `SELECT * FROM ${file.sql} WHERE ${ROW} >= ${firstRow} AND ${ROW} < ${firstRow + rowCount}`,
-  };
 }
 
 async function takeCensus(work: Workspace, results: Results, piece: Piece) {

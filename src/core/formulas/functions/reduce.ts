@@ -21,7 +21,7 @@ export type Reducer = (
 ) => Outcome;
 
 /** A query of `item`, `problem` and `place`, one row for each value of the arguments. */
-export interface Items {
+interface Items {
   sql: string;
   /** Whether `item` is a whole number or decimal, which add up without rounding. */
   isExact: boolean;

@@ -51,8 +51,13 @@ async function typedOperand(
   calculation: Calculation,
   written: Sought,
 ): Promise<Sought> {
-  if (!/\d|true|false/i.test(`${written.value}`)) {
+  // The commonest two cases need no query.
+  const text = String(written.value);
+  if (!/\d|true|false/i.test(text)) {
     return written;
+  }
+  if (String(Number(text)) === text) {
+    return { kind: 'number', value: Number(text) };
   }
 
   const { known } = await calculation.map(

@@ -31,7 +31,7 @@ export interface Value {
 /** A condition under which a function gives an error. */
 export type Check = [condition: string, cause: Fault];
 
-export const SLOT_TYPES = {
+const SLOT_TYPES = {
   number: 'DOUBLE',
   text: 'VARCHAR',
   bool: 'BOOLEAN',

@@ -15,7 +15,7 @@ export function serialOf(moment: string): string {
 }
 
 /** The DATE for a whole serial in range. */
-export function dateOf(serial: string): string {
+function dateOf(serial: string): string {
   return `(${EPOCH} + (${serial} + (${serial} < 60)::INTEGER)::INTEGER)`;
 }
 

@@ -18,7 +18,7 @@ export const AUTO_FUNCTIONS = [
   'MAX',
 ] as const;
 
-export type AutoFunction = (typeof AUTO_FUNCTIONS)[number];
+type AutoFunction = (typeof AUTO_FUNCTIONS)[number];
 
 /** Positions in the view. */
 export interface NumberRun {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Stack, Text, Touchable } from '../../../components';
 import type { CellPosition } from '../../../components/grid/types';
 import { formatAddress } from '../../../core/editing/address';
+import { isErrorCode } from '../../../core/formulas/faults';
 import { useQuery } from '../../../hooks/useQuery';
 import { useWatched } from '../../../hooks/useWatched';
 import { makeStyles } from '../../../theme';
@@ -34,7 +35,8 @@ export function CellBar({ cell, trailing, onEdit, onPutBack }: CellBarProps) {
     0,
     MAX_SHOWN_LENGTH,
   );
-  const result = contents?.formula && contents.text;
+  const result =
+    contents?.formula && !isErrorCode(contents.text) && contents.text;
   const isImported = cell.row < rowCount && cell.column < sheet.columns.length;
 
   return (
