@@ -12,7 +12,7 @@ function openCache() {
     columns: new Array(2000),
     page: (range, signal) =>
       new Promise<never>((resolve, reject) => {
-        signal.addEventListener('abort', reject);
+        signal?.addEventListener('abort', reject);
         requests.push({ range, signal, resolve, reject });
       }),
   };

@@ -1,8 +1,8 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../../theme';
 import type { DrawnWindow } from '../layout/drawnWindow';
-import { clamp, sequence } from '../layout/numbers';
+import { clamp } from '../layout/numbers';
 import { boundsOf, type Bounds } from '../layout/selection';
 import type { Selection } from '../types';
 import { DrawnContext } from './DrawnProvider';
@@ -45,47 +45,23 @@ export function Outlines({
             ]}
           />
         ))}
-      {bounds && (
-        <View
-          style={[
-            styles.outline,
-            styles.selection,
-            isRange && styles.range,
-            boxWithin(drawn, bounds, paint),
-          ]}
-        >
-          {hasHandles && <View style={[styles.handle, styles.firstHandle]} />}
-          {hasHandles && <View style={[styles.handle, styles.lastHandle]} />}
-        </View>
-      )}
+      {bounds &&
+        bounds.bottom >= drawn.firstRow &&
+        bounds.top < drawn.endRow && (
+          <View
+            style={[
+              styles.outline,
+              styles.selection,
+              isRange && styles.range,
+              boxWithin(drawn, bounds, paint),
+            ]}
+          >
+            {hasHandles && <View style={[styles.handle, styles.firstHandle]} />}
+            {hasHandles && <View style={[styles.handle, styles.lastHandle]} />}
+          </View>
+        )}
     </>
   );
-}
-
-/** One line down each column serves all of its rows. */
-export function ColumnLines({
-  paint,
-  isPinned,
-}: {
-  paint: Paint;
-  isPinned?: boolean;
-}) {
-  const { drawn } = useContext(DrawnContext);
-  const styles = useStyles();
-  const edges = isPinned
-    ? sequence(0, paint.frozenCount + 1)
-    : sequence(drawn.firstPlace + 1, drawn.endPlace + 1);
-
-  return edges.map(edge => (
-    <View
-      key={edge}
-      style={[
-        styles.line,
-        edge > 0 && edge === paint.frozenCount && styles.frozenEdge,
-        { left: paint.edges[edge] },
-      ]}
-    />
-  ));
 }
 
 /** A box of millions of rows is cut to those drawn, with its cut ends unseen. */
@@ -108,7 +84,7 @@ function boxWithin(
   };
 }
 
-const useStyles = makeStyles(({ colors, grid, radii }) => ({
+const useStyles = makeStyles(({ grid, radii }) => ({
   outline: { position: 'absolute', borderWidth: BORDER, pointerEvents: 'none' },
   selection: {
     borderColor: grid.selectionBorder,
@@ -126,13 +102,4 @@ const useStyles = makeStyles(({ colors, grid, radii }) => ({
   },
   firstHandle: { top: 0, left: 0 },
   lastHandle: { right: 0, bottom: 0 },
-  line: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: StyleSheet.hairlineWidth,
-    marginLeft: -StyleSheet.hairlineWidth,
-    backgroundColor: grid.line,
-  },
-  frozenEdge: { backgroundColor: colors.outline },
 }));

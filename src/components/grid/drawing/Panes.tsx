@@ -5,10 +5,11 @@ import { makeStyles } from '../../../theme';
 import type { Controls } from '../input/Controls';
 import type { Bounds } from '../layout/selection';
 import { CLIPPED, SLIDING } from './browserOnly';
+import { ColumnLines } from './ColumnLines';
 import { DrawnProvider, useRowShift } from './DrawnProvider';
 import { FocusTarget } from './FocusTarget';
 import { PinnedHeaders, ScrolledHeaders } from './Headers';
-import { ColumnLines, Outlines } from './Outlines';
+import { Outlines } from './Outlines';
 import type { Paint } from './Paint';
 import { PinnedRow, Rows, ScrolledRow } from './Rows';
 
