@@ -13,7 +13,7 @@ import { readingFor } from './readings';
  * A column takes the first of these that reads all of its cells. Notations are
  * only ever ruled out, so the order in which cells are met does not matter.
  */
-export const NOTATIONS: readonly Notation[] = [
+const NOTATIONS: readonly Notation[] = [
   'bool',
   'plain',
   'point',
