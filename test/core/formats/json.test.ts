@@ -70,6 +70,19 @@ test('keeps apart keys that differ only in case or in their dots', async () => {
   expect(rows).toEqual([[1, 2, 3, 4, 5, 6]]);
 });
 
+test('keeps objects as text past twelve levels', async () => {
+  const nested = (levels, inner) =>
+    '{"a":'.repeat(levels) + inner + '}'.repeat(levels);
+  const { names, rows } = await open(
+    `[${nested(14, 1)},${nested(13, 2)}]`,
+    'a.json',
+    1,
+  );
+
+  expect(names).toEqual([`${'a.'.repeat(11)}a`]);
+  expect(rows.flat()).toEqual([nested(2, 1), nested(1, 2)]);
+});
+
 test('keeps long integers exact', async () => {
   const ids = ['9007199254740993', '-123456789012345678901234567890'];
   const { rows } = await open(

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { CutTable } from '../../../ports/ByteMover';
 import { t } from '../../../i18n';
 import { rawMessage } from '../../common/errors';
@@ -18,6 +19,9 @@ import { Shape } from './Shape';
 const NEW_KEY = 'A record has a new key';
 const SURPRISE = new RegExp(`${NEW_KEY}|Malformed JSON|Maximum line size`);
 
+/** Past this many columns, there is memory to take apart only one piece at a time. */
+const MANY_COLUMNS = 400;
+
 type JsonPiece = Piece<JsonSegment>;
 
 /**
@@ -29,6 +33,7 @@ export class JsonRules implements SegmentRules<JsonSegment> {
   lastState = 0;
 
   private readonly shape = new Shape();
+  private readonly inTurn = pLimit(1);
   /** Settles once no piece begun so far can add a key. */
   private keysSettled: Promise<unknown> = Promise.resolve();
 
@@ -43,7 +48,17 @@ export class JsonRules implements SegmentRules<JsonSegment> {
     return checkStructure(piece, this.tools);
   }
 
-  async convert([piece]: JsonPiece[], write: WriteCells): Promise<void> {
+  convert([piece]: JsonPiece[], write: WriteCells): Promise<void> {
+    const work = () => this.convertPiece(piece, write);
+    return this.shape.columns.length > MANY_COLUMNS
+      ? this.inTurn(work)
+      : work();
+  }
+
+  private async convertPiece(
+    piece: JsonPiece,
+    write: WriteCells,
+  ): Promise<void> {
     const earlier = this.keysSettled;
 
     // Keys are learnt in file order, which is the order of the columns.

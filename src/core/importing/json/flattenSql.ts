@@ -11,45 +11,45 @@ interface Flattened {
   isCovered: string;
 }
 
+/** What one part of a record adds to each level of the query. */
+interface Part {
+  objects: string[];
+  lists: string[];
+  cells: string[];
+  /** That no key is new, and that none holds a value or an object for the first time. */
+  checks: string[];
+}
+
 const POINTER_ESCAPES = [
   ['~', '~0'],
   ['/', '~1'],
 ];
 
-const keysOf = ({ id }: Field) => `k${id}`;
-const itemsOf = ({ id }: Field) => `i${id}`;
-const placesOf = ({ id }: Field) => `p${id}`;
 const cellOf = ({ id }: Field) => `c${id}`;
-
-/** A field's JSON text, where it holds an object. */
-const objectOf = ({ id }: Field) => (id === 0 ? 'record' : `o${id}`);
+const textListSql = (texts: string[]) => `${sqlTextList(texts)}::VARCHAR[]`;
 
 /**
- * Takes apart the JSON objects in the `record` column of `records`, a level at
- * a time. The work is done for whole objects, since each expression for a column
- * costs memory. Of a repeated key the first counts, unless `lastCounts`.
+ * Takes apart the JSON objects in the `record` column of `records`. The work is
+ * done on lists, since each expression for a single column costs memory. Of a
+ * record's repeated key the first counts, unless `lastCounts`.
  */
 export function flattenSql(
   records: string,
   shape: Shape,
   lastCounts: boolean,
 ): Flattened {
-  const objects: Field[] = [];
-  const layers: string[][] = [];
+  const members = [...shape.root.members.values()];
+  const parts = members.map((field, at) =>
+    memberPart(field, `items[places[${at + 1}]]`),
+  );
 
-  for (
-    let level = [shape.root];
-    level.length > 0;
-    level = level.flatMap(innerObjects)
-  ) {
-    objects.push(...level);
-    layers.push(
-      level.map(object => entriesSql(object, lastCounts)),
-      level.map(placesSql),
-      level.flatMap(innerObjectsSql),
-    );
-  }
-  layers.push(objects.flatMap(cellsSql));
+  const layers = [
+    entriesSql(lastCounts),
+    [placesSql([...shape.root.members.keys()])],
+    parts.flatMap(part => part.objects),
+    parts.flatMap(part => part.lists),
+    parts.flatMap(part => part.cells),
+  ];
 
   return {
     from: layers.reduce(
@@ -57,7 +57,10 @@ export function flattenSql(
       `(${records})`,
     ),
     columns: shape.columns.map(columnOf),
-    isCovered: objects.flatMap(checksSql).join(' AND '),
+    isCovered: [
+      ...recordChecksSql(members),
+      ...parts.flatMap(part => part.checks),
+    ].join(' AND '),
   };
 }
 
@@ -79,92 +82,138 @@ export function sightingsSql(records: string): string {
     GROUP BY path ORDER BY min(place) LIMIT ${(MAX_COLUMNS + 1) * FLATTENED_LEVELS}`;
 }
 
-/** Each known member, with an expression for what it holds, as text. */
-function membersOf(object: Field) {
-  return [...object.members].map(([key, field], at) => ({
-    key,
-    field,
-    content: `${itemsOf(object)}[${placesOf(object)}[${at + 1}]]`,
-  }));
+/** One parse gives a flat record's keys and its values. */
+function entriesSql(lastCounts: boolean): string[] {
+  const map = `json_transform(record, '"MAP(VARCHAR, VARCHAR)"')`;
+  const ordered = (list: string) =>
+    lastCounts ? `list_reverse(${list})` : list;
+
+  return [
+    `${ordered(`map_keys(${map})`)} AS keys`,
+    `${ordered(`map_values(${map})`)} AS items`,
+  ];
+}
+
+/** Where each known key is. Keys nearly always come in the same order, which saves the search. */
+function placesSql(known: string[]): string {
+  return `CASE WHEN keys = ${textListSql(known)} THEN [${known.map((_, at) => at + 1)}]
+    ELSE list_transform(${textListSql(known)}, lambda known: list_position(keys, known))
+    END AS places`;
+}
+
+function recordChecksSql(members: Field[]): string[] {
+  const objectKeys = members.filter(isObject).map(({ path }) => path[0]);
+  const isNewObject = `CASE
+    WHEN starts_with(item, '{"') AND NOT list_contains(${textListSql(objectKeys)}, keys[place])
+    THEN ${holdsObjectSql('keys[place]', 'item')} END`;
+
+  return [
+    'len(keys) = list_count(places)',
+    `CASE WHEN record LIKE '%{%{%'
+      THEN len(list_filter(items, lambda item, place: ${isNewObject})) = 0 ELSE true END`,
+  ];
+}
+
+/** `content` is what the record holds under the member's key, as text. */
+function memberPart(member: Field, content: string): Part {
+  const cell = cellOf(member);
+  if (!isObject(member)) {
+    return {
+      objects: [],
+      lists: [],
+      cells: [`${content} AS ${cell}`],
+      checks: [],
+    };
+  }
+
+  const object = `o${member.id}`;
+  const { lists, cells, checks } = innerPart(member, object);
+  const holdsObject = holdsObjectSql(sqlText(member.path[0]), content);
+
+  // An empty object has no members to show, so it is shown as it stands.
+  const own = `CASE WHEN coalesce(${object}, '{}') = '{}' THEN ${content} END AS ${cell}`;
+
+  return {
+    objects: [`CASE WHEN ${holdsObject} THEN ${content} END AS ${object}`],
+    lists,
+    cells: [own, ...cells],
+    checks: [
+      ...checks,
+      `(${member.isColumn} OR ${object} IS NOT NULL OR ${cell} IS NULL)`,
+    ],
+  };
+}
+
+/** Everything inside a member, at any depth, from its JSON in the column `object`. */
+function innerPart(member: Field, object: string): Omit<Part, 'objects'> {
+  const [keys, values] = [`k${member.id}`, `i${member.id}`];
+  const fields = withDescendants(member);
+  const columns = fields.slice(1).filter(field => field.isColumn);
+
+  const objects = fields.filter(isObject);
+  const leaves = fields.filter(
+    field => !isObject(field) && field.path.length < FLATTENED_LEVELS,
+  );
+  const pointers = sqlTextList([...objects, ...leaves].map(pointerOf));
+  const keysOf = (field: Field) => `${keys}[${objects.indexOf(field) + 1}]`;
+
+  const cellSql = (field: Field, at: number) =>
+    isObject(field)
+      ? `CASE WHEN len(${keysOf(field)}) = 0 THEN ${values}[${at + 1}] END`
+      : `${values}[${at + 1}]`;
+
+  const checkSql = (field: Field) => `CASE
+    WHEN len(${keysOf(field)}) > 0
+    THEN list_has_all(${textListSql([...field.members.keys()])}, ${keysOf(field)})
+    WHEN len(${keysOf(field)}) = 0 AND ${!field.isColumn}
+    THEN json_type(${object}, ${sqlText(pointerOf(field))}) IN ('NULL', 'OBJECT')
+    ELSE true END`;
+
+  return {
+    lists: [
+      `json_keys(${object}, ${pointers}) AS ${keys}`,
+      `json_extract_string(${object}, ${sqlTextList(columns.map(pointerOf))}) AS ${values}`,
+    ],
+    cells: columns.map(
+      (field, at) => `${cellSql(field, at)} AS ${cellOf(field)}`,
+    ),
+    checks: [
+      ...objects.map(checkSql),
+      `coalesce(len(flatten(${keys}[${objects.length + 1}:])), 0) = 0`,
+    ],
+  };
+}
+
+/** As text, an object looks like a string that holds one. Only then is the record asked. */
+function holdsObjectSql(key: string, content: string): string {
+  const pointer = `'/' || ${replaceAllSql(key, POINTER_ESCAPES)}`;
+
+  return `CASE WHEN starts_with(${content}, '{') THEN
+    CASE WHEN contains(record, '"{') THEN json_type(record, ${pointer}) = 'OBJECT' ELSE true END END`;
 }
 
 function isObject(field: Field): boolean {
   return field.members.size > 0;
 }
 
-function innerObjects(object: Field): Field[] {
-  return [...object.members.values()].filter(isObject);
+function withDescendants(field: Field): Field[] {
+  return [field, ...[...field.members.values()].flatMap(withDescendants)];
 }
 
-function entriesSql(object: Field, lastCounts: boolean): string {
-  const map = `json_transform(${objectOf(object)}, '"MAP(VARCHAR, VARCHAR)"')`;
-  const ordered = (list: string) =>
-    lastCounts ? `list_reverse(${list})` : list;
-
-  return `${ordered(`map_keys(${map})`)} AS ${keysOf(object)},
-    ${ordered(`map_values(${map})`)} AS ${itemsOf(object)}`;
-}
-
-/** Where each known key is. Keys nearly always come in the same order, which saves the search. */
-function placesSql(object: Field): string {
-  const known = [...object.members.keys()];
-  const list = `${sqlTextList(known)}::VARCHAR[]`;
-
-  return `CASE WHEN ${keysOf(object)} = ${list} THEN [${known.map((_, at) => at + 1)}]
-    WHEN ${keysOf(object)} IS NOT NULL
-    THEN list_transform(${list}, lambda known: list_position(${keysOf(object)}, known))
-    END AS ${placesOf(object)}`;
-}
-
-function innerObjectsSql(object: Field): string[] {
-  return membersOf(object)
-    .filter(({ field }) => isObject(field))
-    .map(
-      ({ key, field, content }) =>
-        `CASE WHEN ${holdsObjectSql(object, sqlText(key), content)} THEN ${content} END AS ${objectOf(field)}`,
+/** From the record's member that the field is in. */
+function pointerOf({ path }: Field): string {
+  const escaped = (key: string) =>
+    POINTER_ESCAPES.reduce(
+      (text, [from, to]) => text.replaceAll(from, to),
+      key,
     );
-}
 
-/** An empty object has no members to show, so it is shown as it stands. */
-function cellsSql(object: Field): string[] {
-  return membersOf(object).map(({ field, content }) =>
-    isObject(field)
-      ? `CASE WHEN ${objectOf(field)} IS NULL OR (${field.isColumn} AND ${objectOf(field)} = '{}')
-        THEN ${content} END AS ${cellOf(field)}`
-      : `${content} AS ${cellOf(field)}`,
+  return (
+    path
+      .slice(1)
+      .map(key => `/${escaped(key)}`)
+      .join('') || '$'
   );
-}
-
-/** That no key is new, and that none holds a value or an object for the first time. */
-function checksSql(object: Field): string[] {
-  const keys = keysOf(object);
-  const members = membersOf(object);
-  const objectKeys = members
-    .filter(({ field }) => isObject(field))
-    .map(({ key }) => key);
-
-  const isNewObject = `CASE WHEN starts_with(item, '{"')
-    AND NOT list_contains(${sqlTextList(objectKeys)}::VARCHAR[], ${keys}[place])
-    THEN ${holdsObjectSql(object, `${keys}[place]`, 'item')} END`;
-  const mayNest = object.path.length + 1 < FLATTENED_LEVELS;
-
-  return [
-    `len(${keys}) IS NOT DISTINCT FROM list_count(${placesOf(object)})`,
-    `CASE WHEN ${mayNest} AND ${objectOf(object)} LIKE '%{%{%'
-      THEN len(list_filter(${itemsOf(object)}, lambda item, place: ${isNewObject})) = 0 ELSE true END`,
-    ...members
-      .filter(({ field }) => !field.isColumn)
-      .map(({ field }) => `${cellOf(field)} IS NULL`),
-  ];
-}
-
-/** As text, an object looks like a string that holds one. Only then is its parent asked. */
-function holdsObjectSql(parent: Field, key: string, content: string): string {
-  const json = objectOf(parent);
-  const pointer = `'/' || ${replaceAllSql(key, POINTER_ESCAPES)}`;
-
-  return `CASE WHEN starts_with(${content}, '{') THEN
-    CASE WHEN contains(${json}, '"{') THEN json_type(${json}, ${pointer}) = 'OBJECT' ELSE true END END`;
 }
 
 function columnOf(field: Field): CellColumn {

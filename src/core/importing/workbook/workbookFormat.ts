@@ -19,6 +19,9 @@ const COMPOUND_FILE = '\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1';
 const LOCKED_STREAM = Buffer.from('EncryptedPackage', 'utf16le');
 const SEARCHED_BYTES = 1_000_000;
 
+/** Smaller than other formats' batches, since a batch's cells are all held at once. */
+const BATCH_BYTES = 4_000_000;
+
 export const workbookFormat: Format<Tab> = {
   name: 'workbook',
 
@@ -34,8 +37,14 @@ export const workbookFormat: Format<Tab> = {
     throw new UserError(t(`formats.workbook.${kind}`));
   },
 
-  open: async (tab, tools, from) =>
-    new SegmentReader([tab], rulesFor(tab, tools), tools, from),
+  async open(tab, tools, from) {
+    const reader = new SegmentReader([tab], rulesFor(tab, tools), tools, from);
+
+    return {
+      next: targetBytes => reader.next(Math.min(targetBytes, BATCH_BYTES)),
+      close: () => reader.close(),
+    };
+  },
 };
 
 function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
