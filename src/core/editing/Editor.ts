@@ -118,20 +118,6 @@ export class Editor {
     );
   }
 
-  /** For a sheet that is about to be read again, with its rows in other places. */
-  async discardAll(sheetId: string): Promise<void> {
-    const { store, recalculator } = this.deps.overlays;
-
-    await recalculator.change(sheetId, () =>
-      store.commit(sheetId, ({ cells, columns, copies }) => ({
-        removedCells: [...cells.values()],
-        removedColumns: columns.map(column => column.col),
-        removedCopies: [...copies.keys()],
-      })),
-    );
-    this.history(sheetId).clear();
-  }
-
   private async read(
     sheet: OverlaidSheet,
     cells: CellInput[],

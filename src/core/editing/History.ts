@@ -40,12 +40,6 @@ export class History {
     return step;
   }
 
-  clear(): void {
-    this.steps.undo = [];
-    this.steps.redo = [];
-    this.announce();
-  }
-
   private announce(): void {
     const { undo, redo } = this.steps;
     this.state.set({ canUndo: undo.length > 0, canRedo: redo.length > 0 });

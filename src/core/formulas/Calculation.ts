@@ -93,6 +93,13 @@ export class Calculation {
       fail('manyValues');
     }
 
+    const given =
+      operand.known && 'value' in operand.known ? operand.known.value : null;
+    const isFraction = typeof given === 'number' && !Number.isInteger(given);
+    if (typeof given === typeof fallback && !isFraction) {
+      return given as T;
+    }
+
     const scope = Scope.ofHeight(1);
     const { sql, error } = coercion(operand.read(scope, 0), scope);
     const [[value, problem]] = await this.rows<[T, string | null]>(

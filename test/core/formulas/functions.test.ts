@@ -135,6 +135,7 @@ test.each([
   ['=IF(A1=Desk,1,0)', '#NAME?', /“Desk”/],
   ['=VLOOKUP("x",A:B,2,0)', '#N/A', /not found/],
   ['=INDEX(A:B,1,3)', '#REF!', /outside the range/],
+  ['=missing!A1', '#REF!', /not in this folder/],
   ['=C3+1', '#VALUE!', /number is needed/],
   ['=B:B*2', '#VALUE!', /many values/],
   ['=SQRT(B3)', '#NUM!', /outside the range/],
@@ -166,7 +167,6 @@ test.each([
   ['=1+', /incomplete/],
   ['=SUM(B1;B2)', /commas, not semicolons/],
   ['=ROUND(1)', /ROUND\(number, digits\)/],
-  ['=missing!A1', /no sheet named “missing”/],
   [`=${'1+'.repeat(5000)}1`, /at most 8,192/],
 ])(
   'a formula that cannot be read is refused (%#)',

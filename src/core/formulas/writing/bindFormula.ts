@@ -29,6 +29,8 @@ export interface Writing {
 
 type Deps = Foundation & { overlays: { store: EditStore } };
 
+const NOWHERE: Reference = { sheetId: '', cols: [0, 0], rows: { kind: 'all' } };
+
 /** Fixes which cells each reference means, so that no later sort or filter changes it. */
 export async function bindFormula(
   deps: Deps,
@@ -50,6 +52,11 @@ export async function bindFormula(
       each.sheetName === null
         ? home
         : await sheetNamed(deps, home, each.sheetName);
+    if (!sheet) {
+      references.push(NOWHERE);
+      continue;
+    }
+
     const { layout } = sheet;
     const [left, right] =
       each.cols.length > 0 ? extent(each.cols) : [0, layout.columnCount - 1];
@@ -101,11 +108,10 @@ function sheetNamed(
   if (namesakes.some(sheet => sheet.id === home.sheet.id)) {
     return home;
   }
-  if (namesakes.length !== 1) {
-    const problem = namesakes.length === 0 ? 'noSuchSheet' : 'twoSheets';
-    throw new UserError(t(`formulas.${problem}`, { name }));
+  if (namesakes.length > 1) {
+    throw new UserError(t('formulas.twoSheets', { name }));
   }
-  return overlays.store.open(namesakes[0].id);
+  return namesakes.length > 0 ? overlays.store.open(namesakes[0].id) : null;
 }
 
 function inFileOrder(

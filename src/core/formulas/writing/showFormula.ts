@@ -58,7 +58,7 @@ async function showReference(
   const sheet = await viewer.openSheet(reference.sheetId);
   const span = sheet && columnSpan(reference, sheet.layout);
   if (!sheet || !span) {
-    return '#REF!';
+    return sheet ? '#REF!' : writeReference(written);
   }
 
   const inView =

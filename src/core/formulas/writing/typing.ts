@@ -45,6 +45,17 @@ export function typingAtEnd(text: string): Typing {
   return { text, start: text.length, end: text.length };
 }
 
+/** An input reports its caret after a keystroke, but not always after a paste. */
+export function withText(typing: Typing, text: string): Partial<Typing> {
+  if (Math.abs(text.length - typing.text.length) <= 1) {
+    return { text };
+  }
+
+  const following = typing.text.slice(typing.end);
+  const caret = text.length - (text.endsWith(following) ? following.length : 0);
+  return { text, start: caret, end: caret };
+}
+
 /** Replaces the selection, and as many characters before it as `erased`. */
 export function insertText(
   { text, start, end }: Typing,

@@ -39,7 +39,8 @@ export function DraftBar({ draft, drafting, onCommit }: DraftBarProps) {
     }
   });
 
-  const help = draft.text.startsWith('=') && (
+  const isFilling = draft.isSaving && target.kind === 'column';
+  const help = draft.text.startsWith('=') && !isFilling && (
     <FormulaHelp typing={draft} oneLine={isShort} onInsert={drafting.insert} />
   );
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton, Input } from '../../../components';
-import { typingAtEnd } from '../../../core/formulas/writing/typing';
+import { typingAtEnd, withText } from '../../../core/formulas/writing/typing';
 import { useOpenSheet } from '../../sheet/SheetContext';
 import type { Draft, Drafting } from '../useDraft';
 
@@ -68,7 +68,9 @@ export function DraftInput({ draft, drafting, onSubmit }: DraftInputProps) {
       disableFullscreenUI
       enterKeyHint="done"
       blurOnSubmit={false}
-      onChangeText={typed => drafting.patch({ text: typed, error: null })}
+      onChangeText={typed =>
+        drafting.patch({ ...withText(draft, typed), error: null })
+      }
       onSelectionChange={({ nativeEvent }) =>
         drafting.patch(nativeEvent.selection)
       }
