@@ -3,7 +3,7 @@ import type { CellColumn } from '../../storage/Cells';
 import { spellingOf, valueOf } from '../../storage/rowColumns';
 import { typedColumn } from '../../storage/typedColumn';
 
-// A sheet copied between devices keeps each typed cell as a pair: its value,
+// A sheet copied between devices can keep a typed cell as a pair: its value,
 // and its text where the value would print differently.
 
 const VALUE = 'longsheet_value';
@@ -14,11 +14,9 @@ const PAIR = new RegExp(
   `^STRUCT\\((${VALUE}|${UTC_VALUE}) (\\S+), ${SPELLING} VARCHAR\\)$`,
 );
 
-/** Selects a column from a sheet's `rowColumns`, to be written to Parquet. */
-export function spelledSql({ index, type, isUtc }: Column): string {
-  return type === 'text'
-    ? valueOf(index)
-    : `{${isUtc ? UTC_VALUE : VALUE}: ${valueOf(index)}, ${SPELLING}: ${spellingOf(index)}::VARCHAR}`;
+/** A column of such pairs, from a sheet's `rowColumns`. */
+export function spelledSql({ index, isUtc }: Column): string {
+  return `{${isUtc ? UTC_VALUE : VALUE}: ${valueOf(index)}, ${SPELLING}: ${spellingOf(index)}::VARCHAR}`;
 }
 
 /** Null for a column that is not made of such pairs. */

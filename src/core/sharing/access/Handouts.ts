@@ -10,7 +10,7 @@ import type { Access, Claim } from './Access';
 const MAX_KEPT = 12;
 const KEPT_IDLE_MS = 30 * 60 * 1000;
 
-export type Handout = Claim & ResultFile;
+type Handout = Claim & ResultFile;
 
 /** Approved files that peers are still reading. Each goes as soon as its claim fails. */
 export class Handouts {

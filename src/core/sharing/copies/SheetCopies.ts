@@ -1,13 +1,12 @@
 import { t } from '../../../i18n';
 import type { HttpHead, HttpHeaders, HttpReply } from '../../../ports/Network';
 import { userMessage } from '../../common/errors';
-import { sqlName, sqlText } from '../../engine/sql';
-import { spelledSql } from '../../importing/parquet/spelledColumns';
 import type { Claim } from '../access/Access';
 import type { PeerExchange } from '../access/forPeers';
 import { emptyReply, jsonReply, Refusal } from '../http/replies';
 import type { ServingDeps } from '../SharingDeps';
 import type { Offer, SharedSheet } from './wire';
+import { writeCopy } from './writeCopy';
 
 // A phone encodes each slice on its JavaScript thread, so they are kept small.
 const SLICE_BYTES = 128 * 1024;
@@ -77,22 +76,13 @@ export class SheetCopies {
   private async prepare(claim: Claim, signal: AbortSignal): Promise<Offer> {
     const { database, handouts, overlays, paths, ports, sheets } = this.deps;
 
-    await overlays.settled(signal);
-    const { sheet, columns, margin, sql } = await sheets.snapshot(
-      claim.sheetIds[0],
-    );
-
+    await overlays.settled(signal, claim.sheetIds);
+    const snapshot = await sheets.snapshot(claim.sheetIds[0]);
+    const { sheet, margin } = snapshot;
     const parquetPath = paths.newScratch('.parquet');
-    const cells = columns.map(
-      column => `${spelledSql(column)} AS ${sqlName(column.name)}`,
-    );
 
     try {
-      await database.query(
-        `COPY (SELECT ${cells.join(', ')} FROM (${sql()})) TO ${sqlText(parquetPath)}
-          (FORMAT parquet, COMPRESSION zstd, COMPRESSION_LEVEL 1, ROW_GROUP_SIZE 16384)`,
-        { signal },
-      );
+      await writeCopy(database, snapshot, parquetPath, signal);
     } catch (error) {
       await ports.files.remove(parquetPath);
       throw error;

@@ -10,7 +10,7 @@ import type { Server } from './Server';
 /** Always tried first, so that an assistant's settings outlast a restart. */
 export const USUAL_PORT = 8470;
 
-export interface EndpointState {
+interface EndpointState {
   /** Null while nothing listens. */
   port: number | null;
   /** Null while the device is on no local network. */
