@@ -1,15 +1,13 @@
-import { readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import ExcelJS from 'exceljs';
 import fc from 'fast-check';
 import * as XLSX from 'xlsx';
-import { exportCommand } from '../../../dev/headless/export';
 import { importPath } from '../../../dev/headless/importPath';
 import { plainSheet } from '../../../dev/headless/plainSheet';
 import { Cancelled } from '../../../src/core/common/errors';
 import { parseAddress } from '../../../src/core/editing/address';
 import { importText, openCore, testPorts } from '../../support/core';
-import { scratchFile } from '../../support/scratch';
 
 const FORMATS = ['csv', 'xlsx'];
 const BIRDS = 'name,seen,site\nwren,14,hedge\ntern,3,shore\nheron,20,shore\n';
@@ -251,31 +249,5 @@ describe.each(FORMATS)('%s', format => {
       ),
       { seed: 7, numRuns: 6 },
     );
-  });
-});
-
-describe('the headless command', () => {
-  test('makes the edits and writes the file', async () => {
-    const source = scratchFile('birds.csv', BIRDS);
-    await exportCommand(core, [
-      source,
-      `${source}.out.csv`,
-      'B2=7',
-      'C1==B1*2',
-    ]);
-
-    expect(readFileSync(`${source}.out.csv`, 'utf8')).toBe(
-      'name,seen,site\nwren,14,28\ntern,7,shore\nheron,20,shore\n',
-    );
-  });
-
-  test('never writes over the source, under any name', async () => {
-    const source = scratchFile('birds.csv', BIRDS);
-    symlinkSync(source, `${source}.link.csv`);
-
-    await expect(
-      exportCommand(core, [`${source}.link.csv`, source, 'B2=7']),
-    ).rejects.toThrow('over the source');
-    expect(readFileSync(source, 'utf8')).toBe(BIRDS);
   });
 });

@@ -97,7 +97,7 @@ export class JsonRules implements SegmentRules<JsonSegment> {
       await write({
         from,
         columns: named(columns, piece.segment),
-        flag: `CASE WHEN NOT (${isCovered}) THEN error(${sqlText(NEW_KEY)}) END`,
+        flag: `CASE WHEN (${isCovered}) IS NOT TRUE THEN error(${sqlText(NEW_KEY)}) END`,
       });
       return true;
     } catch (error) {
@@ -117,7 +117,7 @@ export class JsonRules implements SegmentRules<JsonSegment> {
       this.shape,
       false,
     );
-    const uncovered = `SELECT number, CASE WHEN NOT (${isCovered}) THEN record END AS record FROM ${from}`;
+    const uncovered = `SELECT number, CASE WHEN (${isCovered}) IS NOT TRUE THEN record END AS record FROM ${from}`;
 
     const rows = await database.rows<[string, boolean]>(
       sightingsSql(uncovered),

@@ -20,15 +20,13 @@ export interface List {
   /** Starts just after the `[`. */
   segment: Segment;
   bytes: number;
-  /** True when the search ended before the array did. */
-  isOpenEnded: boolean;
 }
 
 export interface Outline {
   lists: List[];
   bytes: number;
-  /** True when a second object follows the first. */
-  isSequence: boolean;
+  /** What ended the search. */
+  stop: 'end' | 'secondObject' | 'tooLong' | 'tooMany';
 }
 
 type State =
@@ -113,8 +111,18 @@ export async function findLists(
     await stream.close();
   }
 
-  const isSequence = states[cut.state] === 'secondObject';
-  return { lists, bytes: skip - wrapper.skip, isSequence };
+  return { lists, bytes: skip - wrapper.skip, stop: stopOf(cut) };
+}
+
+/** Damage counts as the end, since the import will report it. */
+function stopOf({ state, stop }: Cut): Outline['stop'] {
+  if (outlineMachine().states[state] === 'secondObject') {
+    return 'secondObject';
+  }
+  if (stop === 'cut') {
+    return 'tooMany';
+  }
+  return stop === 'tooLong' ? stop : 'end';
 }
 
 /** The list that a cut ends with, if it has one. */
@@ -153,7 +161,6 @@ async function listIn(
       firstLine: from.firstLine + lineFeeds,
     },
     bytes: cut.bytes - before,
-    isOpenEnded: cut.stop !== 'cut',
   };
   return [list];
 }

@@ -30,13 +30,13 @@ const textListSql = (texts: string[]) => `${sqlTextList(texts)}::VARCHAR[]`;
 
 /**
  * Takes apart the JSON objects in the `record` column of `records`. The work is
- * done on lists, since each expression for a single column costs memory. Of a
- * record's repeated key the first counts, unless `lastCounts`.
+ * done on lists, since each expression for a single column costs memory. A record
+ * that repeats a key is not covered; with `mayRepeatKeys`, its last value counts.
  */
 export function flattenSql(
   records: string,
   shape: Shape,
-  lastCounts: boolean,
+  mayRepeatKeys: boolean,
 ): Flattened {
   const members = [...shape.root.members.values()];
   const parts = members.map((field, at) =>
@@ -44,7 +44,7 @@ export function flattenSql(
   );
 
   const layers = [
-    entriesSql(lastCounts),
+    entriesSql(mayRepeatKeys),
     [placesSql([...shape.root.members.keys()])],
     parts.flatMap(part => part.objects),
     parts.flatMap(part => part.lists),
@@ -70,11 +70,11 @@ export function sightingsSql(records: string): string {
     WITH RECURSIVE members(path, place, content) AS (
       SELECT []::VARCHAR[], [number], record FROM (${records})
       UNION ALL
-      SELECT list_append(path, entry.key), list_append(place, position), entry.value::VARCHAR
+      SELECT list_append(path, key), list_append(place, position), item::VARCHAR
       FROM (
-        SELECT path, place, unnest(entries) AS entry, generate_subscripts(entries, 1) AS position
+        SELECT path, place, unnest(keys) AS key, unnest(items) AS item, generate_subscripts(keys, 1) AS position
         FROM (
-          SELECT path, place, map_entries(json_transform(content, '"MAP(VARCHAR, JSON)"')) AS entries
+          SELECT path, place, json_keys(content) AS keys, json_extract(content, '$.*') AS items
           FROM members
           WHERE len(path) = 0 OR (starts_with(content, '{') AND len(path) < ${FLATTENED_LEVELS}))))
     SELECT to_json(path)::VARCHAR, bool_or(content <> 'null' AND NOT starts_with(content, '{')) IS TRUE
@@ -82,16 +82,16 @@ export function sightingsSql(records: string): string {
     GROUP BY path ORDER BY min(place) LIMIT ${(MAX_COLUMNS + 1) * FLATTENED_LEVELS}`;
 }
 
-/** One parse gives a flat record's keys and its values. */
-function entriesSql(lastCounts: boolean): string[] {
+/** A map takes one parse for both keys and values, but may refuse a repeated key. */
+function entriesSql(mayRepeatKeys: boolean): string[] {
   const map = `json_transform(record, '"MAP(VARCHAR, VARCHAR)"')`;
-  const ordered = (list: string) =>
-    lastCounts ? `list_reverse(${list})` : list;
 
-  return [
-    `${ordered(`map_keys(${map})`)} AS keys`,
-    `${ordered(`map_values(${map})`)} AS items`,
-  ];
+  return mayRepeatKeys
+    ? [
+        'list_reverse(json_keys(record)) AS keys',
+        `list_reverse(json_extract_string(record, '$.*')) AS items`,
+      ]
+    : [`map_keys(${map}) AS keys`, `map_values(${map}) AS items`];
 }
 
 /** Where each known key is. Keys nearly always come in the same order, which saves the search. */

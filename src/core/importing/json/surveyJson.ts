@@ -24,7 +24,7 @@ const HEADER_ROWS = 100;
 const SEARCHED_BYTES = 16_000_000;
 
 /** Beside a list ten times its size, a smaller one is a detail, such as page links. */
-const SMALLEST_SIDE_TABLE_BYTES = 4096;
+const SMALLEST_SIDE_TABLE_BYTES = 512;
 
 const LINES_NAME = /\.(jsonl|ndjson)$/i;
 const RECORD_PER_LINE = /^[{[].*[}\]][ \t]*[\r\n]\s*[{[]/;
@@ -58,9 +58,12 @@ export async function laterTables(
   }
 
   const outline = await findLists(unsearched, Number.MAX_SAFE_INTEGER, tools);
-  const later = tablesIn(outline).filter(
-    list => list.segment.skip > segment.skip,
-  );
+  const tables = tablesIn(outline);
+  if (outline.stop !== 'end' || tables.length === 0) {
+    throw new UserError(t('formats.json.tooManyLists'));
+  }
+
+  const later = tables.filter(list => list.segment.skip > segment.skip);
 
   return Promise.all(later.map(list => planForList(list, tools, {})));
 }
@@ -116,7 +119,8 @@ async function surveyObject(
   options: ReadOptions,
 ): Promise<Plan[]> {
   const outline = await findLists(whole, SEARCHED_BYTES, tools);
-  const tables = outline.isSequence ? [] : tablesIn(outline);
+  const isWrapper = outline.stop === 'end' || outline.stop === 'tooLong';
+  const tables = isWrapper ? tablesIn(outline) : [];
 
   if (tables.length === 0) {
     return [
@@ -125,7 +129,9 @@ async function surveyObject(
   }
 
   return Promise.all(
-    tables.map(async list => {
+    tables.map(async (list, at) => {
+      const mayHideMore =
+        outline.stop === 'tooLong' && at === tables.length - 1;
       const { name, settings, detected } = await planForList(
         list,
         tools,
@@ -134,9 +140,7 @@ async function surveyObject(
 
       return {
         name: tables.length > 1 ? name : null,
-        settings: list.isOpenEnded
-          ? { ...settings, unsearched: whole }
-          : settings,
+        settings: mayHideMore ? { ...settings, unsearched: whole } : settings,
         detected,
       };
     }),
@@ -150,8 +154,8 @@ function tablesIn({ lists, bytes }: Outline): List[] {
 
   const tables = lists.filter(
     list =>
-      list.isOpenEnded ||
-      list.bytes >= (list.holdsObjects ? smallest : bytes / 3),
+      list.bytes >=
+      (list.holdsObjects ? smallest : Math.min(bytes, SEARCHED_BYTES) / 3),
   );
 
   // The same key again and again means that the lists are parts of records.
