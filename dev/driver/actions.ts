@@ -2,9 +2,32 @@ import type { Locator, Page } from 'playwright-core';
 
 const LONG_PRESS_MS = 700;
 
-/** The topmost visible button with this name. */
+type Role = Parameters<Page['getByRole']>[0];
+
+/** The topmost visible control with this name, or card or row with this title. */
+export function control(
+  page: Page,
+  role: Role,
+  name: string | RegExp,
+): Locator {
+  const named = page.getByRole(role, { name, exact: true });
+  if (typeof name !== 'string') {
+    return named.last();
+  }
+
+  const opening = new RegExp(
+    `^${name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')} `,
+  );
+  const titled = page
+    .getByRole(role, { name: opening })
+    .and(page.locator(':not([aria-label])'))
+    .filter({ has: page.getByText(name, { exact: true }) });
+
+  return named.or(titled).last();
+}
+
 export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
+  return control(page, 'button', name);
 }
 
 /** Waits until the text is on screen. */

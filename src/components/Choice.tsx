@@ -41,9 +41,7 @@ function Choice({
   return (
     <Touchable
       role={kind}
-      aria-label={label}
       aria-checked={checked}
-      accessibilityHint={description}
       onPress={() => onChange(kind === 'radio' || checked !== true)}
       {...props}
       style={[styles.row, style]}

@@ -41,6 +41,7 @@ export function Dialog({
     <Overlay placement="center" onClose={onClose}>
       <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

@@ -66,14 +66,7 @@ export function ListCard({
     <Card flush selected={selected} style={style}>
       <Stack row>
         {props.onPress ? (
-          <Touchable
-            aria-label={title}
-            accessibilityValue={{
-              text: [figure, subtitle].filter(Boolean).join(', '),
-            }}
-            {...props}
-            style={mainStyle}
-          >
+          <Touchable {...props} style={mainStyle}>
             {summary}
           </Touchable>
         ) : (

@@ -107,14 +107,7 @@ export function Row({
   }
 
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityValue={{
-        text: [value, description].filter(Boolean).join(', '),
-      }}
-      {...props}
-      style={[styles.row, style]}
-    >
+    <Touchable {...props} style={[styles.row, style]}>
       {content}
     </Touchable>
   );

@@ -71,6 +71,8 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          // A screen of nothing but text must scroll by keyboard too.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, !footer && clearance]}
         >

@@ -13,7 +13,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
-/** The base of every control: a button, unless given another role. */
+/**
+ * The base of every control: a button, unless given another role. It is named
+ * by all of the text inside it, so only one without text needs `aria-label`.
+ */
 export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable

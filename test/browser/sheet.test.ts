@@ -1,4 +1,10 @@
-import { button, importFiles, longPress, see } from '../../dev/driver/actions';
+import {
+  button,
+  control,
+  importFiles,
+  longPress,
+  see,
+} from '../../dev/driver/actions';
 import {
   chooseFromColumnMenu,
   findCell,
@@ -45,9 +51,6 @@ const press = async (page, ...names) => {
     await button(page, name).click();
   }
 };
-
-const control = (page, role, name) =>
-  page.getByRole(role, { name, exact: true }).last();
 
 async function drag(page, from, dx, dy) {
   await page.mouse.move(from.x, from.y);

@@ -22,11 +22,7 @@ export function AskCard({
   const askFolder = useAskFolder();
 
   return (
-    <Touchable
-      aria-label={t('folder.ask')}
-      onPress={() => askFolder(folderId)}
-      style={styles.card}
-    >
+    <Touchable onPress={() => askFolder(folderId)} style={styles.card}>
       <IconTile icon="creation" tone="ask" round solid />
       <Stack grow>
         <Text variant="subheading">{t('folder.ask')}</Text>

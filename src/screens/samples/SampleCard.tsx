@@ -31,12 +31,7 @@ export function SampleCard({ sample, selected, onPress, onToggle }: Props) {
 
   return (
     <View style={[styles.card, tint]}>
-      <Touchable
-        aria-label={name}
-        accessibilityHint={about}
-        onPress={onPress}
-        style={styles.body}
-      >
+      <Touchable onPress={onPress} style={styles.body}>
         <Stack row gap="gap" style={styles.heading}>
           <IconTile icon={icon} tone={tone} round solid />
           <Stack grow>

@@ -68,7 +68,6 @@ export function Suggestions({ conversation }: { conversation: Conversation }) {
       {shown.map(({ kind, question, sql, tables }) => (
         <Touchable
           key={question}
-          aria-label={question}
           style={styles.chip}
           onPress={() => offer(question, sql, sql)}
         >
