@@ -67,6 +67,7 @@ export function ExportSheet({
       title: t('export.stop.title'),
       message: t('export.stop.message'),
       confirmLabel: t('export.stop.confirm'),
+      cancelLabel: t('export.stop.decline'),
       tone: 'danger',
       icon: 'stop-circle-outline',
     } as const;
