@@ -62,7 +62,7 @@ async function typedOperand(
 
   const { known } = await calculation.map(
     [constant(written)],
-    ([text], scope) => typedCriterion(text, scope),
+    ([value], scope) => typedCriterion(value, scope),
   );
   return known?.kind === 'number' || known?.kind === 'bool' ? known : written;
 }
