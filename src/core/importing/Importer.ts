@@ -10,7 +10,11 @@ import { append, type Appending } from './append';
 import { choiceOf, type TypeChoice } from './chooseReading';
 import { admit } from './jobs/admit';
 import { createSheets } from './jobs/createSheets';
-import { fillSheets, type ImportDeps } from './jobs/fillSheets';
+import {
+  fillSheets,
+  replaceEarlierReading,
+  type ImportDeps,
+} from './jobs/fillSheets';
 import type { ImportRequest, StartedImport } from './jobs/ImportJob';
 import { JobRunner } from './jobs/JobRunner';
 import { reread } from './jobs/reread';
@@ -55,21 +59,25 @@ export class Importer {
   async load(): Promise<void> {
     const { library, ports, keeper } = this.deps;
     const unfinished: ImportRecipe[] = [];
+    const tidying: (() => Promise<void>)[] = [];
 
-    for (const sheet of library.state
-      .get()
-      .sheets.filter(({ status }) => status === 'importing')) {
-      const [recipe] = await ports.store.list('importRecipes', {
-        sheetId: sheet.id,
-      });
+    for (const { id, status, replaces } of library.state.get().sheets) {
+      const [recipe] =
+        status === 'importing'
+          ? await ports.store.list('importRecipes', { sheetId: id })
+          : [];
 
       if (recipe?.files.length) {
         unfinished.push(recipe);
-      } else {
-        await library.deleteSheet(sheet.id);
+      } else if (status === 'importing') {
+        tidying.push(() => library.deleteSheet(id));
+      } else if (replaces) {
+        tidying.push(() => replaceEarlierReading(id, this.deps));
       }
     }
 
+    // A full disk must not keep the app from starting.
+    await Promise.allSettled(tidying.map(tidy => tidy()));
     await keeper.sweep(unfinished);
     for (const jobId of new Set(unfinished.map(recipe => recipe.jobId))) {
       this.resume(unfinished.filter(recipe => recipe.jobId === jobId));

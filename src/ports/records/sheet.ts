@@ -75,6 +75,8 @@ export interface Sheet {
   dataRevision: number;
   /** Grows with every edit and recalculation. */
   editRevision: number;
+  /** The sheet that this one reads again, and takes the place of when ready. */
+  replaces?: string;
 }
 
 /** One entry of the row-offset index. */
@@ -90,6 +92,8 @@ export interface Chunk {
   firstLine: number;
   /** Each column's reading, with `+` where spellings are stored too. */
   layout: string;
+  /** The file's SHA-256. A preview of the first rows has none. */
+  checksum?: string;
 }
 
 /** How a sheet is read from its source, so that an import can carry on. */
@@ -106,8 +110,6 @@ export interface ImportRecipe {
   format: string;
   plan: TablePlan;
   options: ReadOptions;
-  /** The sheet that this one reads again, and takes the place of when ready. */
-  replaces?: string;
   /** Where the next chunk starts. Null before the first and after the last. */
   next: SourcePosition | null;
   columns: ColumnEvidence[];

@@ -1,4 +1,3 @@
-import type { ImportRecipe } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { throwIfCancelled } from '../../common/cancellation';
 import { Cancelled, UserError, userMessage } from '../../common/errors';
@@ -35,10 +34,9 @@ export async function fillSheets(filling: Filling): Promise<void> {
     const sheetId = sheetIds[at];
 
     try {
-      const recipe = await deps.workshop.build(sheetId, job.signal, build =>
+      await deps.workshop.build(sheetId, job.signal, build =>
         fill(build, filling),
       );
-      await replaceEarlierReading(recipe, deps);
     } catch (error) {
       throwIfCancelled(job.signal);
 
@@ -56,7 +54,10 @@ export async function fillSheets(filling: Filling): Promise<void> {
         );
         await markFailed(sheetId, named.reason, deps);
       }
+      continue;
     }
+
+    await replaceEarlierReading(sheetId, deps);
   }
 
   if (failures.length > 0) {
@@ -64,10 +65,7 @@ export async function fillSheets(filling: Filling): Promise<void> {
   }
 }
 
-async function fill(
-  build: SheetBuild,
-  filling: Filling,
-): Promise<ImportRecipe> {
+async function fill(build: SheetBuild, filling: Filling): Promise<void> {
   const { deps, tools, isResumed, chunkBytes } = filling;
   const { recipe } = build;
   const format = formatOf(recipe);
@@ -108,8 +106,6 @@ async function fill(
     await checkStillThere();
     throw error;
   }
-
-  return recipe;
 }
 
 function showProgress(
@@ -138,25 +134,30 @@ async function markFailed(
   errorMessage: string,
   deps: ImportDeps,
 ): Promise<void> {
-  const [recipe] = await deps.ports.store.list('importRecipes', { sheetId });
-
-  await (recipe.replaces
+  await (deps.library.sheet(sheetId).replaces
     ? deps.library.deleteSheet(sheetId)
     : deps.chunks.clear(sheetId, { status: 'failed', errorMessage }));
 }
 
-/** Edits belong to cells of the earlier reading, so a sheet that has any stays. */
-async function replaceEarlierReading(
-  recipe: ImportRecipe,
+/**
+ * Edits belong to cells of the earlier reading, so a sheet that has any stays.
+ * Each step can be taken again after a kill.
+ */
+export async function replaceEarlierReading(
+  sheetId: string,
   { library }: ImportDeps,
 ): Promise<void> {
-  const earlier = recipe.replaces && library.findSheet(recipe.replaces);
-
-  if (earlier && !earlier.edited) {
-    await library.deleteSheet(earlier.id);
-    await library.updateSheet(recipe.sheetId, {
-      name: earlier.name,
-      createdAt: earlier.createdAt,
-    });
+  const replaces = library.findSheet(sheetId)?.replaces;
+  if (!replaces) {
+    return;
   }
+
+  const earlier = library.findSheet(replaces);
+  if (earlier && !earlier.edited) {
+    const { name, createdAt } = earlier;
+
+    await library.updateSheet(sheetId, { name, createdAt });
+    await library.deleteSheet(earlier.id);
+  }
+  await library.updateSheet(sheetId, { replaces: undefined });
 }

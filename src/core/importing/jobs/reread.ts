@@ -55,6 +55,7 @@ export async function reread(
         sourceType,
         sourceUri,
         byteSize: inputs.length > 1 ? input.size : file.size,
+        replaces: sheet.id,
       },
       {
         ...recipe,
@@ -63,7 +64,6 @@ export async function reread(
         files: [source],
         plan,
         options,
-        replaces: sheet.id,
       },
     );
 
