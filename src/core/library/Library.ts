@@ -144,6 +144,13 @@ export class Library {
     await this.files.remove(this.paths.sheet(id));
   }
 
+  /** For a name that the user typed, which is not numbered behind their back. */
+  refuseTakenFolderName(name: string, exceptId?: string): void {
+    if (this.freeFolderName(name, exceptId) !== name) {
+      throw new UserError(t('errors.folderNameTaken'));
+    }
+  }
+
   /** With sheet ids, this is "Create & Move", in one transaction. */
   createFolder(name: string, sheetIds: string[] = []): Promise<Folder> {
     return this.inTurn(async () => {

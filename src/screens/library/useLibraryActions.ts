@@ -28,6 +28,16 @@ export function useLibraryActions() {
         }),
       );
 
+    async function create(name: string, sheets: Sheet[] = []) {
+      library.refuseTakenFolderName(name);
+      return library.createFolder(name, idsOf(sheets));
+    }
+
+    async function rename({ id }: Folder, name: string) {
+      library.refuseTakenFolderName(name, id);
+      return library.renameFolder(id, name);
+    }
+
     return {
       renameSheet: (sheet: Sheet) =>
         askName({
@@ -44,7 +54,7 @@ export function useLibraryActions() {
           label: t('library.naming.folder'),
           initialName: folder.name,
           confirmLabel: t('common.save'),
-          onSubmit: name => library.renameFolder(folder.id, name),
+          onSubmit: name => rename(folder, name),
         }),
 
       createFolder: () =>
@@ -52,7 +62,7 @@ export function useLibraryActions() {
           title: t('library.add.newFolder'),
           label: t('library.naming.folder'),
           confirmLabel: t('library.naming.create'),
-          onSubmit: name => library.createFolder(name),
+          onSubmit: name => create(name),
         }),
 
       createAndMove: (sheets: Sheet[], onMoved?: () => void) =>
@@ -61,11 +71,7 @@ export function useLibraryActions() {
           message: t('library.naming.moveHint', wordsFor(sheets)),
           label: t('library.naming.folder'),
           confirmLabel: t('library.menu.createAndMove'),
-          onSubmit: name =>
-            library
-              .createFolder(name, idsOf(sheets))
-              .then(reportMove)
-              .then(onMoved),
+          onSubmit: name => create(name, sheets).then(reportMove).then(onMoved),
         }),
 
       move: (sheets: Sheet[], folder: Folder | null, onMoved?: () => void) =>
