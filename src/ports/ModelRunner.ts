@@ -52,6 +52,8 @@ export interface DeviceModels {
 
 export interface SystemModel extends ModelRunner {
   name: string;
+  /** Its maker is sent usage metrics, so nothing is called without consent. */
+  reportsUsage?: boolean;
   status(): Promise<SystemModelStatus>;
   /** Has the system fetch its model, where the status can be `notInstalled`. */
   install?(): Promise<void>;

@@ -6,6 +6,7 @@ import type { SystemModel, SystemModelStatus } from '../../ports/ModelRunner';
 /** Android's. Metro gives iOS the `.ios.ts` file, as each throws on the other. */
 export const systemModel: SystemModel = {
   name: 'Gemini Nano',
+  reportsUsage: true,
   status: () => NativeSystemModel.status() as Promise<SystemModelStatus>,
   install: () => NativeSystemModel.install(),
 

@@ -49,6 +49,8 @@ export interface ModelConfig {
   modelName: string | null;
   /** The server that the user has agreed to send sample rows to. */
   agreedServerUrl: string | null;
+  /** The user has accepted that the system model reports its use. */
+  agreedToUsageReports: boolean;
   /** Relative to the models folder, which moves. */
   downloadedPath: string | null;
   downloadState: 'none' | 'downloading' | 'ready' | 'failed';
@@ -75,6 +77,6 @@ export interface ColumnFacts {
   high: string | null;
   /** A few of the distinct values, to look for in other sheets. */
   values: string[];
-  /** Holds for every row, not only the sample. */
+  /** Every cell, not only in the sample, is empty or the likes of `N/A`. */
   isBlank: boolean;
 }

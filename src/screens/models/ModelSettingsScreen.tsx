@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 import {
   Mark,
   ProBadge,
@@ -12,8 +13,9 @@ import {
 import { useServices } from '../../context/ServicesContext';
 import { useWatched } from '../../hooks/useWatched';
 import { DownloadedModel } from './components/DownloadedModel';
-import { ServerForm } from './components/ServerForm';
+import { ServerButtons, ServerFields } from './components/ServerForm';
 import { SystemModel } from './components/SystemModel';
+import { useServerForm } from './useServerForm';
 
 const KINDS = [
   { kind: 'system', icon: 'cellphone', tone: 'primary' },
@@ -26,9 +28,25 @@ export function ModelSettingsScreen() {
   const { models } = useServices();
   const toast = useToast();
   const chosen = useWatched(models.config).kind;
+  const isServer = chosen === 'server';
+
+  const server = useServerForm();
+  const scroller = useRef<ScrollView>(null);
+  const testResult = server.listed.error ?? server.listed.data;
+
+  useEffect(() => {
+    if (testResult) {
+      scroller.current?.scrollToEnd();
+    }
+  }, [testResult]);
 
   return (
-    <Screen title={t('models.title')} width="form">
+    <Screen
+      title={t('models.title')}
+      width="form"
+      scrollRef={scroller}
+      footer={isServer && <ServerButtons {...server} />}
+    >
       <Stack role="radiogroup" aria-label={t('models.group')}>
         <RowGroup footnote={t('models.intro')}>
           {KINDS.map(({ kind, ...look }) => (
@@ -53,13 +71,7 @@ export function ModelSettingsScreen() {
 
       {chosen === 'system' && <SystemModel />}
       {chosen === 'downloaded' && <DownloadedModel />}
-
-      {/* Hidden and not unmounted, so that a look at another model loses no typing. */}
-      <Stack gap="md" style={chosen !== 'server' && styles.hidden}>
-        <ServerForm />
-      </Stack>
+      {isServer && <ServerFields {...server} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

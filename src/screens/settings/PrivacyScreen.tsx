@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { HeroCard, Row, RowGroup, Screen } from '../../components';
+import { useServices } from '../../context/ServicesContext';
 
 const GROUPS = [
   {
@@ -24,12 +25,19 @@ const GROUPS = [
   {
     title: 'store',
     tone: 'neutral',
-    topics: [{ topic: 'purchases', icon: 'shopping-outline' }],
+    topics: [
+      { topic: 'purchases', icon: 'shopping-outline' },
+      { topic: 'systemModel', icon: 'cellphone' },
+    ],
   },
 ] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();
+  const { name, reportsUsage } = useServices().ports.models.system;
+
+  const applies = ({ topic }: { topic: string }) =>
+    topic !== 'systemModel' || reportsUsage;
 
   return (
     <Screen title={t('settings.privacy.title')}>
@@ -41,12 +49,12 @@ export function PrivacyScreen() {
 
       {GROUPS.map(({ title, tone, topics }) => (
         <RowGroup key={title} title={t(`settings.privacy.${title}`)}>
-          {topics.map(({ topic, icon }) => (
+          {topics.filter(applies).map(({ topic, icon }) => (
             <Row
               key={topic}
               icon={icon}
               tone={tone}
-              label={t(`settings.privacy.${topic}.title`)}
+              label={t(`settings.privacy.${topic}.title`, { name })}
               description={t(`settings.privacy.${topic}.text`)}
             />
           ))}

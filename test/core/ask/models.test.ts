@@ -205,6 +205,26 @@ test('a missing system model fails with the reason', async () => {
   );
 });
 
+test('a system model that reports its use is untouched without consent', async () => {
+  const status = jest.fn(async () => 'ready');
+  const propose = jest.fn(async () => QUERY);
+  const system = { name: 'Nano', reportsUsage: true, status, propose };
+  const { core, ask } = await openFolder(
+    SHOP,
+    testPorts({ models: { ...standInModels, system } }),
+  );
+
+  expect((await ask('anything')).failure.reason).toContain('Nano is off');
+
+  await core.models.agreeToUsageReports(true);
+  expect((await ask('anything')).state).toBe('awaiting_approval');
+
+  await core.models.agreeToUsageReports(false);
+  expect((await ask('anything')).state).toBe('failed');
+  expect(status).toHaveBeenCalledTimes(1);
+  expect(propose).toHaveBeenCalledTimes(1);
+});
+
 describe('the downloaded model', () => {
   async function download(options, isSettled, freeBytes?) {
     const hub = await startModelHub({ msPerPiece: 0, ...options });

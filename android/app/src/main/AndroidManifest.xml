@@ -21,6 +21,12 @@
         android:usesCleartextTraffic="true"
         tools:replace="android:supportsRtl">
 
+        <!-- ML Kit sends Google usage metrics. The system model starts it, once the user agrees. -->
+        <provider
+            android:name="com.google.mlkit.common.internal.MlKitInitProvider"
+            android:authorities="${applicationId}.mlkitinitprovider"
+            tools:node="remove" />
+
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"

@@ -1,6 +1,9 @@
 import pLimit from 'p-limit';
 import { t } from '../../../i18n';
-import type { ModelRunner } from '../../../ports/ModelRunner';
+import type {
+  ModelRunner,
+  SystemModelStatus,
+} from '../../../ports/ModelRunner';
 import type { ModelConfig, ModelKind } from '../../../ports/records/ask';
 import { UserError } from '../../common/errors';
 import { Watched } from '../../common/Watched';
@@ -21,6 +24,7 @@ export class Models {
     serverUrl: null,
     modelName: null,
     agreedServerUrl: null,
+    agreedToUsageReports: false,
     downloadedPath: null,
     downloadState: 'none',
     downloadId: null,
@@ -56,7 +60,7 @@ export class Models {
     const { kind, downloadedPath } = this.config.get();
 
     if (kind === 'system') {
-      const status = await system.status();
+      const status = await this.systemStatus();
       if (status !== 'ready') {
         throw new UserError(
           t(`models.system.${status}`, { name: system.name }),
@@ -79,6 +83,19 @@ export class Models {
     }
     const server = new ModelServer(ports.network, address);
     return { name: modelName, runner: server.runner(modelName) };
+  }
+
+  /** A model that reports its use is not even asked until the user has agreed. */
+  async systemStatus(): Promise<SystemModelStatus | 'needsConsent'> {
+    const { system } = this.deps.ports.models;
+
+    return system.reportsUsage && !this.config.get().agreedToUsageReports
+      ? 'needsConsent'
+      : system.status();
+  }
+
+  agreeToUsageReports(agreed: boolean): Promise<void> {
+    return this.save({ agreedToUsageReports: agreed });
   }
 
   async serverSettings(): Promise<ServerSettings> {

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -9,72 +7,19 @@ import {
   FormField,
   Stack,
   Text,
-  useToast,
 } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
-import {
-  serverAddressSchema,
-  serverSettingsSchema,
-} from '../../../core/ask/models/serverSettings';
 import { userMessage } from '../../../core/common/errors';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useQuery } from '../../../hooks/useQuery';
-
-type Test = (signal: AbortSignal) => Promise<string[]>;
+import type { ServerFormState } from '../useServerForm';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export function ServerForm() {
+export function ServerFields({
+  control,
+  listed,
+  chooseModel,
+}: ServerFormState) {
   const { t } = useTranslation();
-  const { models } = useServices();
-  const toast = useToast();
-
-  const form = useForm({
-    resolver: zodResolver(serverSettingsSchema),
-    defaultValues: () => models.serverSettings(),
-  });
-  const { control, formState } = form;
-  const chosenModel = form.watch('modelName');
-  useDiscardGuard(formState.isDirty);
-
-  // A saved key belongs to the saved address, and must not go to a new one.
-  const { serverUrl: isNewAddress } = formState.dirtyFields;
-  useEffect(() => {
-    if (isNewAddress && !form.getFieldState('key').isDirty) {
-      form.setValue('key', '', { shouldDirty: true });
-    }
-  }, [form, isNewAddress]);
-
-  const [test, setTest] = useState<Test | null>(null);
-  const listed = useQuery(test);
-
-  const chooseModel = (name: string) =>
-    form.setValue('modelName', name, {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-
-  async function testConnection(): Promise<void> {
-    if (!(await form.trigger(['serverUrl', 'key']))) {
-      return;
-    }
-
-    const address = serverAddressSchema.parse(form.getValues());
-
-    setTest((): Test => async signal => {
-      const names = await models.listServerModels(address, signal);
-      if (names.length > 0 && !form.getValues('modelName')) {
-        chooseModel(names[0]);
-      }
-      return names;
-    });
-  }
-
-  const save = form.handleSubmit(async settings => {
-    await models.saveServer(settings);
-    form.reset(settings);
-    toast.show(t('models.server.saved'), { tone: 'success' });
-  });
+  const chosenModel = useWatch({ control, name: 'modelName' });
 
   return (
     <>
@@ -126,24 +71,36 @@ export function ServerForm() {
         </Stack>
       )}
 
-      <Stack row gap="sm">
-        <Button
-          flex={3}
-          variant="soft"
-          label={t('models.server.test')}
-          loading={listed.loading}
-          onPress={testConnection}
-        />
-        <Button
-          flex={2}
-          label={t('common.save')}
-          loading={formState.isSubmitting}
-          onPress={() => save().catch(toast.error)}
-        />
-      </Stack>
       <Text variant="caption" tone="secondary">
         {t('models.server.privacy')}
       </Text>
     </>
+  );
+}
+
+export function ServerButtons({
+  listed,
+  isSaving,
+  testConnection,
+  save,
+}: ServerFormState) {
+  const { t } = useTranslation();
+
+  return (
+    <Stack row gap="sm">
+      <Button
+        flex={3}
+        variant="soft"
+        label={t('models.server.test')}
+        loading={listed.loading}
+        onPress={testConnection}
+      />
+      <Button
+        flex={2}
+        label={t('common.save')}
+        loading={isSaving}
+        onPress={save}
+      />
+    </Stack>
   );
 }

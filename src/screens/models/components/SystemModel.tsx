@@ -1,18 +1,58 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Skeleton, useToast } from '../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Skeleton,
+  Switch,
+  Text,
+  useToast,
+} from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useQuery } from '../../../hooks/useQuery';
+import { useWatched } from '../../../hooks/useWatched';
 import { sizes } from '../../../theme';
 
 export function SystemModel() {
   const { t } = useTranslation();
-  const { system } = useServices().ports.models;
+  const { models, ports } = useServices();
+  const toast = useToast();
+  const { agreedToUsageReports } = useWatched(models.config);
+  const { name, reportsUsage } = ports.models.system;
+
+  if (!reportsUsage) {
+    return <Status />;
+  }
+
+  return (
+    <>
+      <Card>
+        <Switch
+          label={t('models.system.allow', { name })}
+          checked={agreedToUsageReports}
+          onChange={agreed =>
+            models.agreeToUsageReports(agreed).catch(toast.error)
+          }
+        />
+        <Text variant="caption" tone="secondary">
+          {t('models.system.usageReports')}
+        </Text>
+      </Card>
+      {agreedToUsageReports && <Status />}
+    </>
+  );
+}
+
+function Status() {
+  const { t } = useTranslation();
+  const { models, ports } = useServices();
   const toast = useToast();
   const [isInstalling, setInstalling] = useState(false);
 
-  const check = useQuery(useCallback(() => system.status(), [system]));
+  const check = useQuery(useCallback(() => models.systemStatus(), [models]));
   const status = check.data ?? 'unsupportedDevice';
+  const { system } = ports.models;
   const { name } = system;
 
   async function install(): Promise<void> {
