@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface CodeBlockProps {
   code: string;
   copyable?: boolean;
-  /** The same code in coloured spans. */
+  /** The same code, laid out and coloured. */
   children?: ReactNode;
 }
 
@@ -21,9 +21,13 @@ export function CodeBlock({ code, copyable, children }: CodeBlockProps) {
 
   return (
     <View style={styles.block}>
-      <Text selectable variant="mono" style={styles.code}>
-        {children ?? code}
-      </Text>
+      <View style={styles.code}>
+        {children ?? (
+          <Text selectable variant="mono">
+            {code}
+          </Text>
+        )}
+      </View>
       {copyable && (
         <IconButton
           icon="content-copy"

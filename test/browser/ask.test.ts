@@ -85,7 +85,7 @@ test('a folder is asked about through a custom server', async () => {
   await button(page, /^Ask this folder/).click();
   await button(page, 'Total amount by region').click();
   await button(page, 'Run').click();
-  await seeCells(page, 'total_amount', ['1000.05', '34.30']);
+  await seeCells(page, 'total_amount', ['1,000.05', '34.30']);
   await button(page, 'Save as sheet').click();
   await button(page, 'Open sheet').waitFor();
 
@@ -122,4 +122,32 @@ test('a folder is asked about through a custom server', async () => {
   await page.locator('input[value=s3cret]').waitFor();
   await page.getByLabel('Base URL').fill(`${server.url}/another`);
   await page.locator('input[value=s3cret]').waitFor({ state: 'detached' });
+});
+
+test('a past query that no longer fits its sheet can be mended', async () => {
+  const page = await askForErrors();
+  await button(page, 'Run').click();
+  await button(page, 'Save as sheet').click();
+  await button(page, 'Open sheet').waitFor();
+
+  await page.reload();
+  await button(page, 'Options for requests').click();
+  await button(page, 'Rename').click();
+  await page.getByLabel('Sheet name').fill('March traffic');
+  await button(page, 'Save').click();
+
+  await page.getByRole('tab', { name: 'Ask' }).click();
+  await button(page, /March traffic · Answered/).click();
+  await button(page, /^Saved as/).waitFor();
+  await button(page, 'Run again').click();
+  await see(page, 'The query no longer fits these sheets');
+
+  await button(page, 'Edit the query').click();
+  await page
+    .getByRole('textbox', { name: 'Query' })
+    .fill('SELECT sum(status) FROM');
+  await button(page, 'March traffic').click();
+  await button(page, 'Review query').click();
+  await button(page, 'Run').click();
+  await see(page, '1,700');
 });

@@ -3,7 +3,7 @@ import type { Aggregation } from '../../ports/records/pivot';
 import { Watched } from '../common/Watched';
 import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
-import { groupDigits } from '../sheets/figures';
+import { figureText, isWorkedOut } from './answerFigures';
 import type { Correction } from './query/corrections';
 import type { ResultFile } from './query/runQuery';
 
@@ -60,21 +60,11 @@ export class Answers {
       return null;
     }
 
-    // A year or an id is a number too, but only a worked-out figure is grouped.
-    const [made] = answer.aggregations;
     const isFigure =
-      (made && made !== 'min' && made !== 'max') || value.includes('.');
+      isWorkedOut(answer.aggregations[0]) ||
+      type === 'DOUBLE' ||
+      value.includes('.');
 
-    if (type === 'DOUBLE') {
-      return groupDigits(withoutNoise(value));
-    }
-    return isFigure && /BIGINT|DECIMAL/.test(type) ? groupDigits(value) : value;
+    return isFigure ? figureText(value, type) : value;
   }
-}
-
-function withoutNoise(digits: string): string {
-  const value = Number(digits);
-  const rounded = Math.abs(value) < 1 ? value.toPrecision(6) : value.toFixed(4);
-
-  return Number.isFinite(value) ? String(Number(rounded)) : digits;
 }

@@ -3,7 +3,6 @@ import type { AskFailure, AskRequest } from '../../ports/records/ask';
 import type { Sheet } from '../../ports/records/sheet';
 import { throwIfCancelled } from '../common/cancellation';
 import { Cancelled, UserError, userMessage } from '../common/errors';
-import { newId } from '../common/ids';
 import type { Importer } from '../importing/Importer';
 import type { Plans } from '../plans/Plans';
 import { Answers } from './Answers';
@@ -16,6 +15,7 @@ import { Queries, type QueryDeps } from './query/Queries';
 import {
   earlierInThread,
   newRequest,
+  ownTitle,
   questionKey,
   sheetNameFor,
   type Asking,
@@ -61,29 +61,55 @@ export class Ask {
       earlier: earlierInThread(this.history.requests.get(), asking),
     };
 
-    return this.begin(asking, signal =>
+    return this.begin(newRequest(asking), signal =>
       this.drafter.draft(asking.scopeSheetIds, question, signal),
     );
   }
 
-  /** Puts a suggested, repeated or corrected query up for approval. */
+  /**
+   * Puts a suggested, repeated or corrected query up for approval. One that no
+   * longer fits its sheets fails, and keeps its text to be edited.
+   */
   offer(asking: Asking, sql: string, originalQuery: string | null) {
-    return this.begin(asking, async signal => ({
+    const request = {
+      ...newRequest(asking),
+      proposedQuery: sql,
+      originalQuery,
+    };
+
+    return this.begin(request, async signal => ({
       query: await this.queries.check(asking.scopeSheetIds, sql, signal),
       originalQuery,
       unfitSheets: [],
     }));
   }
 
+  /** Offers the user's own SQL, titled by what it does. A refusal adds nothing. */
+  async offerOwn(about: Omit<Asking, 'question'>, sql: string): Promise<void> {
+    const query = await this.queries.check(about.scopeSheetIds, sql);
+    const question = ownTitle(query, about, this.history.requests.get());
+
+    await this.offer({ ...about, question }, sql, null);
+  }
+
   /** Replaces a query that awaits approval. A refusal changes nothing. */
   async edit(id: string, sql: string): Promise<void> {
-    const { scopeSheetIds, state } = this.history.get(id);
+    const request = this.history.get(id);
+    const { scopeSheetIds, state, originalQuery } = request;
 
     if (state === 'awaiting_approval') {
       await this.jobs.run(id, async signal => {
         const query = await this.queries.check(scopeSheetIds, sql, signal);
         const outline = await this.queries.outline(query, signal);
-        await this.history.update(id, { proposedQuery: query.sql, outline });
+        const question = originalQuery
+          ? request.question
+          : ownTitle(query, request, this.history.requests.get());
+
+        await this.history.update(id, {
+          question,
+          proposedQuery: query.sql,
+          outline,
+        });
       });
     }
   }
@@ -153,15 +179,15 @@ export class Ask {
   }
 
   private async begin(
-    asking: Asking,
+    request: AskRequest,
     draft: (signal: AbortSignal) => Promise<Draft>,
   ): Promise<void> {
     if (!(await this.deps.plans.require({ feature: 'ask' }))) {
       return;
     }
 
-    const id = newId();
-    await this.history.add(newRequest(id, asking));
+    const { id } = request;
+    await this.history.add(request);
 
     await this.work(id, 'drafting', async signal => {
       const { query, ...origin } = await draft(signal);

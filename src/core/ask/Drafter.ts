@@ -64,8 +64,11 @@ export class Drafter {
       const { unfitSheets } = briefing;
       return { query, originalQuery: written, unfitSheets };
     } catch (error) {
-      if (question.refused || !(error instanceof QueryRefused)) {
+      if (!(error instanceof QueryRefused)) {
         throw error;
+      }
+      if (question.refused) {
+        throw new UserError(t('ask.draft.unusable', { reason: error.message }));
       }
 
       const refused = {

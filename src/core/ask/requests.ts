@@ -3,8 +3,11 @@ import { t } from '../../i18n';
 import type { ModelQuestion } from '../../ports/ModelRunner';
 import type { AskRequest } from '../../ports/records/ask';
 import type { Sheet } from '../../ports/records/sheet';
+import { newId } from '../common/ids';
 import { uniqueName } from '../library/names';
 import type { Answer } from './Answers';
+import { titleOf } from './query/outline';
+import type { CheckedQuery } from './query/Queries';
 
 /** What is asked, about what, and in which conversation. */
 export type Asking = Pick<
@@ -20,10 +23,10 @@ export const ownQuerySchema = z.object({
 
 const MAX_SHEET_NAME_LENGTH = 60;
 
-export function newRequest(id: string, asking: Asking): AskRequest {
+export function newRequest(asking: Asking): AskRequest {
   return {
     ...asking,
-    id,
+    id: newId(),
     createdAt: new Date().toISOString(),
     proposedQuery: '',
     originalQuery: null,
@@ -48,6 +51,19 @@ export function earlierInThread(
   return last?.originalQuery
     ? { question: last.question, query: last.originalQuery }
     : undefined;
+}
+
+/** What stands in for the question, when the user wrote the SQL. */
+export function ownTitle(
+  { tree, tables }: CheckedQuery,
+  { id, threadId }: { id?: string; threadId: string },
+  requests: AskRequest[],
+): string {
+  const taken = requests
+    .filter(other => other.threadId === threadId && other.id !== id)
+    .map(other => other.question);
+
+  return uniqueName(titleOf(tree, tables), taken);
 }
 
 /** The same for a question and for each time that it was run again. */

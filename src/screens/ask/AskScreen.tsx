@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { IconButton, LockedState, Screen } from '../../components';
-import { useServices } from '../../context/ServicesContext';
-import { uniqueName } from '../../core/library/names';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePlanAllows } from '../../hooks/usePlanAllows';
 import { useRouteParams } from '../../navigation/hooks';
 import { spacing } from '../../theme';
@@ -18,14 +17,14 @@ import { useConversation } from './useConversation';
 
 export function AskScreen() {
   const { t } = useTranslation();
-  const { queries } = useServices().ask;
   const opened = useRouteParams<'Ask'>();
   const conversation = useConversation(opened);
   const isAllowed = usePlanAllows({ feature: 'ask' });
+  const isShort = useIsShortWindow();
   const [isWriting, setWriting] = useState(false);
   const scroller = useRef<ScrollView>(null);
 
-  const { name, turns, scope, scopeSheetIds } = conversation;
+  const { name, turns, scope } = conversation;
   const latest = turns.at(-1);
 
   // A past question opens in view, until something new is asked.
@@ -40,14 +39,6 @@ export function AskScreen() {
     } else {
       scroller.current?.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
     }
-  }
-
-  async function offerOwn(sql: string): Promise<void> {
-    const asked = turns.map(turn => turn.question);
-    const title = uniqueName(t('ask.editor.ownQuestion'), asked);
-
-    await queries.check(scopeSheetIds, sql);
-    await conversation.offer(title, sql, null);
   }
 
   if (!isAllowed) {
@@ -81,7 +72,7 @@ export function AskScreen() {
       }
       footer={<Composer conversation={conversation} />}
     >
-      {!latest && (
+      {!latest && !isShort && (
         <Intro
           headline={t('ask.intro.headline')}
           message={t('ask.intro.promise')}
@@ -103,7 +94,7 @@ export function AskScreen() {
           title={t('ask.editor.write')}
           sql=""
           scope={scope.data}
-          onSubmit={offerOwn}
+          onSubmit={conversation.offerOwn}
           onClose={() => setWriting(false)}
         />
       )}

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { withFigures } from '../../core/ask/answerFigures';
 import { onAbort } from '../../core/common/cancellation';
 import { useQuery } from '../../hooks/useQuery';
 import { useWatched } from '../../hooks/useWatched';
@@ -8,15 +9,15 @@ import { useWatched } from '../../hooks/useWatched';
 export function useAnswer(requestId: string) {
   const { ask, sheets } = useServices();
   const answer = useWatched(ask.answers.state).get(requestId);
-  const path = answer?.parquetPath ?? '';
+  const { parquetPath = '', aggregations } = answer ?? {};
 
   const open = useCallback(
     async (signal: AbortSignal) => {
-      const table = await sheets.openResult(path);
+      const table = await sheets.openResult(parquetPath);
       onAbort(signal, () => table.close());
-      return table;
+      return withFigures(table, aggregations);
     },
-    [sheets, path],
+    [sheets, parquetPath, aggregations],
   );
 
   return { answer, table: useQuery(answer ? open : null) };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { earlierInThread } from '../../core/ask/requests';
+import { readByDefault } from '../../core/ask/scope/savedResults';
 import { newId } from '../../core/common/ids';
 import { useWatched } from '../../hooks/useWatched';
 import type { Routes } from '../../navigation/routes';
@@ -28,11 +29,10 @@ export function useConversation(opened: Routes['Ask']) {
   const history = useWatched(ask.history.requests);
   const turns = history.filter(request => request.threadId === threadId);
 
-  // Reading a saved answer would hand its rows to the model with the follow-up.
-  const isTicked = ({ id }: Sheet) =>
-    ticks[id] ?? turns.every(turn => turn.resultSheetId !== id);
-
   const sheets = useSheets(sheet => isAbout(subject, sheet));
+  const usualIds = new Set(readByDefault(sheets).map(({ id }) => id));
+  const isTicked = ({ id }: Sheet) => ticks[id] ?? usualIds.has(id);
+
   const { scope, scopeSheetIds } = useScope(
     sheet => isAbout(subject, sheet) && isTicked(sheet),
   );
@@ -48,28 +48,30 @@ export function useConversation(opened: Routes['Ask']) {
 
     restart: () => setThreadId(newId()),
 
-    setRead: (sheetId: string, isRead: boolean) =>
-      setTicks({ ...ticks, [sheetId]: isRead }),
+    setRead: (sheetIds: string[], isRead: boolean) =>
+      setTicks({
+        ...ticks,
+        ...Object.fromEntries(sheetIds.map(id => [id, isRead])),
+      }),
 
     ask: (question: string) =>
       ask.ask({ ...about, question }).catch(toast.error),
 
     offer: (question: string, sql: string, originalQuery: string | null) =>
       ask.offer({ ...about, question }, sql, originalQuery).catch(toast.error),
+
+    offerOwn: (sql: string) => ask.offerOwn(about, sql),
   };
 }
 
 /** Sheets left out then stay out, and sheets added since are read. */
 function resume(request: AskRequest, sheets: Sheet[]) {
   const { subject, threadId, createdAt, scopeSheetIds } = request;
-  const leftOut = sheets.filter(
-    sheet =>
-      isAbout(subject, sheet) &&
-      sheet.createdAt < createdAt &&
-      !scopeSheetIds.includes(sheet.id),
+  const ticks = Object.fromEntries(
+    sheets
+      .filter(sheet => isAbout(subject, sheet) && sheet.createdAt < createdAt)
+      .map(({ id }) => [id, scopeSheetIds.includes(id)]),
   );
-
-  const ticks = Object.fromEntries(leftOut.map(({ id }) => [id, false]));
 
   return { subject, threadId, ticks };
 }

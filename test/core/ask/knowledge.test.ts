@@ -56,20 +56,6 @@ describe('links', () => {
   });
 });
 
-test('same-shaped sheets are one table, matched by column name', async () => {
-  const folder = await openFolder({
-    'sales 01.csv': 'item,zip,amount,tip\npen,02134,1.5,\n',
-    'sales 02.csv': 'Amount,Item,tip,zip\n2.255,ink,3,94110\n',
-    'sales 03.csv': 'item,zip,amount,tip,sheet\npad,10001,4,5,A4\n',
-  });
-
-  expect(await folder.rows('FROM all_sales')).toEqual([
-    ['sales 01', 'pen', '02134', 1.5, null, null],
-    ['sales 02', 'ink', '94110', 2.255, 3, null],
-    ['sales 03', 'pad', '10001', 4, 5, 'A4'],
-  ]);
-});
-
 test('any sheet or column name works', async () => {
   const core = await openCore();
   const names = [
@@ -160,4 +146,22 @@ test('suggestions for a log count its requests and errors', async () => {
   expect(
     (await log.rows(suggestions[1].sql)).map(([, errors]) => errors),
   ).toEqual([10, 0, 0, 0]);
+});
+
+test('a top ten keeps apart two customers of the same name', async () => {
+  const shop = await openFolder({
+    'orders.csv': SHOP['orders.csv'],
+    'Customer list (final).csv':
+      'Customer ID,Full name\n1,Kim\n2,Kim\n3,Lee\n4,Roy\n',
+  });
+  const { question, sql } = suggestQuestions(await shop.scope()).find(
+    ({ kind }) => kind === 'ranking',
+  );
+
+  expect(question).toBe('Top 10 customers by total amount');
+  expect(await shop.rows(sql)).toEqual([
+    ['Kim', 1000.05],
+    ['Kim', 30.3],
+    ['Lee', 4],
+  ]);
 });

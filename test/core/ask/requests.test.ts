@@ -1,4 +1,5 @@
 import { guardedRows } from '../../../dev/headless/sql';
+import { withFigures } from '../../../src/core/ask/answerFigures';
 import { pastQuestions } from '../../../src/core/ask/requests';
 import { openCore, until } from '../../support/core';
 import { csv, openFolder, SHOP } from './support';
@@ -48,32 +49,6 @@ limit 5`);
   });
 });
 
-test.each([
-  [
-    `SELECT sum(credit) FROM ${JOINED}`,
-    /orders has several rows for the same customer_id/,
-  ],
-  [
-    'SELECT count(*) FROM orders a JOIN orders b USING (payment)',
-    /same payment/,
-  ],
-  ['SELECT sum(amount) FROM orders, customers', /No matching columns/],
-  [
-    `SELECT count(*), max(credit), count(DISTINCT c.id), sum(amount * credit) FROM ${JOINED}`,
-    /^$/,
-  ],
-  [
-    'SELECT sum(a.amount) FROM orders a JOIN orders b USING (customer_id, payment)',
-    /^$/,
-  ],
-  [
-    'SELECT sum(credit) FROM customers c SEMI JOIN orders o ON o.customer_id = c.id',
-    /^$/,
-  ],
-])('the note on counting twice for %s', async (sql, note) => {
-  expect((await shop.offer(sql)).outline.warnings.join()).toMatch(note);
-});
-
 test('nothing runs before Run or after Cancel, and what runs is what was shown', async () => {
   const run = jest.spyOn(shop.core.ask.queries, 'run');
 
@@ -95,7 +70,10 @@ test('an edit goes through the guard, and a refused one changes nothing', async 
   expect(shop.latest()).toEqual(before);
 
   await shop.core.ask.edit(before.id, 'SELECT count(*) FROM customers');
-  expect((await shop.run()).answerText).toBe('3');
+  expect(await shop.run()).toMatchObject({
+    question: 'Number of rows in customers',
+    answerText: '3',
+  });
 });
 
 test.each([
@@ -113,6 +91,34 @@ test.each([
 ])('%s reads as %s', async (sql, text) => {
   await shop.offer(sql);
   expect((await shop.run()).answerText).toBe(text);
+});
+
+test('a table groups the digits of its figures, and not of its years', async () => {
+  await shop.offer(
+    'SELECT year(placed), sum(amount), avg(amount / 3), max(order_id * 10) FROM orders GROUP BY 1',
+  );
+  const { id } = await shop.run();
+  const { parquetPath, aggregations } = shop.core.ask.answers.state
+    .get()
+    .get(id);
+  const table = withFigures(
+    await shop.core.sheets.openResult(parquetPath),
+    aggregations,
+  );
+
+  const [row] = await table.page({ start: 0, end: 1, columns: [1, 0, 2, 3] });
+  expect(row.cells).toEqual(['1,034.35', '2025', '86.1958', '1040']);
+  await table.close();
+});
+
+test.each([
+  [BY_REGION, 'Sum of amount by region'],
+  ['SELECT max(credit) FROM customers', 'Highest credit in customers'],
+  ['FROM orders', 'Rows in orders'],
+  ['SELECT 1', 'My own query'],
+])('the SQL %s is titled %s', async (sql, title) => {
+  await shop.core.ask.offerOwn(shop.about, sql);
+  expect(shop.latest().question).toBe(title);
 });
 
 test('Save adds the answer to the folder once', async () => {

@@ -2,6 +2,7 @@ import type { ColumnFacts } from '../../../ports/records/ask';
 import type { Database } from '../../engine/Database';
 import type { SheetSnapshot } from '../../sheets/SheetSnapshot';
 import { textOf, valueOf } from '../../storage/rowColumns';
+import { tellsTypeSql } from '../../storage/typing/valueSql';
 
 // Half is read from each end, so that the cost is the same at any size.
 const SAMPLED_ROWS = 1000;
@@ -35,7 +36,10 @@ export async function studySheet(
   );
   const found = new Map(rows);
 
-  const unseen = studied.filter(column => !found.has(column));
+  const unseen = studied.filter(
+    (column, at) =>
+      !found.has(column) || snapshot.columns[at].reading === 'blank',
+  );
   const blank = await blankColumns(database, snapshot, unseen);
 
   return all.map(column => ({
@@ -99,7 +103,9 @@ async function blankColumns(
     return [];
   }
 
-  const counts = columns.map(column => `count(${textOf(column)})`);
+  const counts = columns.map(
+    column => `count(*) FILTER (${tellsTypeSql(textOf(column))})`,
+  );
   const [filled] = await database.rows<number[]>(
     `SELECT ${counts.join()} FROM (${snapshot.sql({ columns })})`,
   );

@@ -34,6 +34,10 @@ export function plural(words: string): string {
     : words;
 }
 
+export function capitalised(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 export function stemsOf(name: string): string[] {
   return wordsOf(name).map(singular);
 }

@@ -2,17 +2,18 @@ import { t } from '../../../i18n';
 import type { Database } from '../../engine/Database';
 import { sqlName } from '../../engine/sql';
 import { wordSet } from '../knowledge/words';
-import type { ScopeColumn, ScopeTable } from '../scope/Scope';
+import type { ScopeColumn } from '../scope/Scope';
+import { flatten, type Flat, type Leaf, type LeafColumn } from './flatten';
 import { aggregatesIn } from './outline';
-import { ownNodesOf, type SqlNode } from './parseTree';
-import { resolveColumn, type Select, type Source } from './selects';
+import type { SqlNode } from './parseTree';
+import type { Select } from './selects';
 
 const SWAYED_BY_REPEATS = wordSet('sum avg mean median count count_star');
 
 /** Past this, a key that is unique in the sample is taken to be unique. */
 const MAX_CHECKED_ROWS = 1_000_000;
 
-type Repeats = (table: ScopeTable, key: ScopeColumn[]) => Promise<boolean>;
+type Repeats = (leaf: Leaf, key: LeafColumn[]) => Promise<boolean>;
 
 /** Notes on totals whose rows a join would feed in more than once. */
 export async function doubleCountWarnings(
@@ -24,11 +25,11 @@ export async function doubleCountWarnings(
   const warnings = new Set<string>();
 
   for (const select of selects) {
+    const rows = flatten(select, selects);
+
     for (const total of aggregatesIn(select.node).filter(isSwayedByRepeats)) {
       const causes = await Promise.all(
-        sourcesBehind(total, select).map(source =>
-          whyRepeated(source, select, repeats),
-        ),
+        leavesBehind(total, rows).map(leaf => whyRepeated(leaf, rows, repeats)),
       );
 
       // quantity × price is right as long as one of its sheets is read once.
@@ -45,82 +46,86 @@ function isSwayedByRepeats(total: SqlNode): boolean {
   return !total.distinct && SWAYED_BY_REPEATS.has(total.function_name ?? '');
 }
 
-function sourcesBehind(total: SqlNode, { sources }: Select): Source[] {
-  const named = (total.children ?? [])
-    .flatMap(ownNodesOf)
-    .flatMap(node => resolveColumn(node, sources)?.source ?? []);
+function leavesBehind(total: SqlNode, { leaves, columnsIn }: Flat): Leaf[] {
+  const named = (total.children ?? []).flatMap(columnsIn);
 
-  return named.length > 0 ? named : sources;
+  return named.length > 0 ? named.map(({ leaf }) => leaf) : leaves;
 }
 
 /** Walks the joins outwards, looking for one that finds several rows. */
 async function whyRepeated(
-  start: Source,
-  select: Select,
+  start: Leaf,
+  { leaves, joins }: Flat,
   repeats: Repeats,
 ): Promise<string | undefined> {
-  const sheet = start.table?.name ?? start.name;
-  const reached = [start.name];
-  const unreached = () =>
-    multipliers(select).filter(({ name }) => !reached.includes(name));
+  const sheet = nameOf(start);
+  const reached = [start];
+  const unreached = () => leaves.filter(leaf => !reached.includes(leaf));
 
   for (let at = 0; at < reached.length; at++) {
-    for (const { name, table } of unreached()) {
-      const key = joinKey(select, reached[at], name);
+    const ends = joins
+      .filter(join => join.some(end => end.leaf === reached[at]))
+      .flat();
+
+    for (const leaf of unreached()) {
+      const key = ends.filter(end => end.leaf === leaf);
       if (key.length === 0) {
         continue;
       }
 
-      reached.push(name);
-      const columns = key.flatMap(end => end.column ?? []);
+      reached.push(leaf);
 
-      if (table && (await repeats(table, columns))) {
+      if (await repeats(leaf, key)) {
         const column = key.map(end => end.name).join(', ');
-        return t('ask.outline.repeated', { sheet, other: table.name, column });
+        return t('ask.outline.repeated', {
+          sheet,
+          other: nameOf(leaf),
+          column,
+        });
       }
     }
   }
 
   const loose = unreached().find(({ table }) => table && table.rowCount > 1);
-  return (
-    loose && t('ask.outline.unlinked', { sheet, other: loose.table?.name })
-  );
+  return loose && t('ask.outline.unlinked', { sheet, other: nameOf(loose) });
 }
 
-/** A semi or anti join only tests for a match, so it never adds rows. */
-function multipliers({ node, sources }: Select): Source[] {
-  const tested = ownNodesOf(node)
-    .filter(({ join_type: type }) => type === 'SEMI' || type === 'ANTI')
-    .map(({ right }) => right?.alias ?? right?.table_name);
-
-  return sources.filter(source => !tested.includes(source.name));
-}
-
-/** The columns of source `to` that are joined to source `from`. */
-function joinKey({ joins }: Select, from: string, to: string) {
-  return joins
-    .filter(join => join.some(end => end.source.name === from))
-    .flatMap(join => join.filter(end => end.source.name === to));
+function nameOf({ name }: Leaf): string {
+  return name || t('ask.outline.inner');
 }
 
 function repeatChecker(database: Database, signal?: AbortSignal): Repeats {
   const asked = new Map<string, Promise<unknown[]>>();
 
-  return async (table, key) => {
-    if (key.length === 1 && key[0].facts.distinct < key[0].facts.filled) {
+  return async ({ table, groups }, ends) => {
+    const key = ends.flatMap(end => (!end.isComputed && end.column) || []);
+    const isUnknown = !table || key.length < ends.length;
+
+    if (isUnknown || groups?.every(column => key.includes(column))) {
+      return false;
+    }
+
+    const [{ facts }] = key;
+    if (!groups && key.length === 1 && facts.distinct < facts.filled) {
       return true;
     }
     if (table.rowCount > MAX_CHECKED_ROWS) {
       return false;
     }
 
-    const names = key.map(column => sqlName(column.name));
-    const sql = `SELECT 1 FROM (${table.sql})
-      WHERE ${names.map(name => `${name} IS NOT NULL`).join(' AND ')}
-      GROUP BY ${names.join()} HAVING count(*) > 1 LIMIT 1`;
+    const rows = groups
+      ? `SELECT DISTINCT ${namesOf([...groups, ...key])} FROM (${table.sql})`
+      : table.sql;
+    const isFilled = namesOf(key).map(name => `${name} IS NOT NULL`);
+    const sql = `SELECT 1 FROM (${rows}) WHERE ${isFilled.join(' AND ')}
+      GROUP BY ${namesOf(key)} HAVING count(*) > 1 LIMIT 1`;
 
     const found = asked.get(sql) ?? database.rows(sql, { signal });
     asked.set(sql, found);
     return (await found).length > 0;
   };
+}
+
+function namesOf(columns: ScopeColumn[]): string[] {
+  return [...new Set(columns)].map(column => sqlName(column.name));
 }

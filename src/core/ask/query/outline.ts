@@ -1,12 +1,19 @@
 import { t } from '../../../i18n';
 import type { OutlineStepKind, QueryOutline } from '../../../ports/records/ask';
 import type { Aggregation } from '../../../ports/records/pivot';
+import { capitalised } from '../knowledge/words';
 import { foldName } from '../scope/identifiers';
 import type { ScopeTable } from '../scope/Scope';
 import { AGGREGATES } from './allowList';
 import { numberConstant, ownNodesOf, type SqlNode } from './parseTree';
 import { phrase } from './phrase';
-import { resolveColumn, type Join, type Select } from './selects';
+import {
+  hasStar,
+  resolveColumn,
+  selectsOf,
+  type Join,
+  type Select,
+} from './selects';
 
 const CHART_AGGREGATIONS = new Map<string | undefined, Aggregation>([
   ['count_star', 'count'],
@@ -38,6 +45,24 @@ export function outlineSteps(
     .map(([kind, lines]) => ({ kind, lines: [...new Set(lines)] }));
 }
 
+/** A few words to list a query by, such as "Sum of amount by region". */
+export function titleOf(tree: SqlNode, tables: ScopeTable[]): string {
+  const steps = outlineSteps(tree, tables, selectsOf(tree, tables));
+  const firstOf = (wanted: OutlineStepKind) =>
+    steps.find(({ kind }) => kind === wanted)?.lines[0];
+
+  const a = firstOf('figures') ?? t('ask.suggest.rows');
+  const b = firstOf('grouping');
+  const sheet = tables.at(0)?.name;
+
+  if (b) {
+    return capitalised(t('ask.suggest.breakdown', { a, b }));
+  }
+  return sheet
+    ? capitalised(t('ask.editor.title', { a, sheet }))
+    : t('ask.editor.ownQuestion');
+}
+
 export function aggregatesIn(node: SqlNode): SqlNode[] {
   return ownNodesOf(node).filter(
     own => own.class === 'FUNCTION' && AGGREGATES.has(own.function_name ?? ''),
@@ -46,10 +71,7 @@ export function aggregatesIn(node: SqlNode): SqlNode[] {
 
 /** How each output column was aggregated, so that a chart can merge points. */
 export function aggregationsOf(tree: SqlNode): (Aggregation | null)[] {
-  const outputs = tree.select_list ?? [];
-  const hasStar = outputs.some(output => output.class === 'STAR');
-
-  return hasStar ? [] : outputs.map(aggregationOf);
+  return hasStar(tree) ? [] : (tree.select_list ?? []).map(aggregationOf);
 }
 
 function aggregationOf(node: SqlNode): Aggregation | null {
@@ -82,7 +104,7 @@ function joinPhrase(join: Join): string {
   return t('ask.outline.link', { a, b });
 }
 
-function groupsOf({ node, sources }: Select): SqlNode[] {
+export function groupsOf({ node, sources }: Select): SqlNode[] {
   if (node.aggregate_handling === 'FORCE_AGGREGATES') {
     const outputs = node.select_list ?? [];
     return outputs.filter(output => aggregatesIn(output).length === 0);

@@ -21,6 +21,7 @@ export interface SqlNode {
   qualify?: SqlNode;
   modifiers?: SqlNode[];
   orders?: { type: string; expression: SqlNode }[];
+  distinct_on_targets?: SqlNode[];
   limit?: SqlNode;
   offset?: SqlNode;
 

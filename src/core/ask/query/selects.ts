@@ -1,6 +1,13 @@
-import { findNamed } from '../scope/identifiers';
+import { findNamed, foldName } from '../scope/identifiers';
 import type { ScopeColumn, ScopeTable } from '../scope/Scope';
-import { conjunctsOf, nodesOf, ownNodesOf, type SqlNode } from './parseTree';
+import {
+  childrenOf,
+  conjunctsOf,
+  isQuery,
+  nodesOf,
+  ownNodesOf,
+  type SqlNode,
+} from './parseTree';
 
 /** One SELECT of a query, with its names traced back to the sheets. */
 export interface Select {
@@ -12,11 +19,17 @@ export interface Select {
 }
 
 export interface Source {
+  node: SqlNode;
   /** Its alias, or else its own name. */
   name: string;
   /** Not set for a subquery or a CTE. */
   table?: ScopeTable;
+  /** What a subquery or a CTE stands for. */
+  query?: SqlNode;
 }
+
+/** What the names in a FROM clause can mean. */
+type Known = Pick<Source, 'name' | 'table' | 'query'>[];
 
 export interface SourceColumn {
   source: Source;
@@ -31,14 +44,18 @@ export function selectsOf(tree: SqlNode, tables: ScopeTable[]): Select[] {
   const nodes = nodesOf(tree);
   const ctes = nodes
     .flatMap(node => node.cte_map?.map ?? [])
-    .map(({ key, value }) => ({ name: key, inside: nodesOf(value) }));
+    .map(({ key, value }) => ({
+      name: key,
+      query: childrenOf(value).find(isQuery),
+      inside: nodesOf(value),
+    }));
+  const sheets = tables.map(table => ({ name: table.name, table }));
 
   return nodes
     .filter(node => node.type === 'SELECT_NODE')
     .map(node => {
-      const hiding = ctes.filter(cte => !cte.inside.includes(node));
-      const visible = tables.filter(table => !findNamed(hiding, table.name));
-      return readSelect(node, visible);
+      const visible = ctes.filter(cte => !cte.inside.includes(node));
+      return readSelect(node, [...visible, ...sheets]);
     });
 }
 
@@ -71,17 +88,33 @@ function columnAmong(
     }
   }
 
-  const source = sources.find(({ table }) => !table);
+  const inner = sources.filter(({ table }) => !table);
+  const source =
+    inner.find(({ query }) => query && outputNamed(query, name)) ??
+    inner.find(({ query }) => query && hasStar(query)) ??
+    inner.at(0);
+
   return source && { source, name };
 }
 
-function readSelect(node: SqlNode, tables: ScopeTable[]): Select {
-  const sources = sourcesOf(node.from_table, tables);
+export function outputNamed(query: SqlNode, name: string): SqlNode | undefined {
+  return query.select_list?.find(
+    ({ alias, column_names: path }) =>
+      foldName(alias ?? path?.at(-1) ?? '') === foldName(name),
+  );
+}
+
+export function hasStar(query: SqlNode): boolean {
+  return query.select_list?.some(output => output.class === 'STAR') ?? false;
+}
+
+function readSelect(node: SqlNode, known: Known): Select {
+  const sources = sourcesOf(node.from_table, known);
   const joinNodes = ownNodesOf(node)
     .filter(({ type }) => type === 'JOIN')
     .reverse();
 
-  const joins = joinNodes.flatMap(join => joinsByName(join, tables));
+  const joins = joinNodes.flatMap(join => joinsByName(join, known));
   const filters: SqlNode[] = [];
 
   const conditions = [
@@ -106,22 +139,27 @@ function readSelect(node: SqlNode, tables: ScopeTable[]): Select {
   return { node, sources, joins, filters };
 }
 
-function sourcesOf(from: SqlNode | undefined, tables: ScopeTable[]): Source[] {
+function sourcesOf(from: SqlNode | undefined, known: Known): Source[] {
   if (from?.type === 'JOIN') {
-    return [...sourcesOf(from.left, tables), ...sourcesOf(from.right, tables)];
+    return [...sourcesOf(from.left, known), ...sourcesOf(from.right, known)];
   }
   if (!from || from.type === 'EMPTY') {
     return [];
   }
 
   const { alias, table_name: name = '' } = from;
-  return [{ name: alias ?? name, table: findNamed(tables, name) }];
+  const meant =
+    from.type === 'SUBQUERY'
+      ? { query: childrenOf(from).find(isQuery) }
+      : findNamed(known, name);
+
+  return [{ ...meant, node: from, name: alias ?? name }];
 }
 
 /** The joins of USING and NATURAL JOIN. */
-function joinsByName(join: SqlNode, tables: ScopeTable[]): Join[] {
-  const lefts = sourcesOf(join.left, tables);
-  const rights = sourcesOf(join.right, tables);
+function joinsByName(join: SqlNode, known: Known): Join[] {
+  const lefts = sourcesOf(join.left, known);
+  const rights = sourcesOf(join.right, known);
 
   const names =
     join.ref_type === 'NATURAL'

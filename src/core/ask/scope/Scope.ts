@@ -26,6 +26,8 @@ export interface ScopeTable {
 export interface ScopeColumn extends Pick<Column, 'name' | 'type' | 'sqlType'> {
   isFileColumn?: boolean;
   facts: ColumnFacts;
+  /** In a union whose sheets disagree on the type: those where it is text. */
+  textIn?: string[];
 }
 
 export interface TableColumn {

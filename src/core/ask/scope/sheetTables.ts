@@ -2,6 +2,7 @@ import type { ColumnFacts } from '../../../ports/records/ask';
 import { uniqueName } from '../../library/names';
 import type { SheetSnapshot } from '../../sheets/SheetSnapshot';
 import { namedSql } from '../../sheets/viewSql';
+import { isSavedResult } from './savedResults';
 import type { ScopeTable } from './Scope';
 import { groupByShape, unionTable, type Member } from './unions';
 
@@ -41,8 +42,13 @@ export function tablesOf(sheets: StudiedSheet[]): ScopeTable[] {
     return { table, snapshot };
   });
 
+  // Rows saved from a sheet have its shape, and a union would count them twice.
+  const originals = members.filter(
+    ({ snapshot }) => !isSavedResult(snapshot.sheet),
+  );
+
   return [
     ...members.map(member => member.table),
-    ...groupByShape(members).map(group => unionTable(group, claim)),
+    ...groupByShape(originals).map(group => unionTable(group, claim)),
   ];
 }

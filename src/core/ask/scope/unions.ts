@@ -1,12 +1,11 @@
-import type { ColumnFacts } from '../../../ports/records/ask';
 import { sqlName, sqlText } from '../../engine/sql';
 import { uniqueName } from '../../library/names';
 import type { SheetSnapshot } from '../../sheets/SheetSnapshot';
-import { textOf, valueOf } from '../../storage/rowColumns';
 import type { SheetPart } from '../../storage/storedRowsSql';
 import { NO_FACTS } from '../knowledge/studySheet';
 import { GENERIC_NAMES, wordsOf } from '../knowledge/words';
 import type { ScopeColumn, ScopeTable } from './Scope';
+import { mergeColumn, type Namesake, type UnionColumn } from './unionColumns';
 
 export interface Member {
   table: ScopeTable;
@@ -15,8 +14,6 @@ export interface Member {
 
 // Monthly exports gain or lose a column now and then.
 const LEAST_SHARED_COLUMNS = 0.75;
-
-const WIDEST_TYPES_FIRST = ['DOUBLE', 'DECIMAL', 'TIMESTAMP', ''];
 
 const keyOf = (column: { name: string }) => column.name.toLowerCase();
 
@@ -55,7 +52,7 @@ export function unionTable(
   claimName: (wanted: string) => string,
 ): ScopeTable {
   const tables = members.map(member => member.table);
-  const columns = mergeColumns(tables);
+  const columns = mergeColumns(members);
 
   const sheetColumn: ScopeColumn = {
     name: uniqueName('sheet', columns.map(keyOf)),
@@ -78,80 +75,43 @@ export function unionTable(
   };
 }
 
-/** `sales_jan` and `sales_feb` make `all_sales`. */
+/** `sales_jan` and `sales_feb` make `all_sales`, even once `March` joins them. */
 function unionName(tables: ScopeTable[]): string {
-  const [first, ...others] = tables.map(table => wordsOf(table.name));
-  const shared = first.filter(
-    word => !/^\d/.test(word) && others.every(words => words.includes(word)),
+  const names = tables.map(table => wordsOf(table.name));
+  const isInMost = (word: string) =>
+    names.filter(words => words.includes(word)).length > names.length / 2;
+
+  const shared = [...new Set(names.flat())].filter(
+    word => !/^\d/.test(word) && isInMost(word),
   );
 
   return `all_${shared.join('_') || 'sheets'}`;
 }
 
-function mergeColumns(tables: ScopeTable[]): ScopeColumn[] {
-  const namesakes = new Map<string, ScopeColumn[]>();
+function mergeColumns(members: Member[]): UnionColumn[] {
+  const namesakes = new Map<string, Namesake[]>();
 
-  for (const column of tables.flatMap(table => table.columns)) {
-    const key = keyOf(column);
-    namesakes.set(key, [...(namesakes.get(key) ?? []), column]);
+  for (const { table, snapshot } of members) {
+    snapshot.columns.forEach((column, at) => {
+      const key = keyOf(column);
+      const { facts } = table.columns[at];
+      const own = { ...column, facts, tableName: table.name };
+
+      namesakes.set(key, [...(namesakes.get(key) ?? []), own]);
+    });
   }
 
   return [...namesakes.values()].map(mergeColumn);
 }
 
-function mergeColumn(namesakes: ScopeColumn[]): ScopeColumn {
-  // A column left empty for a month reads as text, and must not decide the type.
-  const filled = namesakes.filter(column => !column.facts.isBlank);
-  if (filled.length === 0) {
-    return namesakes[0];
-  }
-
-  const [widest] = WIDEST_TYPES_FIRST.flatMap(prefix =>
-    filled.filter(column => column.sqlType.startsWith(prefix)),
-  );
-  const agree = filled.every(column => column.type === widest.type);
-
-  return {
-    name: namesakes[0].name,
-    type: agree ? widest.type : 'text',
-    sqlType: agree ? widest.sqlType : 'VARCHAR',
-    facts: mergeFacts(filled.map(column => column.facts)),
-  };
-}
-
-function mergeFacts(all: ColumnFacts[]): ColumnFacts {
-  const fullest = all.reduce((a, b) => (b.filled > a.filled ? b : a));
-  const extremes = all
-    .flatMap(facts => [facts.low, facts.high])
-    .filter(value => value !== null)
-    .sort();
-
-  return {
-    ...fullest,
-    low: extremes.at(0) ?? null,
-    high: extremes.at(-1) ?? null,
-  };
-}
-
 function memberSql(
   { table, snapshot }: Member,
   sheetColumn: string,
-  columns: ScopeColumn[],
+  columns: UnionColumn[],
   rows?: SheetPart['rows'],
 ): string {
-  const owned = new Map(snapshot.columns.map(own => [keyOf(own), own]));
-
-  function cellSql(column: ScopeColumn): string {
-    const own = owned.get(keyOf(column));
-
-    if (own?.type === column.type) {
-      return valueOf(own.index);
-    }
-    return own && column.type === 'text' ? textOf(own.index) : 'NULL';
-  }
-
   const cells = columns.map(
-    column => `${cellSql(column)} AS ${sqlName(column.name)}`,
+    column => `${column.cellSql(table.name)} AS ${sqlName(column.name)}`,
   );
 
   return `SELECT ${sqlText(table.name)} AS ${sqlName(sheetColumn)}, ${cells.join(', ')}

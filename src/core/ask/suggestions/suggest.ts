@@ -1,7 +1,7 @@
 import { t } from '../../../i18n';
 import type { Link } from '../../../ports/ModelRunner';
 import { isKey } from '../knowledge/roles';
-import { plural } from '../knowledge/words';
+import { capitalised, plural } from '../knowledge/words';
 import { readableName } from '../scope/identifiers';
 import { mainTables, type Scope } from '../scope/Scope';
 import {
@@ -15,6 +15,7 @@ import {
   figureOf,
   groupOf,
   rowCount,
+  rowOf,
   spoken,
   type Term,
 } from './terms';
@@ -68,7 +69,7 @@ export function suggestQuestions(scope: Scope): Suggestion[] {
     .slice(0, MAX_SUGGESTIONS)
     .map(({ question, ...suggestion }) => ({
       ...suggestion,
-      question: question.charAt(0).toUpperCase() + question.slice(1),
+      question: capitalised(question),
     }));
 }
 
@@ -112,10 +113,15 @@ function acrossLink(
   const label = lookup.labels.find(column => column !== key);
   const figure = figureOf(facts, 'a.');
 
+  const ranked =
+    label &&
+    (rowOf(label, key, lookup.table, 'b.') ??
+      groupOf(label, lookup.table, 'b.'));
+
   return [
     category &&
       breakdown(reading, figure, groupOf(category, lookup.table, 'b.')),
-    label && ranking(reading, figure, groupOf(label, lookup.table, 'b.')),
+    ranked && ranking(reading, figure, ranked),
   ];
 }
 
@@ -173,10 +179,12 @@ function breakdown(
   group: Term,
   order = '2 DESC',
 ): Suggestion {
+  const keys = group.key ? `1, ${group.key}` : '1';
+
   return {
     kind: 'breakdown',
     question: t('ask.suggest.breakdown', { a: figure.words, b: group.words }),
-    sql: `SELECT ${group.sql}, ${figure.sql} FROM ${from} GROUP BY 1 ORDER BY ${order}`,
+    sql: `SELECT ${group.sql}, ${figure.sql} FROM ${from} GROUP BY ${keys} ORDER BY ${order}`,
     tables,
   };
 }

@@ -1,5 +1,5 @@
 import { t } from '../../../i18n';
-import { singular, wordsOf } from '../knowledge/words';
+import { singular, stemsOf, wordsOf } from '../knowledge/words';
 import { readableName } from '../scope/identifiers';
 import type { ScopeColumn, ScopeTable } from '../scope/Scope';
 import { isAdditive, isAveraged, type Ingredients } from './ingredients';
@@ -8,7 +8,11 @@ import { isAdditive, isAveraged, type Ingredients } from './ingredients';
 export interface Term {
   words: string;
   sql: string;
+  /** Tells apart two things that have the same name. */
+  key?: string;
 }
+
+const NAMING_WORDS = ['full', 'name', 'title'];
 
 /** `total_amount` reads as `total amount`, and `qSpecies` as `species`. */
 export function spoken(name: string): string {
@@ -71,6 +75,32 @@ export function groupOf(
     : spoken(column.name).replace(/^(?!last|full)(.+) name$/, '$1');
 
   return { words, sql: prefix + readableName(column.name) };
+}
+
+/** Each row of a lookup sheet, if this column holds the rows' own names. */
+export function rowOf(
+  label: ScopeColumn,
+  key: ScopeColumn,
+  table: ScopeTable,
+  prefix: string,
+): Term | undefined {
+  const tableWords = stemsOf(table.name);
+  const isOwnName = stemsOf(label.name).every(
+    word => NAMING_WORDS.includes(word) || tableWords.includes(word),
+  );
+  if (!isOwnName) {
+    return undefined;
+  }
+
+  // `Customer ID` in "Customer list (final)" says what a row is.
+  const thing = stemsOf(key.name).filter(word => tableWords.includes(word));
+  const { words, sql } = groupOf(label, table, prefix);
+
+  return {
+    words: thing.join(' ') || words,
+    sql,
+    key: prefix + readableName(key.name),
+  };
 }
 
 function named(words: string, sql: string): Term {

@@ -5,14 +5,17 @@ import {
   Button,
   Card,
   IconButton,
+  Row,
   Stack,
   Text,
 } from '../../../components';
 import { QueryDetails } from '../../../components/query/QueryDetails';
 import { useCopy } from '../../../hooks/useCopy';
+import { useAppNavigation } from '../../../navigation/hooks';
 import type { AskRequest } from '../../../ports/records/ask';
 import { makeStyles } from '../../../theme';
 import { useAnswer } from '../useAnswer';
+import { useSheets } from '../useScope';
 import { TableAnswer } from './TableAnswer';
 
 const MAX_HEADLINE_LENGTH = 40;
@@ -27,6 +30,8 @@ export function AnswerCard({ request, onReview }: AnswerCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { answer, table } = useAnswer(request.id);
+  const navigation = useAppNavigation();
+  const [saved] = useSheets(sheet => sheet.id === request.resultSheetId);
   const [showsQuery, setShowsQuery] = useState(false);
 
   const { answerText, proposedQuery, outline } = request;
@@ -38,6 +43,16 @@ export function AnswerCard({ request, onReview }: AnswerCardProps) {
     }
     if (answer && answer.rowCount > 0) {
       return <TableAnswer request={request} answer={answer} table={table} />;
+    }
+    if (saved) {
+      return (
+        <Row
+          icon="table-large"
+          label={t('ask.answer.saved', { name: saved.name })}
+          description={t('common.rows', { count: saved.rowCount })}
+          onPress={() => navigation.navigate('Sheet', { sheetId: saved.id })}
+        />
+      );
     }
     return (
       <Text role="status" tone="secondary" style={styles.note}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, Stack, Text } from '../../../components';
+import { isSavedResult } from '../../../core/ask/scope/savedResults';
 import type { ColumnName, Link } from '../../../ports/ModelRunner';
 import { makeStyles } from '../../../theme';
 import { useScope } from '../useScope';
@@ -9,7 +10,9 @@ import { ShortList } from './ShortList';
 /** How a folder's sheets link up. Shows nothing until there are two to compare. */
 export function FolderLinks({ folderId }: { folderId: string }) {
   const { t } = useTranslation();
-  const { scope } = useScope(sheet => sheet.folderId === folderId);
+  const { scope } = useScope(
+    sheet => sheet.folderId === folderId && !isSavedResult(sheet),
+  );
 
   if (!scope.data || scope.data.tables.length < 2) {
     return null;
@@ -71,7 +74,7 @@ function LinkRow({ from, to }: Link) {
 function LinkEnd({ table, column }: ColumnName) {
   return (
     <View style={useStyles().end}>
-      <Text variant="caption" tone="secondary" numberOfLines={1}>
+      <Text variant="caption" tone="secondary" numberOfLines={2}>
         {table}
       </Text>
       <Text variant="captionStrong" numberOfLines={2}>
@@ -85,6 +88,8 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   link: { padding: spacing.gap },
   end: {
     flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.sm,
     borderRadius: radii.search,

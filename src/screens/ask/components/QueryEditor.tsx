@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BottomSheet,
   Button,
   FormField,
-  Stack,
-  Text,
   useConfirmDiscard,
 } from '../../../components';
 import { ownQuerySchema } from '../../../core/ask/requests';
-import { readableName } from '../../../core/ask/scope/identifiers';
 import type { Scope } from '../../../core/ask/scope/Scope';
 import { userMessage } from '../../../core/common/errors';
+import { NamePalette } from './NamePalette';
 
 interface QueryEditorProps {
   title: string;
@@ -33,16 +32,31 @@ export function QueryEditor({
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
 
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(ownQuerySchema),
-    defaultValues: { sql },
-  });
+  const { control, handleSubmit, setError, getValues, setValue, formState } =
+    useForm({
+      resolver: zodResolver(ownQuerySchema),
+      defaultValues: { sql },
+    });
   const { isDirty, isSubmitting } = formState;
 
   const submit = handleSubmit(values =>
     onSubmit(values.sql).then(onClose, error =>
       setError('sql', { message: userMessage(error) }),
     ),
+  );
+
+  // Counted from the end, so that it stays true as text goes in before it.
+  const afterCaret = useRef(0);
+  const insert = useCallback(
+    (name: string) => {
+      const text = getValues('sql');
+      const caret = Math.max(0, text.length - afterCaret.current);
+      const before = text.slice(0, caret).replace(/[^\s(.]$/, '$& ');
+      const after = text.slice(caret).replace(/^[\w"']/, ' $&');
+
+      setValue('sql', before + name + after, { shouldDirty: true });
+    },
+    [getValues, setValue],
   );
 
   async function close(): Promise<void> {
@@ -72,27 +86,21 @@ export function QueryEditor({
         hint={t('ask.editor.hint')}
         mono
         multiline
-        numberOfLines={11}
+        numberOfLines={sql ? 11 : 6}
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
         // The only iOS keyboard that leaves quotes straight.
         keyboardType="ascii-capable"
+        onSelectionChange={({ nativeEvent: { selection } }) => {
+          afterCaret.current = Math.max(
+            0,
+            getValues('sql').length - selection.end,
+          );
+        }}
       />
 
-      <Text role="heading" variant="captionStrong">
-        {t('ask.editor.tables')}
-      </Text>
-      {scope?.tables.map(({ name, columns }) => (
-        <Stack key={name}>
-          <Text selectable variant="mono" tone="primary">
-            {readableName(name)}
-          </Text>
-          <Text selectable variant="mono" tone="secondary">
-            {columns.map(column => readableName(column.name)).join(', ')}
-          </Text>
-        </Stack>
-      ))}
+      {scope && <NamePalette tables={scope.tables} onPick={insert} />}
     </BottomSheet>
   );
 }

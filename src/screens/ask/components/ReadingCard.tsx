@@ -10,8 +10,12 @@ import {
   Touchable,
 } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
+import { textNotes } from '../../../core/ask/scope/unionColumns';
+import { isSavedResult } from '../../../core/ask/scope/savedResults';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useWatched } from '../../../hooks/useWatched';
 import { useAppNavigation } from '../../../navigation/hooks';
+import type { Sheet } from '../../../ports/records/sheet';
 import { makeStyles } from '../../../theme';
 import type { Conversation } from '../useConversation';
 
@@ -22,11 +26,11 @@ const MAX_OPEN_SHEETS = 4;
 export function ReadingCard({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sheets, scopeSheetIds, turns, setRead } = conversation;
+  const { sheets, scopeSheetIds, turns, scope } = conversation;
 
   const [toggled, setToggled] = useState<boolean>();
-  const isOpen =
-    toggled ?? (turns.length === 0 && sheets.length <= MAX_OPEN_SHEETS);
+  const hasRoom = !useIsShortWindow() && sheets.length <= MAX_OPEN_SHEETS;
+  const isOpen = toggled ?? (turns.length === 0 && hasRoom);
 
   const read = sheets.filter(sheet => scopeSheetIds.includes(sheet.id));
   const notReady = sheets.filter(sheet => sheet.status !== 'ready');
@@ -34,9 +38,13 @@ export function ReadingCard({ conversation }: { conversation: Conversation }) {
     some.map(({ name }) => name).join(', ');
 
   const rows = read.reduce((sum, sheet) => sum + sheet.rowCount, 0);
+  const howMany =
+    read.length === sheets.length
+      ? t('common.sheets', { count: read.length })
+      : t('ask.reading.some', { read: read.length, count: sheets.length });
   const summary =
     isOpen || read.length > MAX_OPEN_SHEETS || read.length === 0
-      ? `${t('common.sheets', { count: read.length })} · ${t('common.rows', { count: rows })}`
+      ? `${howMany} · ${t('common.rows', { count: rows })}`
       : namesOf(read);
 
   return (
@@ -59,26 +67,7 @@ export function ReadingCard({ conversation }: { conversation: Conversation }) {
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
         </Touchable>
 
-        {isOpen && (
-          <View style={styles.sheets}>
-            {sheets.map(({ id, name, status, rowCount }) => (
-              <Checkbox
-                key={id}
-                label={name}
-                checked={scopeSheetIds.includes(id)}
-                disabled={status !== 'ready'}
-                onChange={checked => setRead(id, checked)}
-                trailing={
-                  <Text variant="caption" tone="secondary">
-                    {status === 'ready'
-                      ? t('common.rows', { count: rowCount })
-                      : t(`ask.reading.${status}`)}
-                  </Text>
-                }
-              />
-            ))}
-          </View>
-        )}
+        {isOpen && <SheetTicks conversation={conversation} />}
 
         <ModelLine />
       </Card>
@@ -89,8 +78,58 @@ export function ReadingCard({ conversation }: { conversation: Conversation }) {
           message={t('ask.reading.notReady', { names: namesOf(notReady) })}
         />
       )}
+      {scope.data?.tables.flatMap(textNotes).map(note => (
+        <Banner key={note} tone="warning" message={note} />
+      ))}
       {read.length === 0 && <Banner message={t('ask.reading.empty')} />}
     </>
+  );
+}
+
+function SheetTicks({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { sheets, scopeSheetIds, setRead } = conversation;
+
+  const readyIds = sheets
+    .filter(({ status }) => status === 'ready')
+    .map(({ id }) => id);
+  const isAll = scopeSheetIds.length === readyIds.length;
+
+  const detailOf = ({ status, rowCount }: Sheet) =>
+    status === 'ready'
+      ? t('common.rows', { count: rowCount })
+      : t(`ask.reading.${status}`);
+
+  return (
+    <View style={styles.sheets}>
+      {readyIds.length > MAX_OPEN_SHEETS && (
+        <Checkbox
+          label={t('ask.reading.all')}
+          checked={isAll || (scopeSheetIds.length > 0 && 'mixed')}
+          style={styles.all}
+          onChange={checked => setRead(readyIds, checked)}
+        />
+      )}
+
+      {sheets.map(sheet => (
+        <Checkbox
+          key={sheet.id}
+          label={sheet.name}
+          description={
+            isSavedResult(sheet) ? t('ask.reading.saved') : undefined
+          }
+          checked={scopeSheetIds.includes(sheet.id)}
+          disabled={sheet.status !== 'ready'}
+          onChange={checked => setRead([sheet.id], checked)}
+          trailing={
+            <Text variant="caption" tone="secondary">
+              {detailOf(sheet)}
+            </Text>
+          }
+        />
+      ))}
+    </View>
   );
 }
 
@@ -137,6 +176,7 @@ const useStyles = makeStyles(({ colors, sizes, spacing }) => ({
     paddingRight: spacing.gap,
   },
   divided: { borderTopWidth: 1, borderColor: colors.border },
+  all: { borderBottomWidth: 1, borderColor: colors.border },
   value: { flex: 1 },
   sheets: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton, Stack, Text } from '../../../components';
+import { useGridMetrics } from '../../../components/grid/Grid';
 import { FeedFailure, TableGrid } from '../../../components/grid/TableGrid';
 import type { Answer } from '../../../core/ask/Answers';
 import type { Table } from '../../../core/sheets/Table';
@@ -10,7 +11,11 @@ import type { AskRequest } from '../../../ports/records/ask';
 import { makeStyles } from '../../../theme';
 import { AnswerActions } from './AnswerActions';
 
-const VISIBLE_ROWS = 10;
+const LEAST_ROWS = 3;
+const MOST_ROWS = 10;
+
+/** The screen's bars, the question, and the card's own heading and buttons. */
+const HEIGHT_AROUND_ROWS = 340;
 
 interface TableAnswerProps {
   request: AskRequest;
@@ -22,6 +27,10 @@ export function TableAnswer({ request, answer, table }: TableAnswerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+
+  // The grid takes every drag on it, so Chart and Save must stay in reach.
+  const room = useWindowDimensions().height - HEIGHT_AROUND_ROWS;
+  const fitting = Math.floor(room / useGridMetrics().rowHeight);
 
   return (
     <>
@@ -51,7 +60,7 @@ export function TableAnswer({ request, answer, table }: TableAnswerProps) {
           <TableGrid
             table={table.data}
             label={t('ask.answer.title')}
-            maxRows={VISIBLE_ROWS}
+            maxRows={Math.max(LEAST_ROWS, Math.min(fitting, MOST_ROWS))}
           />
         )}
       </View>

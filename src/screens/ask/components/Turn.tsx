@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Card,
-  IconTile,
-  Stack,
-  Text,
-  type Action,
-} from '../../../components';
+import { Banner, Button, Stack, Text } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
-import { useAppNavigation } from '../../../navigation/hooks';
 import type { AskRequest } from '../../../ports/records/ask';
 import { makeStyles } from '../../../theme';
 import type { Conversation } from '../useConversation';
 import { AnswerCard } from './AnswerCard';
 import { ApprovalCard } from './ApprovalCard';
+import { FailureCard } from './FailureCard';
 import { Orb } from './Orb';
 
 interface TurnProps {
@@ -57,7 +49,13 @@ export function Turn({ request, conversation }: TurnProps) {
         <ApprovalCard request={request} scope={conversation.scope.data} />
       )}
       {state === 'done' && <AnswerCard request={request} onReview={review} />}
-      {state === 'failed' && <Failure request={request} again={again} />}
+      {state === 'failed' && (
+        <FailureCard
+          request={request}
+          conversation={conversation}
+          again={again}
+        />
+      )}
       {state === 'rejected' && (
         <Banner
           tone="neutral"
@@ -92,41 +90,6 @@ function Drafting({ request }: { request: AskRequest }) {
         onPress={() => ask.cancel(request.id)}
       />
     </Stack>
-  );
-}
-
-function Failure({ request, again }: { request: AskRequest; again: Action }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const wasDrafting = request.failure?.stage === 'drafting';
-
-  return (
-    <Card>
-      <Stack role="alert" aria-live="polite" gap="sm">
-        <Stack row gap="sm">
-          <IconTile icon="alert-circle-outline" tone="danger" size={32} />
-          <Stack grow>
-            <Text variant="strong">
-              {t(wasDrafting ? 'ask.draft.failed' : 'ask.run.failed')}
-            </Text>
-          </Stack>
-        </Stack>
-        <Text tone="secondary">{request.failure?.reason}</Text>
-      </Stack>
-
-      <Stack row wrap gap="sm">
-        <Button compact variant="soft" tone="ask" {...again} />
-        {wasDrafting && (
-          <Button
-            compact
-            variant="outline"
-            tone="neutral"
-            label={t('models.title')}
-            onPress={() => navigation.navigate('ModelSettings')}
-          />
-        )}
-      </Stack>
-    </Card>
   );
 }
 
