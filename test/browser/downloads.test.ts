@@ -25,6 +25,13 @@ test('Acceptance check 10: a sample tapped offline shows "No connection" with Re
     .waitFor({ timeout: 90_000 });
   await see(page, '1,000,000 rows');
   await see(page, 'Zones');
+
+  await button(page, 'Back').click();
+  await chooseFromAddMenu(page, 'Sample datasets');
+  await button(page, /^Taxi trips In your Library/).click();
+  await page
+    .getByRole('heading', { name: 'Taxi trips', exact: true })
+    .waitFor();
 });
 
 test('a web link explains a bad address and a 404, then opens its file', async () => {
@@ -51,6 +58,10 @@ test('a web link explains a bad address and a 404, then opens its file', async (
     '/missing.csv',
     '/towns.csv',
   ]);
+
+  await button(page, 'Back').click();
+  await button(page, 'towns').waitFor();
+  expect(await button(page, 'Retry').count()).toBe(0);
 });
 
 test('a wrong secret stays on the form, and the right one opens an object', async () => {

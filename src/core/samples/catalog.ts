@@ -1,3 +1,4 @@
+import type { Sheet } from '../../ports/records/sheet';
 import type { SampleDataset } from '../../ports/SampleDataset';
 
 const TAXI_RELEASES =
@@ -43,6 +44,29 @@ export const SAMPLE_DATASETS: SampleDataset[] = [
     ],
   },
 ];
+
+/** Where a sample is, if all of it is in the library and in one place. */
+export function findSample({ files }: SampleDataset, sheets: Sheet[]) {
+  const isWhole = (first: Sheet) =>
+    files.every(({ url }) =>
+      sheets.some(
+        sheet => sheet.sourceUri === url && sheet.folderId === first.folderId,
+      ),
+    );
+  const found = sheets.find(
+    sheet =>
+      sheet.sourceUri === files[0].url &&
+      sheet.status === 'ready' &&
+      isWhole(sheet),
+  );
+
+  if (files.length === 1) {
+    return found && { sheetId: found.id, folderId: null };
+  }
+  return found?.folderId
+    ? { sheetId: found.id, folderId: found.folderId }
+    : undefined;
+}
 
 export function downloadSize(samples: SampleDataset[]): number {
   return samples

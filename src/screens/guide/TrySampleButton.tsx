@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { useServices } from '../../context/ServicesContext';
+import { findSample } from '../../core/samples/catalog';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useAppSelector } from '../../redux/store';
 import { useAskFolder } from '../folder/useAskFolder';
@@ -11,14 +12,9 @@ export function TrySampleButton() {
   const navigation = useAppNavigation();
   const askFolder = useAskFolder();
 
-  const files =
-    useServices().ports.samples.find(({ id }) => id === 'taxi')?.files ?? [];
+  const taxi = useServices().ports.samples.find(({ id }) => id === 'taxi');
   const folderId = useAppSelector(
-    state =>
-      state.library.sheets.find(
-        sheet =>
-          sheet.folderId && files.some(({ url }) => url === sheet.sourceUri),
-      )?.folderId,
+    state => taxi && findSample(taxi, state.library.sheets)?.folderId,
   );
 
   return folderId ? (

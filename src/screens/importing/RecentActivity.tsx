@@ -4,15 +4,18 @@ import { useAppSelector } from '../../redux/store';
 import { listActivity } from './activity';
 import { ActivityCard } from './ActivityCards';
 
-/** The download queue, and the imports begun since this screen opened. */
+/** Downloads under way, and whatever has happened since this screen opened. */
 export function RecentActivity() {
   const downloads = useAppSelector(state => state.downloads);
   const jobs = useAppSelector(state => state.imports.jobs);
   const [earlier] = useState(() => new Set(jobs.map(job => job.id)));
+  const [failedEarlier] = useState(() =>
+    downloads.filter(({ status }) => status === 'failed'),
+  );
 
   const activities = listActivity(
     jobs.filter(job => !earlier.has(job.id)),
-    downloads,
+    downloads.filter(download => !failedEarlier.includes(download)),
   );
   if (activities.length === 0) {
     return null;

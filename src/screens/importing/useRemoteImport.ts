@@ -53,6 +53,7 @@ export function useRemoteImport(folderId: string | null) {
   }
 
   return {
+    show,
     importFile: (file: RemoteFile) => importFile(file).catch(toast.error),
     importSamples: (samples: SampleDataset[]) =>
       importSamples(samples).catch(toast.error),

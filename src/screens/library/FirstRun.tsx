@@ -3,16 +3,20 @@ import {
   Button,
   EmptyState,
   HeroCard,
+  Row,
+  RowGroup,
   SectionTitle,
   Stack,
   TintedCard,
   TintedCards,
 } from '../../components';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useAppNavigation } from '../../navigation/hooks';
 import { useWaysIn } from './useWaysIn';
 
 export function FirstRun() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const ways = useWaysIn(null);
   const isShort = useIsShortWindow();
 
@@ -70,6 +74,16 @@ export function FirstRun() {
           />
         </TintedCards>
       </Stack>
+
+      <RowGroup>
+        <Row
+          icon="book-open-page-variant-outline"
+          tone="neutral"
+          label={t('library.empty.guide')}
+          description={t('library.add.guideHint')}
+          onPress={() => navigation.navigate('Guide')}
+        />
+      </RowGroup>
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -25,7 +26,8 @@ const SHARE_LINKS = [
 
 export function WebLinkScreen() {
   const { t } = useTranslation();
-  const { files } = useServices().ports;
+  const { downloads, ports } = useServices();
+  const lastTried = useRef<string>(undefined);
   const { importFile } = useRemoteImport(useRouteParams<'WebLink'>().folderId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(linkSchema),
@@ -33,8 +35,23 @@ export function WebLinkScreen() {
   });
 
   const submit = handleSubmit(({ link }) => {
+    const file = linkedFile(ports.files, link);
+    const last = downloads.state
+      .get()
+      .find(({ id }) => id === lastTried.current);
+
+    // A corrected link takes the place of the one that failed.
+    if (
+      last &&
+      last.id !== file.id &&
+      ['failed', 'offline'].includes(last.status)
+    ) {
+      void downloads.cancel(last.id);
+    }
+    lastTried.current = file.id;
+
     Keyboard.dismiss();
-    void importFile(linkedFile(files, link));
+    void importFile(file);
   });
 
   return (

@@ -15,11 +15,18 @@ const LOOKS = {
 interface Props {
   sample: SampleDataset;
   selected: boolean;
+  isInLibrary: boolean;
   onPress(): void;
   onToggle(): void;
 }
 
-export function SampleCard({ sample, selected, onPress, onToggle }: Props) {
+export function SampleCard({
+  sample,
+  selected,
+  isInLibrary,
+  onPress,
+  onToggle,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -37,7 +44,9 @@ export function SampleCard({ sample, selected, onPress, onToggle }: Props) {
           <Stack grow>
             <Text variant="subheading">{name}</Text>
             <Text variant="captionStrong" tone={tone}>
-              {formatSize(downloadSize([sample]))}
+              {isInLibrary
+                ? t('downloads.samples.inLibrary')
+                : formatSize(downloadSize([sample]))}
             </Text>
           </Stack>
         </Stack>

@@ -4,10 +4,11 @@ import type { ScrollView } from 'react-native';
 import { Button, Screen, Text } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { formatSize } from '../../core/common/format';
-import { downloadSize } from '../../core/samples/catalog';
+import { downloadSize, findSample } from '../../core/samples/catalog';
 import { useSelection } from '../../hooks/useSelection';
 import { useRouteParams } from '../../navigation/hooks';
 import type { SampleDataset } from '../../ports/SampleDataset';
+import { useAppSelector } from '../../redux/store';
 import { RecentActivity } from '../importing/RecentActivity';
 import { useRemoteImport } from '../importing/useRemoteImport';
 import { SampleCard } from './SampleCard';
@@ -16,7 +17,8 @@ export function SamplesScreen() {
   const { t } = useTranslation();
   const { samples } = useServices().ports;
   const { folderId, selected } = useRouteParams<'Samples'>();
-  const { importSamples } = useRemoteImport(folderId);
+  const { importSamples, show } = useRemoteImport(folderId);
+  const sheets = useAppSelector(state => state.library.sheets);
   const selection = useSelection(selected ? [selected] : []);
   const scroll = useRef<ScrollView>(null);
 
@@ -27,6 +29,16 @@ export function SamplesScreen() {
     selection.select([]);
     scroll.current?.scrollTo({ y: 0 });
     void importSamples(wanted);
+  }
+
+  function open(sample: SampleDataset): void {
+    const place = findSample(sample, sheets);
+
+    if (place) {
+      show({ sheetIds: [place.sheetId], newFolderId: place.folderId });
+    } else {
+      download([sample]);
+    }
   }
 
   const downloadButton = (
@@ -55,9 +67,10 @@ export function SamplesScreen() {
           key={sample.id}
           sample={sample}
           selected={selection.ids.has(sample.id)}
+          isInLibrary={!!findSample(sample, sheets)}
           onToggle={() => selection.toggle(sample.id)}
           onPress={() =>
-            isSelecting ? selection.toggle(sample.id) : download([sample])
+            isSelecting ? selection.toggle(sample.id) : open(sample)
           }
         />
       ))}
