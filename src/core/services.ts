@@ -19,7 +19,7 @@ import { Sharing } from './sharing/Sharing';
 import { Sheets } from './sheets/Sheets';
 import { ChunkIndex } from './storage/ChunkIndex';
 
-const ENGINE_MEMORY_MB = 320;
+const ENGINE_MEMORY_MB = 300;
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 

@@ -34,6 +34,12 @@ export interface DatabaseLimits {
   chunksAtOnce?: number;
 }
 
+// Left alone, the allocator keeps what one large query freed while the next grows.
+const RETURN_FREED_MEMORY = `
+  SET GLOBAL allocator_background_threads = true;
+  SET GLOBAL allocator_bulk_deallocation_flush_threshold = '8MB';
+  SET GLOBAL allocator_flush_threshold = '8MB'`;
+
 // An interrupt that lands just before its query starts is lost, so it repeats.
 const INTERRUPT_EVERY_MS = 15;
 
@@ -97,6 +103,7 @@ export class Database {
       }),
     ]);
 
+    await database.query(RETURN_FREED_MEMORY);
     await chunkDatabase.query('SET GLOBAL parquet_metadata_cache = false');
     database.chunkDatabase = chunkDatabase;
     return database;

@@ -6,6 +6,12 @@ import {
   mayHaveStrays,
   straySql,
 } from '../sheets/cellSql';
+import { valueOf } from '../storage/rowColumns';
+
+const HOUR_US = 3_600_000_000;
+
+// Division rounds towards zero, so hours are counted from before any date.
+const YEAR_ZERO_US = "epoch_us(TIMESTAMP '0001-01-01 (BC)')";
 
 /** The fields of one side of a pivot, as SQL. */
 export interface GroupKeys {
@@ -37,29 +43,41 @@ export function groupKeys(
 }
 
 function keysOfField(
-  value: string,
+  key: string,
   column: Column,
   bucket: DateBucket,
 ): GroupKeys {
-  const selected = `${groupValueSql(column, bucket)} AS ${value}`;
+  const { keySql, value } = encode(key, column, bucket);
+  const selected = `${keySql} AS ${key}`;
   const printed = groupLabelSql(column, bucket, value);
 
   if (!mayHaveStrays(column)) {
     return {
       selected: [selected],
-      names: [value],
-      order: column.type === 'text' ? [`lower(${value})`, value] : [value],
+      names: [key],
+      order: column.type === 'text' ? [`lower(${key})`, key] : [key],
       fields: [{ value, label: printed }],
     };
   }
 
-  const stray = `${value}_stray`;
-  const label = `coalesce(${printed}, ${stray})`;
+  const stray = `${key}_stray`;
 
   return {
     selected: [selected, `${straySql(column)} AS ${stray}`],
-    names: [value, stray],
-    order: [value, `lower(${stray})`, stray],
-    fields: [{ value, label }],
+    names: [key, stray],
+    order: [key, `lower(${stray})`, stray],
+    fields: [{ value, label: `coalesce(${printed}, ${stray})` }],
+  };
+}
+
+/** Hours are grouped by their number, since truncating each time is slow. */
+function encode(key: string, column: Column, bucket: DateBucket) {
+  if (column.type !== 'date' || bucket !== 'hour') {
+    return { keySql: groupValueSql(column, bucket), value: key };
+  }
+
+  return {
+    keySql: `(epoch_us(${valueOf(column.index)}) - ${YEAR_ZERO_US}) // ${HOUR_US}`,
+    value: `make_timestamp(${YEAR_ZERO_US} + ${key} * ${HOUR_US})`,
   };
 }
