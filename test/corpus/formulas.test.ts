@@ -51,14 +51,16 @@ async function loadWorkbook({ library, overlays }, file) {
   const loaded = [];
 
   for (const [name, tab] of tabs) {
-    const { id } = await library.addSheet({
-      name,
-      folderId: folder.id,
-      sourceType: 'file',
-      sourceUri: file,
-      byteSize: 0,
-      status: 'ready',
-    });
+    const [{ id }] = await library.addSheets([
+      {
+        name,
+        folderId: folder.id,
+        sourceType: 'file',
+        sourceUri: file,
+        byteSize: 0,
+        status: 'ready',
+      },
+    ]);
     const cells = Object.keys(tab)
       .filter(key => !key.startsWith('!'))
       .map(key => ({

@@ -19,17 +19,23 @@ export class Cancelled extends Error {
   override name = 'Cancelled';
 }
 
+const DISK_FULL = /No space left|ENOSPC|disk is full|max_temp_directory_size/i;
+const DAMAGE =
+  /No files found that match|Cannot open file .*\.parquet|No magic bytes|to be a Parquet file|TProtocolException|decompression fail/i;
+
 const KNOWN_FAULTS = [
-  [
-    /No space left|ENOSPC|disk is full|max_temp_directory_size/i,
-    'errors.diskFull',
-  ],
+  [DISK_FULL, 'errors.diskFull'],
   [/Out of Memory Error/, 'errors.outOfMemory'],
-  [
-    /No files found that match|Cannot open file .*\.parquet|No magic bytes|to be a Parquet file|TProtocolException|decompression fail/i,
-    'errors.damagedSheet',
-  ],
+  [DAMAGE, 'errors.damagedData'],
 ] as const;
+
+export function isDiskFull(error: unknown): boolean {
+  return DISK_FULL.test(rawMessage(error));
+}
+
+export function looksDamaged(error: unknown): boolean {
+  return DAMAGE.test(rawMessage(error)) && !isDiskFull(error);
+}
 
 /** What a screen may say about any failure. Never the engine's own words. */
 export function userMessage(error: unknown): string {

@@ -4,7 +4,7 @@ import { UserError } from '../common/errors';
 import { newId } from '../common/ids';
 import type { ImportTools } from './Format';
 import { FORMATS } from './formats';
-import { addEmptySheet } from './jobs/createSheets';
+import { addEmptySheets, type EmptySheet } from './jobs/addEmptySheets';
 import type { ImportDeps } from './jobs/fillSheets';
 import { readTable } from './pipeline/readTable';
 import { readInput } from './sources/inspect';
@@ -35,11 +35,16 @@ export async function saveResult(
   }
 
   const [plan] = await format.survey(input, tools, {});
-  const { id } = await addEmptySheet(
-    library,
-    { name, folderId, sourceType: 'file', sourceUri: '', byteSize: input.size },
+  const empty: EmptySheet = {
+    fields: {
+      name,
+      folderId,
+      sourceType: 'file',
+      sourceUri: '',
+      byteSize: input.size,
+    },
     // The file is scratch, so nothing that leads back to it is kept.
-    {
+    recipe: {
       jobId: newId(),
       pickedUri: '',
       files: [],
@@ -48,7 +53,8 @@ export async function saveResult(
       plan: { name, settings: null },
       options: {},
     },
-  );
+  };
+  const [{ id }] = await addEmptySheets(library, [empty]);
 
   try {
     await workshop.build(id, tools.signal, build =>

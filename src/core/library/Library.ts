@@ -2,24 +2,15 @@ import pLimit from 'p-limit';
 import type { Files } from '../../ports/Files';
 import type { Folder } from '../../ports/records/folder';
 import type { Sheet } from '../../ports/records/sheet';
-import {
-  TABLE_KEYS,
-  type Change,
-  type SheetStore,
-} from '../../ports/SheetStore';
+import type { Change, SheetStore } from '../../ports/SheetStore';
 import { t } from '../../i18n';
-import { UserError } from '../common/errors';
+import { isDiskFull, UserError } from '../common/errors';
 import { newId } from '../common/ids';
 import type { Paths } from '../common/Paths';
 import { Watched } from '../common/Watched';
 import { applyChange, type LibraryState } from './libraryState';
 import { uniqueName } from './names';
-
-export type NewSheet = Pick<
-  Sheet,
-  'name' | 'folderId' | 'sourceType' | 'sourceUri' | 'byteSize'
-> &
-  Partial<Sheet>;
+import { byAge, removalsOf, sheetRecord, type NewSheet } from './records';
 
 type SheetUpdate = Partial<Sheet> | ((current: Sheet) => Partial<Sheet>);
 
@@ -81,28 +72,31 @@ export class Library {
     return folder;
   }
 
-  /** Makes the record and its folder on disk. `also` joins the transaction. */
-  addSheet(fields: NewSheet, also: Change[] = []): Promise<Sheet> {
+  /** Adds all of the sheets or none, in a new folder if one is named. */
+  addSheets(
+    added: NewSheet[],
+    also: Change[] = [],
+    newFolderName?: string,
+  ): Promise<Sheet[]> {
     return this.inTurn(async () => {
-      const sheet: Sheet = {
-        id: newId(),
-        rowCount: 0,
-        flaggedCount: 0,
-        columns: [],
-        status: 'importing',
-        errorMessage: null,
-        edited: false,
-        createdAt: this.nextCreatedAt(),
-        dataRevision: 0,
-        editRevision: 0,
-        ...fields,
-        // The folder may have been deleted while the import was waiting.
-        folderId: this.findFolder(fields.folderId)?.id ?? null,
-      };
+      const folder = newFolderName ? this.newFolder(newFolderName) : undefined;
+      const changes: Change[] = folder
+        ? [{ put: 'folders', record: folder }]
+        : [];
 
-      await this.files.makeFolder(this.paths.sheet(sheet.id));
-      await this.commit([{ put: 'sheets', record: sheet }, ...also]);
-      return sheet;
+      const sheets = added.map(fields => ({
+        ...sheetRecord(fields, this.nextCreatedAt()),
+        // The folder may have been deleted while the import was waiting.
+        folderId: (folder ?? this.findFolder(fields.folderId))?.id ?? null,
+      }));
+
+      for (const record of sheets) {
+        await this.files.makeFolder(this.paths.sheet(record.id));
+        changes.push({ put: 'sheets', record });
+      }
+
+      await this.commit([...changes, ...also]);
+      return sheets;
     });
   }
 
@@ -139,26 +133,24 @@ export class Library {
       return;
     }
 
-    await Promise.all(this.deleteListeners.map(listener => listener(sheet)));
-    await this.inTurn(() => this.commit(removalsOf(id)));
-    await this.files.remove(this.paths.sheet(id));
-  }
+    const removeFiles = () => this.files.remove(this.paths.sheet(id));
 
-  /** For a name that the user typed, which is not numbered behind their back. */
-  refuseTakenFolderName(name: string, exceptId?: string): void {
-    if (this.freeFolderName(name, exceptId) !== name) {
-      throw new UserError(t('errors.folderNameTaken'));
-    }
+    await this.forget(sheet).catch(async error => {
+      if (!isDiskFull(error)) {
+        throw error;
+      }
+
+      // Even removing records takes space, so the files make room first.
+      await removeFiles();
+      await this.forget(sheet);
+    });
+    await removeFiles();
   }
 
   /** With sheet ids, this is "Create & Move", in one transaction. */
   createFolder(name: string, sheetIds: string[] = []): Promise<Folder> {
     return this.inTurn(async () => {
-      const record = {
-        id: newId(),
-        name: this.freeFolderName(name),
-        createdAt: this.nextCreatedAt(),
-      };
+      const record = this.newFolder(name);
 
       await this.commit([
         { put: 'folders', record },
@@ -192,6 +184,19 @@ export class Library {
         { remove: 'folders', where: { id } },
       ]);
     });
+  }
+
+  private async forget(sheet: Sheet): Promise<void> {
+    await Promise.all(this.deleteListeners.map(listener => listener(sheet)));
+    await this.inTurn(() => this.commit(removalsOf(sheet.id)));
+  }
+
+  private newFolder(name: string): Folder {
+    return {
+      id: newId(),
+      name: this.freeFolderName(name),
+      createdAt: this.nextCreatedAt(),
+    };
   }
 
   private moves(sheetIds: string[], folderId: string | null): Change[] {
@@ -230,16 +235,4 @@ export class Library {
       }
     }
   }
-}
-
-function byAge(a: { createdAt: string }, b: { createdAt: string }): number {
-  return Date.parse(a.createdAt) - Date.parse(b.createdAt);
-}
-
-function removalsOf(sheetId: string): Change[] {
-  const owned = Object.entries(TABLE_KEYS)
-    .filter(([, keys]) => keys[0] === 'sheetId')
-    .map(([table]) => ({ remove: table, where: { sheetId } }) as Change);
-
-  return [...owned, { remove: 'sheets', where: { id: sheetId } }];
 }

@@ -1,17 +1,12 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import type {
-  ImportRecipe,
-  Sheet,
-  TablePlan,
-} from '../../../ports/records/sheet';
+import type { ImportRecipe, TablePlan } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { throwIfCancelled } from '../../common/cancellation';
 import { UserError } from '../../common/errors';
-import { newId } from '../../common/ids';
-import type { Library, NewSheet } from '../../library/Library';
-import { uniqueName } from '../../library/names';
+import type { Library } from '../../library/Library';
 import type { ImportTools } from '../Format';
+import { addEmptySheets, type EmptySheet } from './addEmptySheets';
 import { totalSize, type Admitted, type Candidate } from './admit';
 import type { ImportRequest } from './ImportJob';
 import { passedOver, type Job } from './Job';
@@ -32,15 +27,7 @@ export async function createSheets(
   const { pickedUri, container } = admitted;
   const tables = await surveyAll(admitted, job, tools);
 
-  const isMany =
-    container === 'folder' || tables.length > 1 || tables[0].inputs.length > 1;
-  if (isMany && !library.findFolder(request.folderId)) {
-    job.show({
-      newFolderId: (await library.createFolder(plainName(job.shown.name))).id,
-    });
-  }
-
-  for (const table of tables) {
+  const empty = tables.map((table): EmptySheet => {
     const { format, inputs, files, plan } = table;
     const isLogFolder =
       container === 'folder' && format.surveyTogether !== undefined;
@@ -49,19 +36,17 @@ export async function createSheets(
       uri: isLogFolder ? pickedUri : files[0].uri,
     };
 
-    throwIfCancelled(job.signal);
-    const sheet = await addEmptySheet(
-      library,
-      {
+    return {
+      fields: {
         name: isLogFolder ? job.shown.name : sheetName(table, tables),
-        folderId: job.shown.newFolderId ?? request.folderId,
+        folderId: request.folderId,
         sourceType: type,
         sourceUri: uri,
         byteSize: totalSize(
           container === 'archive' && tables.length > 1 ? inputs : files,
         ),
       },
-      {
+      recipe: {
         jobId: job.shown.id,
         pickedUri,
         files,
@@ -70,9 +55,20 @@ export async function createSheets(
         plan,
         options: {},
       },
-    );
-    job.show({ sheetIds: [...job.shown.sheetIds, sheet.id] });
-  }
+    };
+  });
+
+  const isMany =
+    container === 'folder' || tables.length > 1 || tables[0].inputs.length > 1;
+  const needsFolder = isMany && !library.findFolder(request.folderId);
+  const folderName = needsFolder ? plainName(job.shown.name) : undefined;
+
+  throwIfCancelled(job.signal);
+  const sheets = await addEmptySheets(library, empty, folderName);
+  job.show({
+    sheetIds: sheets.map(({ id }) => id),
+    newFolderId: needsFolder ? sheets[0].folderId : null,
+  });
 }
 
 /** Makes sheets beside a recipe's own, for more tables of the same entry. */
@@ -108,30 +104,10 @@ export async function addLaterSheets(
         byteSize,
       };
 
-      await addEmptySheet(library, fields, { ...recipe, plan });
+      await addEmptySheets(library, [{ fields, recipe: { ...recipe, plan } }]);
       job.show({ sheetIds: [...job.shown.sheetIds, id] });
     }
   }
-}
-
-export function addEmptySheet(
-  library: Library,
-  fields: NewSheet,
-  recipe: Omit<ImportRecipe, 'sheetId' | 'next' | 'columns'>,
-): Promise<Sheet> {
-  const id = fields.id ?? newId();
-  const taken = library.sheetsIn(fields.folderId).map(sheet => sheet.name);
-  const record = {
-    ...recipe,
-    sheetId: id,
-    next: null,
-    columns: recipe.plan.columns ?? [],
-  };
-
-  return library.addSheet(
-    { ...fields, id, name: uniqueName(fields.name, taken) },
-    [{ put: 'importRecipes', record }],
-  );
 }
 
 async function surveyAll(

@@ -6,8 +6,8 @@ import type { Plans } from '../../plans/Plans';
 import { formatOf } from '../pipeline/formatOf';
 import { inspectFile } from '../sources/inspect';
 import { lastingUri } from '../sources/lastingUris';
+import { addEmptySheets, type EmptySheet } from './addEmptySheets';
 import { Refused, requirePlan } from './admit';
-import { addEmptySheet } from './createSheets';
 import { fillSheets, type ImportDeps } from './fillSheets';
 import type { JobContext } from './JobRunner';
 
@@ -47,9 +47,8 @@ export async function reread(
     }
 
     const { name, folderId, sourceType, sourceUri } = sheet;
-    const { id } = await addEmptySheet(
-      deps.library,
-      {
+    const empty: EmptySheet = {
+      fields: {
         name,
         folderId,
         sourceType,
@@ -57,7 +56,7 @@ export async function reread(
         byteSize: inputs.length > 1 ? input.size : file.size,
         replaces: sheet.id,
       },
-      {
+      recipe: {
         ...recipe,
         jobId: job.shown.id,
         pickedUri,
@@ -65,7 +64,8 @@ export async function reread(
         plan,
         options,
       },
-    );
+    };
+    const [{ id }] = await addEmptySheets(deps.library, [empty]);
 
     job.show({ sheetIds: [id] });
     await fillSheets({ deps, job, tools });
