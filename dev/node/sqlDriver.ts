@@ -16,11 +16,21 @@ export function openNodeSqlDriver(path: string): SqlDriver {
     return statement;
   }
 
-  const inTransaction = sqlite.transaction((statements: Statement[]) => {
-    for (const { sql, params } of statements) {
-      prepare(sql).run(params);
+  function inTransaction(statements: Statement[]): void {
+    sqlite.exec('BEGIN');
+
+    try {
+      for (const { sql, params } of statements) {
+        prepare(sql).run(params);
+      }
+      sqlite.exec('COMMIT');
+    } finally {
+      // A full disk rolls back by itself, and a second try would hide that error.
+      if (sqlite.inTransaction) {
+        sqlite.exec('ROLLBACK');
+      }
     }
-  });
+  }
 
   return {
     select: async ({ sql, params }) => prepare(sql).all(params) as SqlRow[],

@@ -39,13 +39,16 @@ export function openPhoneSqlDriver(name: string): SqlDriver {
       }),
 
     batch: statements =>
-      withDatabase((database, resolve, reject) =>
+      withDatabase((database, resolve, reject) => {
+        // After a full disk the library reports only that its rollback failed.
+        const failures: unknown[] = [];
+
         database.transaction(
-          transaction => runFrom(0, statements, transaction),
-          reject,
+          transaction => runFrom(0, statements, transaction, failures),
+          error => reject(failures[0] ?? error),
           () => resolve(),
-        ),
-      ),
+        );
+      }),
 
     close: () =>
       withDatabase((database, resolve, reject) => {
@@ -70,11 +73,16 @@ function runFrom(
   index: number,
   statements: Statement[],
   transaction: Transaction,
+  failures: unknown[],
 ): void {
   if (index < statements.length) {
     const { sql, params } = statements[index];
-    transaction.executeSql(sql, params, () =>
-      runFrom(index + 1, statements, transaction),
+    transaction.executeSql(
+      sql,
+      params,
+      () => runFrom(index + 1, statements, transaction, failures),
+      // The error comes first, whatever the library's types say.
+      (error: unknown) => failures.push(error),
     );
   }
 }

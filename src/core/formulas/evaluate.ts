@@ -5,7 +5,12 @@ import type {
   CellEdit,
   CellValue,
 } from '../../ports/records/edit';
-import { Cancelled, UserError, userMessage } from '../common/errors';
+import {
+  Cancelled,
+  isDiskFull,
+  UserError,
+  userMessage,
+} from '../common/errors';
 import type { OverlaidSheet } from '../editing/Overlay';
 import type { Workspace } from '../sheets/Workspace';
 import type { Calculation } from './Calculation';
@@ -121,7 +126,8 @@ export async function cellResult(
   const typed = await evaluation.then(
     ({ known }) => known ?? fault('manyValues'),
     (error): CellValue => {
-      if (error instanceof Cancelled) {
+      // These pass, so they must not be stored as the formula's result.
+      if (error instanceof Cancelled || isDiskFull(error)) {
         throw error;
       }
       return { kind: 'error', code: '#VALUE!', reason: userMessage(error) };
