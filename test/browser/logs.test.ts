@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import {
   button,
+  chooseFromAddMenu,
   importFiles,
   importFolder,
   see,
@@ -142,4 +143,15 @@ test('an error is found, its client followed, and its row shown in context', asy
 
   await press(page, 'Overview', '5xx server errors');
   await seeCells(page, 'status', ['500', '500', '500']);
+});
+
+test('the Server logs sample opens as a log, and its overview leads to the outage', async () => {
+  const { page } = await openApp();
+
+  await chooseFromAddMenu(page, 'Sample datasets');
+  await press(page, 'Server logs');
+  await see(page, /^12,000 rows$/);
+
+  await press(page, 'Overview', 'Peak of errors');
+  await seeCells(page, 'url', ['/api/checkout']);
 });

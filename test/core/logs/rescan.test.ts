@@ -101,22 +101,25 @@ test('a long stack trace that was still being written joins its entry', async ()
   ]);
 });
 
-test('a line that was cut inside a character is completed', async () => {
-  const line = Buffer.from(
-    '2025-03-14 09:00:00 Sent to Zoë\n2025-03-14 09:00:01 café\n',
-  );
-  const { core, folder, sheet, rescan } = await openFolder({
-    'app.log': line.subarray(0, -2),
-  });
+test.each([31, -2])(
+  'a line that was cut inside a character, at byte %d, is completed',
+  async cut => {
+    const line = Buffer.from(
+      '2025-03-14 09:00:00 Sent to Zoë\n2025-03-14 09:00:01 café\n',
+    );
+    const { core, folder, sheet, rescan } = await openFolder({
+      'app.log': line.subarray(0, cut),
+    });
 
-  folder.write('app.log', line);
-  await rescan();
+    folder.write('app.log', line);
+    await rescan();
 
-  expect(await cellsOf(core, sheet, 'message')).toEqual([
-    'Sent to Zoë',
-    'café',
-  ]);
-});
+    expect(await cellsOf(core, sheet, 'message')).toEqual([
+      'Sent to Zoë',
+      'café',
+    ]);
+  },
+);
 
 test('a file that was truncated in place is read from its start, however it has grown', async () => {
   const { core, folder, sheet, rescan } = await openFolder({

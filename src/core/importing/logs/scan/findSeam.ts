@@ -7,6 +7,7 @@ import { utf8Text } from '../../sources/encodings';
 import { leadsOf } from '../definitions';
 import { openingPattern } from '../patterns';
 import type { FoundLog } from './FoundLog';
+import { reviseEncoding } from './reviseEncoding';
 
 /** Where a grown log is read on from. */
 export interface Seam {
@@ -29,19 +30,19 @@ const REACHES = [8_000, 500_000, MAX_RECORD_BYTES];
 export async function findSeam(
   log: KnownLog,
   { input: { range }, start }: FoundLog,
-  { sources }: ImportTools,
+  tools: ImportTools,
 ): Promise<Seam | null> {
-  const { offset, line, encoding } = log.end;
+  const end = await reviseEncoding(log.end, range, tools);
+  const { offset, line, encoding } = end;
 
   for (const reach of REACHES) {
     const skip = Math.max(start, offset - reach);
     const length = offset - skip + reach;
 
     const spec = { range, encoding, skip, table: CUT_ANYWHERE };
-    const bytes = await sources.readFirstCut(spec, length, length);
+    const bytes = await tools.sources.readFirstCut(spec, length, length);
     const text = Buffer.from(bytes).toString('latin1');
-    const oldEnd =
-      offset - skip - overcount(log.end, text.slice(0, offset - skip));
+    const oldEnd = offset - skip - overcount(end, text.slice(0, offset - skip));
     if (bytes.length <= oldEnd) {
       return null;
     }
@@ -56,7 +57,7 @@ export async function findSeam(
 
     const lineFeeds = (at: number) => text.slice(0, at).split('\n').length;
     const endAt = (at: number) => ({
-      ...log.end,
+      ...end,
       offset: skip + at,
       line: line + lineFeeds(at) - lineFeeds(oldEnd),
     });
@@ -73,7 +74,7 @@ export async function findSeam(
   }
 
   // No row may be this long, so what follows starts a new one.
-  return { end: log.end };
+  return { end };
 }
 
 /** The bounds, now, of the entry that was last. Null if the window is too small. */
