@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import type { Ports } from '../../src/ports';
+import { standInBackground } from '../standIns/background';
 import { createStandInBilling } from '../standIns/billing';
 import { offerDemoBucket } from '../standIns/bucket/offerDemoBucket';
 import { createStandInModels } from '../standIns/models';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
 
   const ports: Ports = {
     ...host.ports,
+    background: standInBackground,
     billing: createStandInBilling({ tier, store, isOnline: network.isOnline }),
     clipboard: { copy: text => navigator.clipboard.writeText(text) },
     documents: createBrowserDocuments(host),

@@ -1,5 +1,6 @@
 import type { Ports } from '../../src/ports';
 import { createMachinePorts } from '../node/machinePorts';
+import { standInBackground } from '../standIns/background';
 import { createStandInBilling } from '../standIns/billing';
 import { standInModels } from '../standIns/models';
 
@@ -13,6 +14,7 @@ export function createHeadlessPorts(dataFolder: string): Ports {
 
   return {
     ...machine,
+    background: standInBackground,
     billing: createStandInBilling({
       tier: 'unlimited',
       isOnline: machine.network.isOnline,

@@ -18,7 +18,7 @@ import { openNodeSqlDriver } from './sqlDriver';
 
 export type MachinePorts = Omit<
   Ports,
-  'billing' | 'clipboard' | 'documents' | 'models' | 'samples'
+  'background' | 'billing' | 'clipboard' | 'documents' | 'models' | 'samples'
 >;
 
 /** The ports that a computer serves for real. */

@@ -1,10 +1,10 @@
 import { AppRegistry } from 'react-native';
 import NativeDevice from '../../modules/device/spec/NativeDevice';
-import type { ByteMover } from '../ports/ByteMover';
-import type { Network } from '../ports/Network';
+import type { Background } from '../ports/Background';
 
-// Long enough to span the gaps between one step of an import and the next.
-const QUIET_MS = 15_000;
+// Spans the gap between a download and its import: Android may refuse a new
+// spell to an app that is already in the background.
+const QUIET_MS = 5000;
 
 let running = 0;
 let quietTimer: ReturnType<typeof setTimeout> | undefined;
@@ -14,8 +14,9 @@ let endSpell = () => {};
 // Android pauses timers in the background unless a task such as this is running.
 AppRegistry.registerHeadlessTask('KeepWorking', () => async () => spell);
 
-/** Keeps the app running in the background, as far as the system allows. */
-async function keepWorking<T>(work: Promise<T>): Promise<T> {
+export const phoneBackground: Background = { keepWorking };
+
+async function keepWorking<T>(work: () => Promise<T>): Promise<T> {
   clearTimeout(quietTimer);
   running++;
 
@@ -25,7 +26,7 @@ async function keepWorking<T>(work: Promise<T>): Promise<T> {
   }
 
   try {
-    return await work;
+    return await work();
   } finally {
     if (--running === 0) {
       quietTimer = setTimeout(rest, QUIET_MS);
@@ -37,21 +38,4 @@ function rest(): void {
   spell = undefined;
   endSpell();
   NativeDevice.setWorking(false);
-}
-
-export function movingInBackground(bytes: ByteMover): ByteMover {
-  return {
-    async open(spec) {
-      const stream = await keepWorking(bytes.open(spec));
-      return { ...stream, next: request => keepWorking(stream.next(request)) };
-    },
-  };
-}
-
-export function downloadingInBackground(network: Network): Network {
-  return {
-    ...network,
-    download: (request, signal) =>
-      keepWorking(network.download(request, signal)),
-  };
 }

@@ -4,7 +4,7 @@ import NativeEngine from '../../modules/engine/spec/NativeEngine';
 import { SAMPLE_DATASETS } from '../core/samples/catalog';
 import type { Ports } from '../ports';
 import { phoneArchives } from './archives';
-import { downloadingInBackground, movingInBackground } from './background';
+import { phoneBackground } from './background';
 import { createStoreBilling } from './billing';
 import { onOpened, pickFiles, pickFolder } from './documents/incoming';
 import { removeSentCopy, save, share } from './documents/outgoing';
@@ -23,8 +23,9 @@ export function createPhonePorts(): Ports {
 
   return {
     archives: phoneArchives,
+    background: phoneBackground,
     billing: createStoreBilling(),
-    bytes: movingInBackground(createNativeByteMover(NativeEngine, openSource)),
+    bytes: createNativeByteMover(NativeEngine, openSource),
     clipboard: { copy: async text => Clipboard.setString(text) },
     device: NativeDevice.getFacts(),
     documents: { pickFiles, pickFolder, onOpened, save, share },
@@ -33,7 +34,7 @@ export function createPhonePorts(): Ports {
     keychain: phoneKeychain,
     listener: phoneListener,
     models: createDeviceModels(),
-    network: downloadingInBackground(phoneNetwork),
+    network: phoneNetwork,
     samples: SAMPLE_DATASETS,
     settings: phoneSettings,
     store: createSqliteSheetStore(openPhoneSqlDriver(LIBRARY_FILE)),

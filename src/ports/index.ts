@@ -1,4 +1,5 @@
 import type { Archives } from './Archives';
+import type { Background } from './Background';
 import type { Billing } from './Billing';
 import type { ByteMover } from './ByteMover';
 import type { Clipboard, Device, KeyValueStore } from './Device';
@@ -14,6 +15,7 @@ import type { SheetStore } from './SheetStore';
 /** Everything that an entry point hands to the app. */
 export interface Ports {
   archives: Archives;
+  background: Background;
   billing: Billing;
   bytes: ByteMover;
   clipboard: Clipboard;

@@ -120,11 +120,13 @@ export class Downloads implements Service {
   }
 
   private enqueue(entry: Entry): void {
+    const { background } = this.deps.ports;
     this.update(entry, { status: 'queued', message: null });
 
-    this.inTurn(() => (entry.running = this.run(entry))).catch(error =>
-      this.handleFailure(entry, error),
-    );
+    this.inTurn(() => {
+      entry.running = background.keepWorking(() => this.run(entry));
+      return entry.running;
+    }).catch(error => this.handleFailure(entry, error));
   }
 
   private async run(entry: Entry): Promise<void> {

@@ -86,7 +86,9 @@ export class Importer {
 
   /** The one way in: checks the plan, then queues. */
   start(request: ImportRequest): StartedImport {
-    const { deps, inOrder } = this;
+    const { deps } = this;
+    const inOrder = <T>(work: () => Promise<T>) =>
+      this.inOrder(() => this.keepWorking(work));
     const { source: picked, folderId, origin, chunkBytes } = request;
     const { name, size } =
       'file' in picked ? picked.file : { ...picked.folder, size: 0 };
@@ -134,8 +136,10 @@ export class Importer {
     result: QueryResultFile,
     signal = new AbortController().signal,
   ): Promise<Sheet> {
-    return withTools(this.deps, signal, tools =>
-      saveResult(result, this.deps, tools),
+    return this.keepWorking(() =>
+      withTools(this.deps, signal, tools =>
+        saveResult(result, this.deps, tools),
+      ),
     );
   }
 
@@ -145,7 +149,9 @@ export class Importer {
     plan: Appending['plan'],
     options?: Pick<Appending, 'signal' | 'onProgress'>,
   ): Promise<number> {
-    return append({ sheetId, plan, ...options }, this.deps);
+    return this.keepWorking(() =>
+      append({ sheetId, plan, ...options }, this.deps),
+    );
   }
 
   async settingsOf(sheetId: string): Promise<ImportSettings> {
@@ -178,12 +184,16 @@ export class Importer {
   }
 
   retype(retyping: Retyping): Promise<void> {
-    return retype(retyping, this.deps);
+    return this.keepWorking(() => retype(retyping, this.deps));
   }
 
   async close(): Promise<void> {
     await this.runner.close();
     await this.deps.workshop.close();
+  }
+
+  private keepWorking<T>(work: () => Promise<T>): Promise<T> {
+    return this.deps.ports.background.keepWorking(work);
   }
 
   private resume(recipes: ImportRecipe[]): void {

@@ -2,6 +2,7 @@ import { importWhole } from '../../../dev/headless/importWhole';
 import { plainSheet } from '../../../dev/headless/plainSheet';
 import type { Steps } from '../../../dev/headless/timing/steps';
 import { timeSteps } from '../../../dev/headless/timing/timeSteps';
+import { standInBackground } from '../../../dev/standIns/background';
 import { createStandInBilling } from '../../../dev/standIns/billing';
 import { createServices } from '../../../src/core/services';
 import type { Ports } from '../../../src/ports';
@@ -12,6 +13,7 @@ import { bytes, engine, fileAccess } from './nativePorts';
 export async function openCore(lent: Ports) {
   const services = await createServices({
     ...lent,
+    background: standInBackground,
     billing: createStandInBilling({
       tier: 'unlimited',
       isOnline: lent.network.isOnline,

@@ -108,7 +108,7 @@ export class JobRunner {
         throwIfCancelled(job.signal);
 
         job.show({ status: 'running' });
-        await work();
+        await this.deps.ports.background.keepWorking(work);
       }).then(resolve, reject);
     });
   }
