@@ -6,9 +6,10 @@ import BlobUtil, {
 import { onAbort } from '../../core/common/cancellation';
 import type { HttpHead, Network } from '../../ports/Network';
 
-/** The library has `stateChange`, but its types leave it out. */
+/** The library has these, but its types leave them out. */
 type Task = StatefulPromise<FetchBlobResponse> & {
-  stateChange(listener: (info: HttpHead) => void): void;
+  taskId: string;
+  stateChange(listener: (info: HttpHead & { taskId: string }) => void): void;
 };
 
 // The core decides when a server has stalled, so this is only a backstop.
@@ -44,7 +45,8 @@ export const phoneNetwork: Network = {
       url,
       headers,
     ) as Task;
-    task.stateChange(announce);
+    // The library tells each task of every other task's head too.
+    task.stateChange(info => info.taskId === task.taskId && announce(info));
 
     return announce((await untilAborted(task, signal)).info());
   },
