@@ -36,6 +36,12 @@ export class Plans implements Service {
   private stopListening?: () => void;
   private closed = false;
 
+  /**
+   * Why the last purchase or restore failed. It outlasts a recheck, since the
+   * closing of the store's own sheet sets one off.
+   */
+  private checkoutError: string | null = null;
+
   constructor({ ports }: Foundation) {
     this.ports = ports;
   }
@@ -45,7 +51,7 @@ export class Plans implements Service {
     const [entitlement = FREE] = await this.ports.store.list('entitlement');
     this.state.patch({ entitlement });
 
-    this.stopListening = this.ports.billing.onChanged(() => this.refresh());
+    this.stopListening = this.ports.billing.onChanged(() => this.recheck());
     void this.refresh();
   }
 
@@ -74,6 +80,7 @@ export class Plans implements Service {
 
   /** The user left Upgrade, so everything that waits is refused. */
   decline(): void {
+    this.checkoutError = null;
     this.waiters.forEach(waiter => waiter.resolve(false));
     this.setWaiters([]);
   }
@@ -88,7 +95,7 @@ export class Plans implements Service {
 
   /** Null when the store failed; `storeError` then says why. */
   purchase(id: ProductId): Promise<PurchaseOutcome | null> {
-    return this.askStore(async () => {
+    return this.checkOut(async () => {
       const outcome = await this.ports.billing.purchase(id);
 
       if (outcome === 'purchased') {
@@ -101,20 +108,33 @@ export class Plans implements Service {
   }
 
   restore(): Promise<Entitlement | null> {
-    return this.askStore(async () =>
+    return this.checkOut(async () =>
       this.adopt(await this.ports.billing.restore()),
     );
   }
 
   refresh(): Promise<Entitlement | null> {
+    this.checkoutError = null;
+    return this.recheck();
+  }
+
+  private recheck(): Promise<Entitlement | null> {
     return this.askStore(async () =>
       this.adopt(await this.ports.billing.currentEntitlement()),
     );
   }
 
+  private async checkOut<T>(call: () => Promise<T>): Promise<T | null> {
+    this.checkoutError = null;
+    const result = await this.askStore(call);
+
+    this.checkoutError = this.state.get().storeError;
+    return result;
+  }
+
   /** A failure leaves the last known entitlement in place. */
   private async askStore<T>(call: () => Promise<T>): Promise<T | null> {
-    this.state.patch({ storeError: null });
+    this.state.patch({ storeError: this.checkoutError });
 
     try {
       return await call();

@@ -120,6 +120,21 @@ test.each([
   });
 });
 
+test('a refusal stays in sight when the store’s sheet closes', async () => {
+  const billing = billingFor('free', 'refuse');
+  const onChanged = jest.spyOn(billing, 'onChanged');
+  const { plans } = await openCore(testPorts({ billing }));
+  const [[returnToApp]] = onChanged.mock.calls;
+
+  await plans.purchase('unlimited');
+  await returnToApp();
+  expect(plans.state.get().storeError).toContain('refused');
+
+  plans.decline();
+  await returnToApp();
+  expect(plans.state.get().storeError).toBeNull();
+});
+
 test('a pending purchase gives nothing until it is approved', async () => {
   const { plans } = await openOn('free', 'pending');
   const allowed = plans.require(ASK);
