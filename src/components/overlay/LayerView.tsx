@@ -1,10 +1,5 @@
 import { useEffect } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -14,6 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWatched } from '../../hooks/useWatched';
 import { makeStyles, spacing } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Coverable } from './Coverable';
 import { LEAVE_MS, type Layer } from './layers';
 
@@ -75,11 +71,7 @@ export function LayerView({
         />
       </Animated.View>
 
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.frame}
-      >
+      <AboveKeyboard style={styles.frame}>
         <View
           style={[
             styles.frame,
@@ -94,7 +86,7 @@ export function LayerView({
             {node}
           </Animated.View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Coverable>
   );
 }
