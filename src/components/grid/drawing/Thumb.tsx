@@ -74,7 +74,8 @@ export function Thumb({ axis, scroll, describe }: ThumbProps) {
       <Animated.View
         // A phone's screen reader turns pages with this. A browser's uses keys.
         accessible
-        role="slider"
+        // iOS makes nothing of role="slider".
+        accessibilityRole="adjustable"
         aria-label={t(`sheet.grid.scroll.${axis}`)}
         accessibilityActions={PAGE_ACTIONS}
         onAccessibilityAction={turnPage}
