@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
 import { DAY, MOMENT, noLogical, TEXT, WHOLE } from '../sql/coercions';
 import { serialFromText } from '../sql/numberText';
 import {
