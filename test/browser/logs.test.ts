@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import {
   button,
@@ -19,6 +20,7 @@ import {
   tapCell,
 } from '../../dev/driver/grid';
 import { accessLine, logFolder, numbers } from '../core/logs/support';
+import { expectAccessible } from '../support/browser/accessibility';
 import { openApp } from '../support/browser/openApp';
 import { scratchFile } from '../support/scratch';
 
@@ -78,10 +80,10 @@ test('Acceptance check 5: Rescan adds a fourth file, and a restart a fifth', asy
 
   folder.write('e.log', accessLine(5));
   await page.reload();
-  await press(page, /^longsheet-test-\w+$/);
+  await press(page, basename(folder.path));
   await see(page, 'Added 1 row from e.log.');
 
-  await press(page, /^longsheet-test-\w+$/);
+  await press(page, basename(folder.path));
   await seeCells(page, 'file', ['a.log', 'b.log', 'c.log', 'd.log', 'e.log']);
 
   folder.append('a.log', accessLine(6));
@@ -152,6 +154,10 @@ test('the Server logs sample opens as a log, and its overview leads to the outag
   await press(page, 'Server logs');
   await see(page, /^12,000 rows$/);
 
-  await press(page, 'Overview', 'Peak of errors');
+  await press(page, 'Overview');
+  await see(page, 'Top URLs');
+  await expectAccessible(page);
+
+  await press(page, 'Peak of errors');
   await seeCells(page, 'url', ['/api/checkout']);
 });

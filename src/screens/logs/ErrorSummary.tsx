@@ -38,7 +38,6 @@ export function ErrorSummary({ row }: { row: number }) {
 
   return (
     <Touchable
-      aria-label={[facts, detail].join(' ')}
       aria-live="polite"
       onPress={() => openPanel({ kind: 'row', row })}
       style={styles.summary}

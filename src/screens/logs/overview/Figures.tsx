@@ -79,12 +79,7 @@ function Tile({ tone, label, count, share, onPress }: TileProps) {
   const backgroundColor = useTheme().tones[tone].soft;
 
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityValue={{ text: `${count}, ${share}` }}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor }]}
-    >
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor }]}>
       <Stack grow>
         <Text variant="caption">{label}</Text>
         <Text variant="heading" tone={tone}>

@@ -26,8 +26,7 @@ export function RankingCard({
       {values.map(({ value, count, failures }) => (
         <Touchable
           key={value}
-          aria-label={oneLine(value)}
-          accessibilityValue={{ text: t('common.rows', { count }) }}
+
           onPress={() => showRows(oneOf(column, [value]))}
           style={styles.row}
         >
