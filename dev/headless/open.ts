@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { UserError } from '../../src/core/common/errors';
 import { openQuestions } from '../../src/core/importing/questions';
 import type { Services } from '../../src/core/services';
+import { t } from '../../src/i18n';
 import type { Sheet } from '../../src/ports/records/sheet';
 import { importPath } from './importPath';
 import { flaggedRows, plainSheet } from './plainSheet';
@@ -21,6 +22,7 @@ export async function openCommand(services: Services, args: string[]) {
   const sheets = [];
   for (const sheet of await importPath(services, positionals[0])) {
     reportQuestions(sheet);
+    await reportEncoding(services, sheet);
     await reportFlags(services, sheet);
     sheets.push(await plainSheet(services, sheet.id, Number(values.rows)));
   }
@@ -41,6 +43,14 @@ function reportQuestions(sheet: Sheet): void {
     console.error(
       `${sheet.name}: ambiguous, so kept as text. ${wording} (${either}.) Choose the type in Import settings.`,
     );
+  }
+}
+
+async function reportEncoding({ imports }: Services, sheet: Sheet) {
+  const { options } = await imports.settingsOf(sheet.id);
+
+  if (options.encoding === 'windows-1252') {
+    console.error(`${sheet.name}: ${t('importSettings.notUnicode')}`);
   }
 }
 

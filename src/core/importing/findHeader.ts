@@ -1,4 +1,14 @@
-export type HeadRow = readonly (string | null | undefined)[];
+import {
+  hasValue,
+  isFilled,
+  labelsValues,
+  linesOf,
+  namesPeriods,
+  quantile,
+  type HeadRow,
+  type Line,
+} from './headLines';
+import { countTitles, holdRows } from './titles';
 
 export interface Header {
   /** Counted from 1. 0 when the table has no header. */
@@ -9,46 +19,26 @@ export interface Header {
   names: string[];
   /** Whether words stand over columns of numbers or dates. */
   isCertain: boolean;
-  /** Whether the first data row only gives units, such as `kg`. */
-  hasUnits?: boolean;
+  traits: TableTraits;
 }
 
-type Kind = 'blank' | 'label' | 'year' | 'number' | 'date' | 'bool';
-
-interface Line {
-  index: number;
-  cells: HeadRow;
-  kinds: Kind[];
-  filled: number;
+/** What the first rows tell about which rows to flag. */
+export interface TableTraits {
+  /** The first row only gives units, or another table above it was left out. */
+  firstRowFlag?: 'units' | 'tableAbove';
+  /** The first column has only figures, so a lone sentence in it is a note. */
+  startsWithFigures: boolean;
 }
-
-const MAX_TITLE_LINES = 60;
-const COLUMNS_LOOKED_AT = 40;
-
-// A rough look is enough here: a column's real type is judged on all of it.
-const KINDS: [Kind, RegExp][] = [
-  ['blank', /^(|n\/?a|null|nan|none|-+|#n\/a)$/i],
-  ['year', /^(19|20)\d\d$/],
-  [
-    'date',
-    /^(\d{4}-\d\d$|\d{1,4}[-/.]\d\d?[-/.]\d|\d\d?[- ][a-z]{3,9}[- ]\d\d|[a-z]{3,9} \d\d?,? \d{4}|\d\d?:\d\d)/i,
-  ],
-  ['number', /^[-+−($€£¥ ]*[.,]?\d[\d.,'\s]*(e[-+]?\d+)?[-)%$€£ ]*$/i],
-  ['bool', /^(true|false)$/i],
-];
 
 const UNIT = /^\s*([([].+[)\]]|[^\s\d]{1,3}|\S+\/\S+|units?|count|days)\s*$/i;
-
-export function looksLikeValue(cell: string): boolean {
-  return isValue(kindOf(cell));
-}
+const FIGURES = /^[-+\d\s.,/:TZ]+$/;
 
 /** Finds where a table begins among its first rows, blank ones included. */
 export function findHeader(
   rows: readonly HeadRow[],
   chosenRow?: number,
 ): Header {
-  const lines = rows.map(toLine).filter(line => line.filled > 0);
+  const lines = linesOf(rows);
   if (chosenRow !== undefined || lines.length === 0) {
     const headerRow = chosenRow ?? 0;
     return {
@@ -56,78 +46,36 @@ export function findHeader(
       firstDataRow: headerRow,
       names: namesOf(rows, headerRow),
       isCertain: true,
+      traits: { startsWithFigures: startsWithFigures(lines, headerRow) },
     };
   }
 
-  const [first, ...below] = lines.slice(countTitles(lines));
+  const titles = lines.slice(0, countTitles(lines));
+  const [first, ...below] = lines.slice(titles.length);
   const isCertain = labelsValues(first, below);
-  const isHeader =
-    isCertain || !first.kinds.some(isValue) || namesPeriods(first, below);
+  const isHeader = isCertain || !hasValue(first) || namesPeriods(first, below);
+
   const headerRow = isHeader ? first.index + 1 : 0;
+  const firstDataRow = headerRow || first.index;
+  const hasUnits = below[0]?.index === headerRow && namesUnits(below);
 
   return {
     headerRow,
-    firstDataRow: headerRow || first.index,
+    firstDataRow,
     names: namesOf(rows, headerRow),
     isCertain,
-    hasUnits: isHeader && below[0]?.index === headerRow && namesUnits(below),
+    traits: {
+      startsWithFigures: startsWithFigures(lines, firstDataRow),
+      ...(hasUnits && { firstRowFlag: 'units' }),
+      ...(holdRows(titles) && { firstRowFlag: 'tableAbove' }),
+    },
   };
-}
-
-/** Titles are the lines above the table, each narrower than it. */
-function countTitles(lines: Line[]): number {
-  if (isValue(lines[0].kinds.find(kind => kind !== 'blank'))) {
-    return 0;
-  }
-
-  let titles = 0;
-  let widest = lines[0].filled;
-
-  for (let at = 1; at < Math.min(lines.length, MAX_TITLE_LINES); at++) {
-    const line = lines[at];
-
-    if (line.filled > widest && startsTable(lines, at, widest)) {
-      titles = at;
-    }
-    widest = Math.max(widest, line.filled);
-  }
-
-  return titles;
-}
-
-function startsTable(lines: Line[], at: number, widestAbove: number): boolean {
-  const [above, line, ...below] = lines.slice(at - 1);
-  const usualWidth =
-    quantile(
-      below.map(({ filled }) => filled),
-      0.75,
-    ) ?? line.filled;
-  const isSetApart = above.index < line.index - 1;
-
-  if (usualWidth <= widestAbove || line.filled * 2 <= usualWidth) {
-    return false;
-  }
-  if (labelsValues(line, below) || namesPeriods(line, below)) {
-    return true;
-  }
-
-  // Straight above a row of values, a narrow line is a header that lacks names.
-  return line.kinds.some(isValue)
-    ? isSetApart && widestAbove === 1
-    : isSetApart || widestAbove * 2 <= line.filled;
-}
-
-function labelsValues(line: Line, below: Line[]): boolean {
-  return line.kinds.some(
-    (kind, column) =>
-      kind === 'label' && shareOf(below, column, isValue) >= 0.7,
-  );
 }
 
 function namesUnits([line, ...below]: Line[]): boolean {
   return (
     below.length > 1 &&
-    !line.kinds.some(isValue) &&
+    !hasValue(line) &&
     labelsValues(line, below) &&
     line.kinds.every(
       (kind, column) => kind === 'blank' || UNIT.test(line.cells[column] ?? ''),
@@ -135,38 +83,16 @@ function namesUnits([line, ...below]: Line[]): boolean {
   );
 }
 
-/** As in `Country,2019,2020` or `Player,1,2,3`. */
-function namesPeriods(line: Line, below: Line[]): boolean {
-  const columns = line.kinds.flatMap((kind, column) =>
-    isValue(kind) ? [column] : [],
-  );
-  if (below.length === 0 || columns.length === 0 || columns[0] === 0) {
-    return false;
-  }
+function startsWithFigures(lines: Line[], firstDataRow: number): boolean {
+  const firstCells = lines
+    .filter(({ index, filled }) => index >= firstDataRow && filled > 1)
+    .map(({ cells }) => cells[0] ?? '');
 
-  const countsUp = ({ cells }: Line) =>
-    columns.every(
-      (column, at) => Number(cells[column]) === Number(cells[columns[0]]) + at,
-    );
-  const isPeriod = (column: number) =>
-    ['year', 'date'].includes(line.kinds[column]) &&
-    shareOf(below, column, kind => kind === line.kinds[column]) < 0.3;
-
+  // The last row may be the totals.
   return (
-    columns.every(isPeriod) ||
-    (columns.length > 2 && countsUp(line) && !countsUp(below[0]))
+    firstCells.length > 1 &&
+    firstCells.slice(0, -1).every(cell => FIGURES.test(cell))
   );
-}
-
-function shareOf(
-  lines: Line[],
-  column: number,
-  test: (kind: Kind) => boolean,
-): number {
-  const kinds = lines
-    .map(line => line.kinds[column])
-    .filter(kind => kind && kind !== 'blank');
-  return kinds.filter(test).length / Math.max(kinds.length, 1);
 }
 
 /** Leaves out unnamed columns at the right that hold nothing. */
@@ -190,32 +116,6 @@ function namesOf(rows: readonly HeadRow[], headerRow: number): string[] {
   );
 }
 
-function toLine(cells: HeadRow, index: number): Line {
-  return {
-    index,
-    cells,
-    kinds: Array.from(cells.slice(0, COLUMNS_LOOKED_AT), kindOf),
-    filled: cells.filter(isFilled).length,
-  };
-}
-
-function kindOf(cell: HeadRow[number]): Kind {
-  const text = cell?.trim() ?? '';
-  return KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'label';
-}
-
-function isValue(kind: Kind = 'blank'): boolean {
-  return kind !== 'blank' && kind !== 'label';
-}
-
-export function isFilled(cell: HeadRow[number]): boolean {
-  return Boolean(cell?.trim());
-}
-
 function extentOf(row: HeadRow): number {
   return row.map(isFilled).lastIndexOf(true) + 1;
-}
-
-function quantile(numbers: number[], share: number): number | undefined {
-  return numbers.sort((a, b) => a - b)[Math.floor(numbers.length * share)];
 }

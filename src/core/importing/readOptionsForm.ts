@@ -9,12 +9,15 @@ export const ENCODINGS = [
   'utf-16be',
 ] as const;
 
+export const QUOTINGS = ['doubled', 'backslash', 'none'] as const;
+
 const LAST_HEADER_ROW = 100;
 
 /** The rules for the options that a user types. */
 export const readOptionsSchema = z
   .object({
     separator: z.string().optional(),
+    quoting: z.enum(QUOTINGS).optional(),
     encoding: z.enum(ENCODINGS).optional(),
     hasHeader: z.boolean(),
     headerRow: z.string().trim(),
@@ -28,11 +31,13 @@ export type ReadOptionsForm = z.infer<typeof readOptionsSchema>;
 
 export function toForm({
   separator,
+  quoting,
   encoding,
   headerRow,
 }: ReadOptions): ReadOptionsForm {
   return {
     separator,
+    quoting,
     encoding: encoding === 'utf-8-repaired' ? 'utf-8' : encoding,
     hasHeader: headerRow !== 0,
     headerRow: String(headerRow || 1),
@@ -44,11 +49,12 @@ export function changedOptions(
   form: ReadOptionsForm,
   before: ReadOptions,
 ): ReadOptions {
-  const { separator, encoding } = form;
+  const { separator, quoting, encoding } = form;
   const headerRow = form.hasHeader ? Number(form.headerRow) : 0;
 
   return {
     ...(separator !== before.separator && { separator }),
+    ...(quoting !== before.quoting && { quoting }),
     ...(encoding !== toForm(before).encoding && { encoding }),
     ...(headerRow !== (before.headerRow ?? 1) && { headerRow }),
   };

@@ -8,7 +8,7 @@ import {
   sqlTypeOf,
   widensTo,
 } from './typing/readings';
-import { spellingSql, valueSql } from './typing/valueSql';
+import { spellingSql, unlessAsideSql, valueSql } from './typing/valueSql';
 
 const NO_TEXT = 'NULL::VARCHAR';
 
@@ -56,7 +56,7 @@ function valueAndSpelling(
   // The chunk was stored before its column's type changed.
   const read = isAsStored
     ? valueOf(index)
-    : valueSql(text, column.reading ?? readingOf(column));
+    : unlessAsideSql(valueSql(text, column.reading ?? readingOf(column)));
   const value = `TRY_CAST(${read} AS ${sqlType})`;
 
   return [value, spellingSql(value, text)];

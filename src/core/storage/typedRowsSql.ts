@@ -8,7 +8,12 @@ import {
   partsOf,
   sqlTypeOf,
 } from './typing/readings';
-import { spellingSql, tellsTypeSql, valueSql } from './typing/valueSql';
+import {
+  spellingSql,
+  tellsTypeSql,
+  unlessAsideSql,
+  valueSql,
+} from './typing/valueSql';
 
 /** Cells whose columns stand at their index in the sheet. */
 export interface PlacedCells extends Omit<Cells, 'columns'> {
@@ -123,7 +128,7 @@ function columnSql(
 
   return {
     read,
-    typed: [`${value} AS ${v}`, t],
+    typed: [`${cells.flag ? unlessAsideSql(value) : value} AS ${v}`, t],
     stored,
     surprise: isJudged ? surprise : undefined,
   };

@@ -139,12 +139,19 @@ export interface TablePlan<Settings = unknown> {
   columns?: { key: string; name: string }[];
   /** What was found for each option that the user may overrule. */
   detected?: ReadOptions;
-  /** Set where `1.234` may mean a thousand, so that the user is asked. */
-  mayUseDecimalComma?: boolean;
+  /** Unset where the format itself writes numbers with a decimal point. */
+  decimalPoint?: DecimalPoint;
 }
+
+/** How likely `1.234` is to mean little more than one, before any cell is seen. */
+export type DecimalPoint = 'likely' | 'unknown';
+
+/** How a quote is written inside quotes, or `none` where quotes are only text. */
+export type Quoting = 'doubled' | 'backslash' | 'none';
 
 export interface ReadOptions {
   separator?: string;
+  quoting?: Quoting;
   encoding?: TextEncoding;
   /** Counted from 1, blank rows included. 0 means that there is no header. */
   headerRow?: number;

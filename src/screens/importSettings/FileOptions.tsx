@@ -14,6 +14,7 @@ import type { ImportSettings } from '../../core/importing/Importer';
 import {
   changedOptions,
   ENCODINGS,
+  QUOTINGS,
   readOptionsSchema,
   toForm,
 } from '../../core/importing/readOptionsForm';
@@ -70,11 +71,27 @@ export function FileOptions({
               }))}
             />
           )}
+          {options.quoting && (
+            <OptionChips
+              control={control}
+              name="quoting"
+              label={t('importSettings.quoting')}
+              options={QUOTINGS.map(value => ({
+                value,
+                label: t(`importSettings.quotings.${value}`),
+              }))}
+            />
+          )}
           {options.encoding && (
             <OptionChips
               control={control}
               name="encoding"
               label={t('importSettings.encoding')}
+              hint={
+                options.encoding === 'windows-1252'
+                  ? t('importSettings.notUnicode')
+                  : undefined
+              }
               options={ENCODINGS.map(value => ({
                 value,
                 label: t(`importSettings.encodings.${value}`),

@@ -5,8 +5,9 @@ import { makeStyles } from '../../theme';
 
 interface OptionChipsProps {
   control: Control<ReadOptionsForm>;
-  name: 'separator' | 'encoding';
+  name: 'separator' | 'quoting' | 'encoding';
   label: string;
+  hint?: string;
   options: { value: string; label: string }[];
 }
 
@@ -14,6 +15,7 @@ export function OptionChips({
   control,
   name,
   label,
+  hint,
   options,
 }: OptionChipsProps) {
   const { field } = useController({ control, name });
@@ -31,6 +33,11 @@ export function OptionChips({
           />
         ))}
       </Stack>
+      {hint && (
+        <Text variant="caption" tone="secondary">
+          {hint}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -31,9 +31,40 @@ describe('reading a file again', () => {
     ]);
     expect((await core.imports.settingsOf(sheetIds[0])).options).toEqual({
       separator: ',',
+      quoting: 'doubled',
       encoding: 'utf-8',
       headerRow: 0,
     });
+  });
+
+  test.each([
+    ['the same columns', { quoting: 'none' }, 1],
+    ['other columns', { headerRow: 0 }, 0],
+  ])('keeps the view and pivots that suit %s', async (_, options, count) => {
+    const core = await openCore();
+    const { sheet } = await readBack(core, 'a,b\n1,x\n');
+    const view = { sort: [{ column: 1, descending: true }], filters: [] };
+    const pivot = {
+      id: 'p',
+      sheetId: sheet.id,
+      rows: ['b'],
+      cols: [],
+      values: [],
+      dateBucket: 'none',
+      recency: 1,
+    };
+
+    await core.sheets.saveView({
+      ...(await core.sheets.savedView(sheet.id)),
+      view,
+    });
+    await core.ports.store.commit([{ put: 'pivotSpecs', record: pivot }]);
+    const {
+      sheetIds: [id],
+    } = await reread(core, sheet.id, options);
+
+    expect((await core.sheets.savedView(id)).view.sort).toHaveLength(count);
+    expect(await core.pivots.remembered(id)).toHaveLength(count);
   });
 
   test('keeps a sheet that has edits beside the new one', async () => {

@@ -244,7 +244,7 @@ test.each([
       { row: 1, line: 7, reason: 'Only 1 of 2 fields' },
       { row: 2, line: 8, reason: '4 fields instead of 2' },
       { row: 3, line: 9, reason: 'Text after a closing quote' },
-      { row: 4, line: 10, reason: 'Only 1 of 2 fields' },
+      { row: 4, line: 10, reason: 'Looks like a note, not a record' },
     ]);
     expect(sheet.flaggedCount).toBe(4);
   },
@@ -268,6 +268,16 @@ describe('encodings', () => {
       'UTF-16, big-endian',
       Buffer.from(`\ufeff${csv}1,é森\n`, 'utf16le').swap16(),
       ['item 4999', 'é森'],
+    ],
+    [
+      'UTF-16 with no mark',
+      Buffer.from(`${csv}1,é森\n`, 'utf16le'),
+      ['item 4999', 'é森'],
+    ],
+    [
+      'Windows-1252 with only degree signs',
+      latin(csv + '1,21\xb0C\n'.repeat(40)),
+      ['21°C', '21°C'],
     ],
     [
       'Windows-1252 with a late first accent',
@@ -325,9 +335,23 @@ describe('limits', () => {
     ],
     [
       'Shift JIS',
-      Buffer.from('82a082c882bd2c82cc0a'.repeat(9), 'hex'),
-      'Shift_JIS encoding',
+      Buffer.from('938c8b9e93730a82b382a282bd82dc8e730a'.repeat(9), 'hex'),
+      'perhaps Shift_JIS',
     ],
+    [
+      'Cyrillic that comes late',
+      Buffer.concat([
+        Buffer.from(numberedCsv(20_000).csv),
+        Buffer.from('cef0e5ede1f3f0e320e820cdeee2eef1e8e1e8f0f1ea0a', 'hex'),
+      ]),
+      'perhaps windows-1251',
+    ],
+    [
+      'the start of a picture',
+      Buffer.from('89504e470d0a1a0a', 'hex'),
+      'not a table or text',
+    ],
+    ['a web page', '<!DOCTYPE html>\n<p>Sign in, please', 'web page or XML'],
     ['too many columns', wide(MAX_COLUMNS + 1), 'more than 5,000 columns'],
     [
       'a quote that never closes',

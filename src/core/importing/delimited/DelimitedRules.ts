@@ -2,15 +2,12 @@ import type { CutTable } from '../../../ports/ByteMover';
 import { t } from '../../../i18n';
 import { rawMessage, UserError } from '../../common/errors';
 import { formatCount, formatSize } from '../../common/format';
+import type { Heading } from '../flagSql';
 import type { ImportTools, WriteCells } from '../Format';
 import { checkColumnCount, MAX_RECORD_BYTES } from '../limits';
+import { refuseOtherScripts } from '../sources/encodings';
 import type { Piece, Segment, SegmentRules } from '../sources/Segment';
-import {
-  irregularCells,
-  regularCells,
-  shapeSql,
-  type Heading,
-} from './delimitedCells';
+import { irregularCells, regularCells, shapeSql } from './delimitedCells';
 import {
   countLines,
   cutTableOf,
@@ -28,6 +25,7 @@ export class DelimitedRules implements SegmentRules<Segment> {
 
   /** Irregular rows come in runs, and a refused try wastes a pass. */
   private wasRegular = true;
+  private scriptCheck?: Promise<void>;
 
   constructor(
     private readonly dialect: Dialect,
@@ -42,6 +40,13 @@ export class DelimitedRules implements SegmentRules<Segment> {
   async check(piece: Piece): Promise<void> {
     const { stop, state } = piece.cut;
 
+    if (piece.encoding === 'windows-1252') {
+      await (this.scriptCheck ??= refuseOtherScripts(
+        piece.segment.range,
+        this.tools.sources,
+      ));
+    }
+
     if (isInQuotes(state) && (stop === 'end' || stop === 'tooLong')) {
       const line = formatCount(await lineOfLastField(piece, this.tools));
       const limit = formatSize(MAX_RECORD_BYTES);
@@ -51,15 +56,15 @@ export class DelimitedRules implements SegmentRules<Segment> {
   }
 
   async convert([piece]: Piece[], write: WriteCells): Promise<void> {
-    const { names, unitsLine } = this.heading;
+    const { names, firstRowFlag, firstDataLine } = this.heading;
     const mayBeRegular =
       this.wasRegular &&
-      piece.firstLine !== unitsLine &&
+      !(firstRowFlag && piece.firstLine === firstDataLine) &&
       !mayBeMalformed(piece.cut.state);
 
     if (
       mayBeRegular &&
-      (await write(regularCells(piece, names)).catch(unlessRefused))
+      (await write(regularCells(piece, this.heading)).catch(unlessRefused))
     ) {
       return;
     }

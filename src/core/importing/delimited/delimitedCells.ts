@@ -2,6 +2,7 @@ import { t } from '../../../i18n';
 import { replaceAllSql } from '../../engine/replaceAllSql';
 import { sqlText } from '../../engine/sql';
 import type { Cells } from '../../storage/Cells';
+import { flagBranchesSql, needsFlagSql, type Heading } from '../flagSql';
 import type { Piece } from '../sources/Segment';
 import {
   EARLY_QUOTE,
@@ -9,6 +10,7 @@ import {
   ESCAPE_CODES,
   escapedBy,
   FIELD_END,
+  STRAY_QUOTE,
 } from './dialect';
 
 /** Just over the engine's longest line. Its own default is 32 MB a file. */
@@ -17,25 +19,16 @@ const BUFFER_BYTES = 2_100_000;
 /** A row of spaces, separators or DOS's end-of-file mark is a blank row. */
 const CONTENT = sqlText(`[^ \t\x1a${FIELD_END}]`);
 
-/** Left unnoticed, such a row would double every sum. */
-export const TOTALS = `('Total', 'TOTAL', 'Grand Total', 'Grand total')`;
-
 /** Empty fields at the end of a row are only trailing separators. */
 const USED_FIELDS = `CASE WHEN fields[-1] <> '' THEN len(fields)
   WHEN fields[-2] <> '' THEN len(fields) - 1
   ELSE len(${splitSql(`rtrim(record, ${sqlText(FIELD_END)})`)}) END`;
 
-/** What the top of a file says about its rows. */
-export interface Heading {
-  names: string[];
-  /** The line below the header, where it gives units instead of values. */
-  unitsLine?: number;
-}
-
 export const columnKey = String;
 
 /** The quick way, which the engine refuses unless every row is regular. */
-export function regularCells({ path, cut }: Piece, names: string[]): Cells {
+export function regularCells({ path, cut }: Piece, heading: Heading): Cells {
+  const { names } = heading;
   const fields = names.map((_, index) => `f${index}`);
   const escaped = escapedBy(cut.state);
 
@@ -45,7 +38,7 @@ export function regularCells({ path, cut }: Piece, names: string[]): Cells {
       delim = ${sqlText(FIELD_END)}, quote = '', escape = '', new_line = '\\n',
       header = false, auto_detect = false, hive_partitioning = false,
       parallel = false, buffer_size = ${BUFFER_BYTES})
-      WHERE CASE WHEN f0 IN ${TOTALS} OR ${isHeaderSql(names, at => fields[at])}
+      WHERE CASE WHEN ${needsFlagSql(heading, at => fields[at])}
         THEN error('a row to flag')
         WHEN f0 >= '!' THEN true
         ELSE regexp_matches(concat(${fields.join(', ')}), ${CONTENT}) END`,
@@ -82,8 +75,7 @@ export function irregularCells(
     columns: Array.from(
       { length: Math.max(width, names.length) },
       (_, index) => {
-        const field = `nullif(fields[${index + 1}], '')`;
-        const text = unescapedSql(field, escaped);
+        const text = unescapedSql(fieldSql(index), escaped);
 
         return { key: columnKey(index), name: names[index] ?? '', text };
       },
@@ -101,37 +93,29 @@ function recordsSql({ path }: Piece): string {
   return `(SELECT unnest(string_split(content, chr(10))) AS record FROM read_text(${sqlText(path)}))`;
 }
 
-function flagSql({ names, unitsLine = 0 }: Heading): string {
-  const expected = names.length;
+function flagSql(heading: Heading): string {
+  const expected = heading.names.length;
   const reason = (kind: 'short' | 'long', found: string) => {
     const wording = t(`importing.flags.${kind}`, { found: '#', expected });
     return `replace(${sqlText(wording)}, '#', (${found})::VARCHAR)`;
   };
 
+  const has = (pattern: string) =>
+    `regexp_matches(record, ${sqlText(pattern)})`;
+
   return `CASE
-    WHEN contains(record, ${sqlText(EARLY_QUOTE)})
-      AND regexp_matches(record, ${sqlText(`${EARLY_QUOTE} *[^ ${FIELD_END}]`)})
-      THEN ${sqlText(t('importing.flags.strayQuote'))}
-    WHEN line = ${unitsLine} THEN ${sqlText(t('importing.flags.units'))}
-    WHEN fields[1] IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))}
-    WHEN ${isHeaderSql(names, at => `fields[${at + 1}]`)} THEN ${sqlText(t('importing.flags.header'))}
+    WHEN contains(record, ${sqlText(EARLY_QUOTE)}) AND ${has(STRAY_QUOTE)}
+      THEN CASE WHEN ${has(`${ESCAPE}[rn][^${FIELD_END}]*${STRAY_QUOTE}`)}
+        THEN ${sqlText(t('importing.flags.runawayQuote'))}
+        ELSE ${sqlText(t('importing.flags.strayQuote'))} END
+    ${flagBranchesSql(heading, fieldSql)}
     WHEN len(fields) = ${expected} THEN NULL
     WHEN len(fields) < ${expected} THEN ${reason('short', 'len(fields)')}
     WHEN ${USED_FIELDS} > ${expected} THEN ${reason('long', USED_FIELDS)} END`;
 }
 
-/** Files joined end to end repeat their header. */
-function isHeaderSql(
-  names: string[],
-  field: (index: number) => string,
-): string {
-  const named = [...names.keys()].filter(index => names[index]).slice(0, 3);
-
-  return named.length > 1
-    ? named
-        .map(index => `${field(index)} = ${sqlText(names[index])}`)
-        .join(' AND ')
-    : 'false';
+function fieldSql(index: number): string {
+  return `nullif(fields[${index + 1}], '')`;
 }
 
 function splitSql(record: string): string {

@@ -2,13 +2,15 @@ import type { TextEncoding } from '../../../ports/ByteMover';
 import type { ReadOptions, TablePlan } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
-import { findHeader, isFilled } from '../findHeader';
+import { findHeader } from '../findHeader';
+import type { Heading } from '../flagSql';
 import type { Format, ImportTools, Input } from '../Format';
+import { isFilled } from '../headLines';
 import { checkColumnCount } from '../limits';
-import { encodingAfterFault, otherScriptEncoding } from '../sources/encodings';
+import { encodingAfterFault } from '../sources/encodings';
 import type { Segment } from '../sources/Segment';
 import { SegmentReader } from '../sources/SegmentReader';
-import { columnKey, type Heading } from './delimitedCells';
+import { columnKey } from './delimitedCells';
 import { DelimitedRules } from './DelimitedRules';
 import { declaredSeparator, detectDialect } from './detectDialect';
 import type { Dialect } from './dialect';
@@ -32,6 +34,12 @@ const STRAY_CONTROLS = 2;
 // eslint-disable-next-line no-control-regex -- Escape and the separators occur in text.
 const TEXT_CHARACTERS = /[\s\x1b-\uffff]+/g;
 
+/** Pictures and documents that may have few control characters. */
+const DOCUMENT_START = /^(%PDF-|%!PS|\{\\rtf|GIF8[79]a|[^ -~]PNG\r\n)/;
+
+/** Many sites serve a web page under a name that ends in .xls or .csv. */
+const MARKUP_START = /^\s*<(\?xml|!doctype|html|head|meta|style|table)[\s>]/i;
+
 /** The last format to be tried: any text that is nothing else. */
 export const delimitedFormat: Format<Settings> = {
   name: 'delimited',
@@ -41,15 +49,13 @@ export const delimitedFormat: Format<Settings> = {
 
     return (
       controls <= Math.max(STRAY_CONTROLS, headText.length * BINARY_SHARE) &&
-      !headText.startsWith('%PDF-')
+      !DOCUMENT_START.test(headText)
     );
   },
 
   async survey(input, tools, options) {
-    const encoding =
-      input.encoding === 'windows-1252' && otherScriptEncoding(input.headBytes);
-    if (encoding) {
-      throw new UserError(t('importing.otherEncoding', { encoding }));
+    if (MARKUP_START.test(input.headText)) {
+      throw new UserError(t('importing.markup'));
     }
 
     // Once the user has said UTF-8, a bad byte must not change the encoding.
@@ -104,10 +110,7 @@ async function planTable(
   checkColumnCount(names.length);
 
   const segment = { range, encoding, ...starts[header.firstDataRow] };
-  const heading = {
-    names,
-    unitsLine: header.hasUnits ? segment.firstLine : undefined,
-  };
+  const heading = { ...header.traits, names, firstDataLine: segment.firstLine };
 
   return [
     {
@@ -116,10 +119,11 @@ async function planTable(
       columns: names.map((name, index) => ({ key: columnKey(index), name })),
       detected: {
         separator: dialect.separator,
+        quoting: dialect.quoting,
         encoding,
         headerRow: header.headerRow,
       },
-      mayUseDecimalComma: dialect.separator !== ',',
+      decimalPoint: dialect.separator === ',' ? 'likely' : 'unknown',
     },
   ];
 }
@@ -130,14 +134,14 @@ async function sample(
   options: ReadOptions,
   encoding: TextEncoding,
 ) {
-  const { separator, headerRow = 0 } = options;
+  const { headerRow = 0 } = options;
 
   for (let attempt = 0; ; attempt++) {
     const size = HEAD_SIZES[attempt];
     const bytes = await tools.sources.readHead(input.range, size, encoding);
     const head = { bytes, isWhole: bytes.length < size };
 
-    const dialect = detectDialect(head, separator);
+    const dialect = detectDialect(head, options);
     const { rows, starts } = splitHead(head, dialect, headerRow + SAMPLE_ROWS);
     if (declaredSeparator(head)) {
       rows[0] = [];

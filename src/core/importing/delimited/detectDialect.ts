@@ -1,7 +1,9 @@
-import { findHeader, isFilled, looksLikeValue } from '../findHeader';
+import type { Quoting, ReadOptions } from '../../../ports/records/sheet';
+import { findHeader } from '../findHeader';
+import { isFilled, looksLikeValue } from '../headLines';
 import { utf8Text } from '../sources/encodings';
 import type { Dialect } from './dialect';
-import { splitHead, type Head } from './splitHead';
+import { splitHead, type Head, type SplitHead } from './splitHead';
 
 /** A tie goes to the earlier, since commas also occur inside cells. */
 export const SEPARATORS = ['\t', ';', '|', ','] as const;
@@ -31,10 +33,8 @@ export function declaredSeparator({ bytes }: Head): string | undefined {
   )?.[1];
 }
 
-export function detectDialect(
-  head: Head,
-  chosen = declaredSeparator(head),
-): Dialect {
+export function detectDialect(head: Head, options: ReadOptions): Dialect {
+  const chosen = options.separator ?? declaredSeparator(head);
   const { separator, filledRows, width } = chosen
     ? trial(head, chosen)
     : bestTrial(head);
@@ -42,12 +42,43 @@ export function detectDialect(
     .filter(row => row.length === width)
     .flatMap(row => row.slice(1, SAMPLE_COLUMNS));
 
+  const isPadded =
+    shareOf(later.filter(isFilled), cell => cell.startsWith(' ')) >=
+    PADDED_SHARE;
+  const split = (quoting: Quoting) =>
+    splitHead(head, { separator, isPadded, quoting }, SAMPLE_ROWS);
+
   return {
     separator,
-    isPadded:
-      shareOf(later.filter(isFilled), cell => cell.startsWith(' ')) >=
-      PADDED_SHARE,
+    isPadded,
+    quoting: options.quoting ?? quotingOf(split, separator),
   };
+}
+
+/** Another way of quoting is tried only where the usual one goes wrong. */
+function quotingOf(
+  split: (quoting: Quoting) => SplitHead,
+  separator: string,
+): Quoting {
+  const isSound = (head: SplitHead) => !head.hasStrayQuote && !head.isUnclosed;
+
+  const usual = split('doubled');
+  if (isSound(usual)) {
+    return 'doubled';
+  }
+  if (isSound(split('backslash'))) {
+    return 'backslash';
+  }
+
+  // Many writers of tabs never quote. They leave rows of one length, and no cell that looks quoted.
+  const [first, ...rest] = split('none').rows.filter(row => row.some(isFilled));
+  const isNeverQuoted =
+    separator === '\t' &&
+    usual.hasStrayQuote &&
+    rest.every(row => row.length === first.length) &&
+    ![first, ...rest].flat().some(cell => /^".*"$/.test(cell));
+
+  return isNeverQuoted ? 'none' : 'doubled';
 }
 
 function bestTrial(head: Head): Trial {
@@ -61,7 +92,11 @@ function bestTrial(head: Head): Trial {
 function trial(head: Head, separator: string): Trial {
   const isUsed = head.bytes.includes(separator.charCodeAt(0));
   const rows = isUsed
-    ? splitHead(head, { separator, isPadded: false }, SAMPLE_ROWS).rows
+    ? splitHead(
+        head,
+        { separator, isPadded: false, quoting: 'doubled' },
+        SAMPLE_ROWS,
+      ).rows
     : [];
   const filledRows = rows.filter(row => row.some(isFilled));
 
@@ -72,7 +107,7 @@ function trial(head: Head, separator: string): Trial {
   const split = shareOf(filledRows, row => row.length > 1);
   const unsplit = shareOf(
     filledRows.flatMap(row => row.slice(0, SAMPLE_COLUMNS)),
-    cell => /[\t;|,]|^"/.test(cell) && !looksLikeValue(cell),
+    cell => /[\t;|]|,\S|^"/.test(cell) && !looksLikeValue(cell),
   );
 
   const score = ((regularity + split) / 2) * (1 - UNSPLIT_PENALTY * unsplit);

@@ -1,4 +1,5 @@
 import { CutAction, type Cut, type CutTable } from '../../../ports/ByteMover';
+import type { Quoting } from '../../../ports/records/sheet';
 import { buildCutTable } from '../sources/cutTables';
 
 export interface Dialect {
@@ -6,6 +7,7 @@ export interface Dialect {
   separator: string;
   /** Spaces follow each separator, and belong to no cell. */
   isPadded: boolean;
+  quoting: Quoting;
 }
 
 // The cut table is the only parser of quotes. It rewrites every dialect as one
@@ -15,6 +17,9 @@ export const ESCAPE = '\x1e';
 
 /** Stands where text follows a closing quote, as in `"quiet" fan`. */
 export const EARLY_QUOTE = '\x1d';
+
+/** A pattern. Spaces alone after a closing quote are only padding. */
+export const STRAY_QUOTE = `${EARLY_QUOTE} *[^ ${FIELD_END}]`;
 
 /** What follows ESCAPE in place of each character. Undo them in this order. */
 export const ESCAPE_CODES = new Map([
@@ -31,9 +36,10 @@ enum Place {
   Unquoted,
   Quoted,
   AfterQuote,
+  AfterBackslash,
 }
 
-const PLACES = 5;
+const PLACES = 6;
 
 /**
  * A state holds a Place, and how far down ESCAPE_CODES the source has needed so
@@ -50,7 +56,7 @@ interface Move {
 const tables = new Map<string, CutTable>();
 
 export function cutTableOf(dialect: Dialect): CutTable {
-  const key = dialect.separator + dialect.isPadded;
+  const key = dialect.separator + dialect.isPadded + dialect.quoting;
   const table = tables.get(key) ?? tabulate(dialect);
 
   tables.set(key, table);
@@ -70,7 +76,7 @@ export function mayBeMalformed(state: number): boolean {
 }
 
 export function isInQuotes(state: number): boolean {
-  return state % PLACES === Place.Quoted;
+  return [Place.Quoted, Place.AfterBackslash].includes(state % PLACES);
 }
 
 /** A cut falls between the two bytes of CRLF, and a lone CR ends a line too. */
@@ -114,14 +120,22 @@ function tabulate(dialect: Dialect): CutTable {
 }
 
 function move(
-  { separator, isPadded }: Dialect,
+  { separator, isPadded, quoting }: Dialect,
   from: Place,
   character: string,
 ): Move {
   const code = ESCAPE_CODES.get(character);
   const literal = code ? ESCAPE + code : character;
-  const isQuote = character === '"';
+  const isQuote = character === '"' && quoting !== 'none';
+  const isBackslash = character === '\\' && quoting === 'backslash';
 
+  if (from === Place.AfterBackslash) {
+    const isEscaped = isQuote || isBackslash || code;
+    return { to: Place.Quoted, write: isEscaped ? literal : `\\${literal}` };
+  }
+  if (from === Place.Quoted && isBackslash) {
+    return { to: Place.AfterBackslash, write: '' };
+  }
   if (from === Place.Quoted) {
     return isQuote
       ? { to: Place.AfterQuote, write: '' }

@@ -8,6 +8,7 @@ import {
   ESCAPE_CODES,
   FIELD_END,
   isInQuotes,
+  STRAY_QUOTE,
   type Dialect,
 } from './dialect';
 
@@ -21,6 +22,9 @@ export interface SplitHead {
   rows: string[][];
   /** Where each row begins, and then where the last one ends. */
   starts: { skip: number; firstLine: number }[];
+  hasStrayQuote: boolean;
+  /** The whole source was read, and ends inside quotes. */
+  isUnclosed: boolean;
 }
 
 const BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
@@ -40,13 +44,16 @@ export function splitHead(
   const rows: string[][] = [];
   let at = hasMark ? BYTE_ORDER_MARK.length : 0;
   let record: number[] = [];
+  let hasStrayQuote = false;
   const starts = [{ skip: at, firstLine: 1 }];
 
   function endRecord(): void {
     const isHalfOfPair = bytes[at - 1] === RETURN && bytes[at] === LINE_FEED;
+    const text = utf8Text(record).replace(/\n$/, '');
 
     passed.records++;
-    rows.push(utf8Text(record).split(FIELD_END).map(unescaped));
+    hasStrayQuote ||= text.search(STRAY_QUOTE) >= 0;
+    rows.push(text.split(FIELD_END).map(unescaped));
     starts.push({
       skip: at + Number(isHalfOfPair),
       firstLine: 1 + countLines(passed, 0),
@@ -72,11 +79,12 @@ export function splitHead(
     }
   }
 
-  if (isWhole && record.length > 0 && !isInQuotes(passed.state)) {
+  const isUnclosed = isWhole && at === bytes.length && isInQuotes(passed.state);
+  if (isWhole && record.length > 0 && !isUnclosed) {
     endRecord();
   }
 
-  return { rows, starts };
+  return { rows, starts, hasStrayQuote, isUnclosed };
 }
 
 function unescaped(cell: string): string {

@@ -6,6 +6,7 @@ import { formatOf } from '../pipeline/formatOf';
 import { readTable } from '../pipeline/readTable';
 import type { SheetBuild, StorageDeps } from '../pipeline/SheetBuild';
 import type { SheetWorkshop } from '../pipeline/SheetWorkshop';
+import { carriedOver } from './carriedOver';
 import { addLaterSheets } from './createSheets';
 import type { Job } from './Job';
 import type { SourceKeeper } from './SourceKeeper';
@@ -145,7 +146,7 @@ async function markFailed(
  */
 export async function replaceEarlierReading(
   sheetId: string,
-  { library }: ImportDeps,
+  { library, ports }: ImportDeps,
 ): Promise<void> {
   const replaces = library.findSheet(sheetId)?.replaces;
   if (!replaces) {
@@ -155,8 +156,13 @@ export async function replaceEarlierReading(
   const earlier = library.findSheet(replaces);
   if (earlier && !earlier.edited) {
     const { name, createdAt } = earlier;
+    const kept = await carriedOver(
+      earlier,
+      library.sheet(sheetId),
+      ports.store,
+    );
 
-    await library.updateSheet(sheetId, { name, createdAt });
+    await library.updateSheet(sheetId, { name, createdAt }, kept);
     await library.deleteSheet(earlier.id);
   }
   await library.updateSheet(sheetId, { replaces: undefined });

@@ -1,3 +1,4 @@
+import type { EngineValue } from '../../../ports/Engine';
 import type {
   Chunk,
   ImportRecipe,
@@ -16,7 +17,7 @@ import type { ChunkIndex } from '../../storage/ChunkIndex';
 import { ChunkWriter, type ChunkFile } from '../../storage/ChunkWriter';
 import { FLAG, ROW } from '../../storage/rowColumns';
 import { settleChunks } from '../../storage/settleChunks';
-import { storedRowsSql } from '../../storage/storedRowsSql';
+import { storedRowsSql, type SheetPart } from '../../storage/storedRowsSql';
 import { ColumnJudge } from '../../storage/typing/ColumnJudge';
 
 export type StorageDeps = Foundation & { chunks: ChunkIndex };
@@ -33,10 +34,7 @@ export class SheetBuild {
     readonly signal: AbortSignal,
   ) {
     const { database, ports, paths } = deps;
-    const judge = new ColumnJudge(
-      recipe.columns,
-      recipe.plan.mayUseDecimalComma,
-    );
+    const judge = new ColumnJudge(recipe.columns, recipe.plan.decimalPoint);
     const folder = paths.sheet(recipe.sheetId);
 
     this.writer = new ChunkWriter(judge, {
@@ -76,6 +74,21 @@ export class SheetBuild {
     if (file.rowCount > 0) {
       this.chunks = [...this.chunks, this.nextChunk(file, start)];
     }
+  }
+
+  /** Runs a query over a SELECT of the rows so far. */
+  query<Row extends EngineValue[]>(
+    sqlOver: (stored: string) => string,
+    part: SheetPart,
+  ): Promise<Row[]> {
+    const { chunks, deps, signal } = this;
+    const sheet = { columns: this.writer.judge.columns() };
+    const folder = deps.paths.sheet(this.recipe.sheetId);
+
+    return deps.database.rows<Row>(
+      sqlOver(storedRowsSql({ sheet, folder, chunks }, part)),
+      { lane: 'chunk', signal },
+    );
   }
 
   /** Writes the row's chunk again, so that no other row moves. */

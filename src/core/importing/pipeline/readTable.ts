@@ -6,6 +6,7 @@ import { UserError } from '../../common/errors';
 import type { TableReader } from '../Format';
 import { SPARE_DISK_BYTES } from '../limits';
 import { convertBatches, type Conversion } from './convertBatches';
+import { setTotalsAside } from './setTotalsAside';
 import type { SheetBuild } from './SheetBuild';
 
 export interface TableSource {
@@ -94,6 +95,7 @@ async function complete(
   reader: TableReader,
 ): Promise<void> {
   await build.settle();
+  await setTotalsAside(build);
 
   const fields = await source.finish?.(reader);
   const bookkeeping = await reader.bookkeeping?.(build.recipe.sheetId);

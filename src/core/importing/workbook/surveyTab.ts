@@ -4,6 +4,7 @@ import type {
   TablePlan,
 } from '../../../ports/records/sheet';
 import { findHeader } from '../findHeader';
+import type { Heading } from '../flagSql';
 import type { ImportTools } from '../Format';
 import { MAX_RECORD_BYTES } from '../limits';
 import type { Segment } from '../sources/Segment';
@@ -16,16 +17,11 @@ import {
 import { damagedWorkbook } from './WorkbookParts';
 import { xmlMachine } from './xmlMachine';
 
-/** One tab, and where its table lies in it. */
-export interface Tab extends Segment {
+/** One tab. Its lines count the rows that are saved, which leaves out most blank ones. */
+export interface Tab extends Segment, Heading {
   workbook: Workbook;
-  /** Lines count the rows that are saved, which leaves out most blank ones. */
-  firstDataLine: number;
-  /** Whether the first row of data only gives units. */
-  hasUnits: boolean;
+  /** The column of the first of the `names`. */
   firstColumn: number;
-  /** From `firstColumn` on. */
-  names: string[];
 }
 
 interface Row {
@@ -53,10 +49,14 @@ export async function surveyTab(
     return null;
   }
 
-  const { headerRow, start, hasUnits } =
+  const { headerRow, start, traits } =
     chosen === undefined
       ? findTable(rows)
-      : { headerRow: chosen, start: chosen, hasUnits: false };
+      : {
+          headerRow: chosen,
+          start: chosen,
+          traits: { startsWithFigures: false },
+        };
   const table = rows.filter(row => row.number >= start);
   const header = table.find(row => row.number === headerRow);
   const firstDataLine = header
@@ -78,7 +78,7 @@ export async function surveyTab(
       ...segment,
       workbook,
       firstDataLine,
-      hasUnits,
+      ...traits,
       firstColumn,
       names,
     },
@@ -95,14 +95,12 @@ function findTable(rows: Row[]) {
       : [row],
   );
   const left = leftEdge(rows);
-  const {
-    headerRow,
-    firstDataRow,
-    hasUnits = false,
-  } = findHeader(spaced.map(({ cells }) => [...cells].slice(left)));
+  const { headerRow, firstDataRow, traits } = findHeader(
+    spaced.map(({ cells }) => [...cells].slice(left)),
+  );
 
   const start = spaced[headerRow ? headerRow - 1 : firstDataRow].number;
-  return { headerRow: headerRow && start, start, hasUnits };
+  return { headerRow: headerRow && start, start, traits };
 }
 
 function leftEdge(rows: Row[]): number {

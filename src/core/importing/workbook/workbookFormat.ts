@@ -1,10 +1,9 @@
 import { Buffer } from 'buffer';
 import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
-import { sqlText } from '../../engine/sql';
 import type { Cells } from '../../storage/Cells';
 import { hasSignature, isZip } from '../archives/signatures';
-import { TOTALS } from '../delimited/delimitedCells';
+import { flagBranchesSql } from '../flagSql';
 import type { Format, ImportTools, Input } from '../Format';
 import type { SegmentRules } from '../sources/Segment';
 import { SegmentReader } from '../sources/SegmentReader';
@@ -67,7 +66,7 @@ function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
 }
 
 function cellsOf(tab: Tab, rows: TabRows): Cells {
-  const { firstColumn, firstDataLine, hasUnits, names } = tab;
+  const { firstColumn, names } = tab;
   const textOf = (column: number) => `texts[list_position(cols, ${column})]`;
 
   const columns = new Set([
@@ -85,9 +84,7 @@ function cellsOf(tab: Tab, rows: TabRows): Cells {
       text: textOf(column),
     })),
 
-    flag: `CASE
-      WHEN ${hasUnits} AND line = ${firstDataLine} THEN ${sqlText(t('importing.flags.units'))}
-      WHEN ${textOf(firstColumn)} IN ${TOTALS} THEN ${sqlText(t('importing.flags.totals'))} END`,
+    flag: `CASE ${flagBranchesSql(tab, at => textOf(firstColumn + at))} END`,
   };
 }
 

@@ -1,4 +1,8 @@
-import type { Column, ColumnEvidence } from '../../../ports/records/sheet';
+import type {
+  Column,
+  ColumnEvidence,
+  DecimalPoint,
+} from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import type { CellColumn } from '../Cells';
 import type { Expectation } from '../typedRowsSql';
@@ -18,7 +22,7 @@ export class ColumnJudge {
 
   constructor(
     evidence: readonly ColumnEvidence[] = [],
-    private readonly mayUseDecimalComma = false,
+    private readonly decimalPoint?: DecimalPoint,
   ) {
     this.evidence = [...evidence];
     this.indexByKey = new Map(evidence.map(({ key }, index) => [key, index]));
@@ -101,7 +105,7 @@ export class ColumnJudge {
   }
 
   private verdicts(): Verdict[] {
-    return verdictsOn(this.evidence, this.mayUseDecimalComma);
+    return verdictsOn(this.evidence, this.decimalPoint);
   }
 }
 

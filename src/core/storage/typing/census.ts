@@ -99,7 +99,7 @@ function censusSql({ from, texts, notations }: CensusRequest): string {
 
   const sorted = String.raw`SELECT col, cell,
     regexp_matches(cell, '^\D{0,24}[0-9０-９]') AS has_digit,
-    regexp_matches(cell, '(?i)^\D{0,24}\d+(?:[-/.] ?\d+[-/.] ?|[-/.,a-z ]{2,16}|[-/ ])\d') AS has_date_parts
+    regexp_matches(cell, '(?i)^\D{0,24}\d+(?:[-/.年년] ?\d+[-/.月월] ?|[-/.,a-z ]{2,16}|[-/ ])\d') AS has_date_parts
     FROM (${stacked}) WHERE ${tellsTypeSql('cell')}`;
 
   const values = notations.map(

@@ -10,6 +10,9 @@ const DAY = raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
 
 const OFFSET = raw`[-+]\d\d(?::?\d\d)?`;
 
+/** A zone's name counts only after its offset, since `CST` names several zones. */
+const ZONE = raw` ?(?:z|utc|gmt)?(?:[-+]\d\d?(?::?\d\d)?(?: [a-z]{3,5}| \([^)]+\))?)?`;
+
 const CLOCKS = [
   '%H:%M:%S',
   '%H:%M',
@@ -19,15 +22,17 @@ const CLOCKS = [
   '%I:%M:%S.%f%p',
 ];
 
-/** A way to spell a day: a pattern with three groups, and what each one holds. */
-type Spelling = [pattern: string, fields: string];
+/**
+ * A way to spell a moment: a pattern, what its three groups for the day hold,
+ * and how to put its groups in the order of those fields and then the clock.
+ */
+type Spelling = [pattern: string, fields: string, groups: string];
 
-function spellings(notation: DateNotation): Spelling[] {
+function spellings(notation: DateNotation, precision: DatePrecision) {
   const order = notation === 'mdy' ? '%m %d' : '%d %m';
-
-  return [
-    [raw`(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4})`, `${order} %Y`],
-    [raw`(\d{4})[-/.](\d\d?)[-/.](\d\d?)`, '%Y %m %d'],
+  const days = [
+    [raw`(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4})\.?`, `${order} %Y`],
+    [raw`(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?`, '%Y %m %d'],
     [raw`(\d\d?)/(\d\d?)/(\d\d)`, `${order} %y`],
     // Unpadded, these would be version numbers or scores.
     [raw`(\d\d)[-.](\d\d)[-.](\d\d)`, `${order} %y`],
@@ -35,6 +40,25 @@ function spellings(notation: DateNotation): Spelling[] {
     [raw`${DAY}[-/ ]${MONTH_NAME}[-/ ](\d\d)`, '%d %b %y'],
     [raw`${MONTH_NAME}[-/ ]+${DAY},?[-/ ](\d{4})`, '%b %d %Y'],
     [raw`(\d{4})[-/ ]${MONTH_NAME}[-/ ](\d\d?)`, '%Y %b %d'],
+  ];
+  if (precision === 'date') {
+    return days.map(([day, fields]): Spelling => [day, fields, '1 2 3;']);
+  }
+
+  const time = timePattern(precision);
+  const yearLast: Spelling = [
+    raw`${MONTH_NAME} +${DAY} ${time} (\d{4})`,
+    '%b %d %Y',
+    '1 2 6;345',
+  ];
+
+  return [
+    ...days.map(([day, fields]): Spelling => [
+      `${day}(?:(?:[T:]|,? +|,? at | @ )${time})?`,
+      fields,
+      '1 2 3;456',
+    ]),
+    yearLast,
   ];
 }
 
@@ -47,7 +71,7 @@ export function dateSql(
   const branches = [isoBranch(text, precision)];
 
   if (notation !== 'iso') {
-    const spelled = spellings(notation).map(spelling =>
+    const spelled = spellings(notation, precision).map(spelling =>
       spelledBranch(text, spelling, precision),
     );
     const toUtc = precision === 'zoned' ? `+ ${zoneShiftSql(text)}` : '';
@@ -107,27 +131,39 @@ function shortcut(
 
 function spelledBranch(
   text: string,
-  [day, fields]: Spelling,
+  [moment, fields, groups]: Spelling,
   precision: DatePrecision,
 ): string {
-  const pattern = raw`(?i)^\s*${WEEKDAY}${day}${timePattern(precision)}\s*$`;
-  const [time, clocks] = precision === 'date' ? ['', []] : [raw`\4\5`, CLOCKS];
-  const tidied = raw`regexp_replace(${text}, ${sqlText(pattern)}, '\1 \2 \3;${time}')`;
-  const formats = [...clocks, ''].map(clock => `${fields};${clock}`);
+  const pattern = raw`(?i)^\s*${WEEKDAY}${moment}\s*$`;
+  const references = groups.replace(/\d/g, '\\$&');
+  const tidied = `regexp_replace(${text}, ${sqlText(pattern)}, '${references}')`;
+  const whole = fields.endsWith('%y') ? withCenturySql(tidied) : tidied;
+
+  const formats = [...(precision === 'date' ? [] : CLOCKS), ''].map(
+    clock => `${fields.replace('%y', '%Y')};${clock}`,
+  );
 
   return `WHEN ${matchesSql(text, pattern)}
-    THEN try_strptime(replace(${tidied}, ',', '.'), ${sqlTextList(formats)})`;
+    THEN try_strptime(replace(${whole}, ',', '.'), ${sqlTextList(formats)})`;
+}
+
+/** From 1950 to 2049. The engine's `%y` would put a birthday in 2065. */
+function withCenturySql(tidied: string): string {
+  const prefixed = (text: string, tens: string, century: number) =>
+    `regexp_replace(${text}, ' (${tens}.;)', ' ${century}\\1')`;
+
+  return prefixed(prefixed(tidied, '[0-4]', 20), '[5-9]', 19);
 }
 
 function timePattern(precision: DatePrecision): string {
-  const clock = raw`(\d\d?:\d\d(?::\d\d(?:[.,]\d{1,6})?)?)\d{0,3}(?:[ \x{202f}]?([ap]m))?`;
-  const zone = precision === 'zoned' ? ` ?(?:z|utc|gmt)?(?:${OFFSET})?` : '';
-
-  return precision === 'date' ? '' : `(?:(?:[T:]|,? +|,? at )${clock}${zone})?`;
+  const clock = raw`(\d\d?:\d\d(?::\d\d(?:[.,]\d{1,6})?)?)\d{0,3}(?:[ \x{202f}]?([ap])\.?(m)\.?)?`;
+  return precision === 'zoned' ? clock + ZONE : clock;
 }
 
 /** Not left to `%z`, with which one row's zone leaks into later rows that have none. */
 function zoneShiftSql(text: string): string {
-  const offset = raw`regexp_extract(${text}, ':.*(${OFFSET})\s*$', 1)`;
-  return `to_microseconds(epoch_us(TRY_CAST('1970-01-01 00:00:00' || ${offset} AS TIMESTAMPTZ)))`;
+  const offset = raw`regexp_extract(${text}, ':[^-+]*([-+][\d:]+)', 1)`;
+  const padded = `regexp_replace(${offset}, '^(.)(.(?::?..)?)$', '\\10\\2')`;
+
+  return `to_microseconds(epoch_us(TRY_CAST('1970-01-01 00:00:00' || ${padded} AS TIMESTAMPTZ)))`;
 }

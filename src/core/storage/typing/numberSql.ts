@@ -37,7 +37,7 @@ export function numberSql(
     return `CASE ${bare} END`;
   }
 
-  const sign = `CASE WHEN regexp_matches(${text}, '[-−(]') THEN '-' ELSE '' END`;
+  const sign = `CASE WHEN regexp_matches(${text}, '[-−–(]') THEN '-' ELSE '' END`;
   const digits = `regexp_replace(${text}, '[^0-9${markOf(notation)}]+', '', 'g')`;
   const scaling = `CASE WHEN contains(${text}, '%') THEN 'e-2' ELSE '' END`;
   const narrowed = `translate(${text}, '０１２３４５６７８９．－', '0123456789.-')`;
@@ -101,9 +101,9 @@ function dressedPattern(notation: NumberNotation, places: Places): string {
   const unsigned = anyOf(money, percent);
 
   const signed = anyOf(
-    `(?:[-+−]${GAP})?${unsigned}`,
+    `(?:[-+−–]${GAP})?${unsigned}`,
     raw`\(${unsigned}\)`,
-    raw`${CURRENCY}${GAP}(?:[-−]${amount}|\(${amount}\))`,
+    raw`${CURRENCY}${GAP}(?:[-−–]${amount}|\(${amount}\))`,
     `${amount}-`,
   );
 

@@ -1,6 +1,7 @@
 import type {
   ColumnEvidence,
   ColumnQuestion,
+  DecimalPoint,
   Notation,
   NotationFit,
   Reading,
@@ -93,13 +94,17 @@ export function tellingSql(
 
 export function verdictsOn(
   columns: readonly ColumnEvidence[],
-  mayUseDecimalComma: boolean,
+  decimalPoint?: DecimalPoint,
 ): Verdict[] {
   const marks = new Set(columns.flatMap(provenMark));
-  const usualMark = mayUseDecimalComma || marks.has('comma') ? null : 'point';
+  const usualMark =
+    decimalPoint === 'unknown' || marks.has('comma') ? null : 'point';
   const mark = marks.size === 1 ? [...marks][0] : usualMark;
 
-  return columns.map(evidence => verdictOn(evidence, mark));
+  // A workbook's own numbers keep their point, whatever its text cells use.
+  return columns.map(evidence =>
+    verdictOn(evidence, !decimalPoint && evidence.fits?.plain ? 'point' : mark),
+  );
 }
 
 function verdictOn(
