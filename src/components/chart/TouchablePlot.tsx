@@ -97,7 +97,7 @@ export function TouchablePlot({
       <View
         accessible
         focusable
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('chart.plot', {
           type: t(`chart.types.${type}`),
           axis: data.xName,

@@ -1,5 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
-import { format, isSameDay, isSameYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { ChartData } from '../../core/charts/ChartData';
 
 const FULL_DATE = 'MMM d, yyyy';

@@ -1,6 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
 import { scaleUtc, type ScaleLinear } from 'd3-scale';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { labelWidth, type Tick } from './plotTypes';
 
 type Scale = ScaleLinear<number, number>;

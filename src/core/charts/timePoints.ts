@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { t } from '../../i18n';
 import { formatCount } from '../common/format';
 import { sqlTextList } from '../engine/sql';

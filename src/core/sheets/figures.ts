@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { Column } from '../../ports/records/sheet';
 
 const MIN_DECIMALS = 2;

@@ -1,5 +1,8 @@
 import { UTCDate } from '@date-fns/utc';
-import { add, isValid, parse, type Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import type { Duration } from 'date-fns';
 
 /** A stretch of time. `end` is excluded. */
 export interface Period {
