@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
-import { format, milliseconds } from 'date-fns';
+import { format } from 'date-fns/format';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { Column } from '../../../ports/records/sheet';
 import type { Filter } from '../../../ports/records/view';
 import { t } from '../../../i18n';

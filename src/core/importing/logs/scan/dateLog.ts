@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { ImportTools } from '../../Format';
 import { utf8Text } from '../../sources/encodings';
 import type { Captures } from '../definitions/LogDefinition';
