@@ -147,6 +147,13 @@ export class Library {
     await removeFiles();
   }
 
+  /** For a name that the user typed, which is not numbered behind their back. */
+  refuseTakenFolderName(name: string, exceptId?: string): void {
+    if (this.freeFolderName(name, exceptId) !== name) {
+      throw new UserError(t('errors.folderNameTaken'));
+    }
+  }
+
   /** With sheet ids, this is "Create & Move", in one transaction. */
   createFolder(name: string, sheetIds: string[] = []): Promise<Folder> {
     return this.inTurn(async () => {
