@@ -17,6 +17,7 @@ import { Plans } from './plans/Plans';
 import { Remote } from './remote/Remote';
 import { Sharing } from './sharing/Sharing';
 import { Sheets } from './sheets/Sheets';
+import { Checksums } from './storage/Checksums';
 import { ChunkIndex } from './storage/ChunkIndex';
 
 const ENGINE_MEMORY_MB = 300;
@@ -78,8 +79,10 @@ export async function createServices(ports: Ports) {
   return { ...shareable, sharing, close };
 }
 
-async function openFoundation(ports: Ports): Promise<Foundation> {
-  const { device, engine, files, store } = ports;
+async function openFoundation(
+  ports: Ports,
+): Promise<Foundation & { checksums: Checksums }> {
+  const { device, files, store } = ports;
   const paths = new Paths(device.dataFolder);
 
   await files.remove(paths.scratch);
@@ -89,11 +92,14 @@ async function openFoundation(ports: Ports): Promise<Foundation> {
   const library = new Library(store, files, paths);
   await library.load();
 
+  const checksums = new Checksums({ ports, paths, library });
+  const engine = checksums.guard(ports.engine);
+
   const database = await Database.openWithChunksApart(engine, {
     threads: device.cores,
     memoryMB: ENGINE_MEMORY_MB,
     spillFolder: paths.newScratch(),
   });
 
-  return { ports, paths, database, library };
+  return { ports: { ...ports, engine }, paths, database, library, checksums };
 }

@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
+import type { WorkingCopy } from '../../ports/records/edit';
 import type { Foundation } from '../Foundation';
 import { sharedWork } from '../sheets/sharedWork';
+import type { Checksums } from '../storage/Checksums';
 import type { ChunkIndex, StoredSheet } from '../storage/ChunkIndex';
 import { ROW, textOf, valueOf } from '../storage/rowColumns';
 import { storedRowsSql } from '../storage/storedRowsSql';
@@ -16,7 +18,10 @@ import {
   type SheetEdits,
 } from './SheetEdits';
 
-export type EditDeps = Foundation & { chunks: ChunkIndex };
+export type EditDeps = Foundation & {
+  checksums: Checksums;
+  chunks: ChunkIndex;
+};
 
 /** Every sheet's edits, cached. A change is stored before anyone sees it. */
 export class EditStore {
@@ -27,7 +32,10 @@ export class EditStore {
   >();
   private readonly inTurn = pLimit(1);
 
-  constructor(private readonly deps: EditDeps) {
+  constructor(
+    private readonly deps: EditDeps,
+    private readonly onCopyLost: () => void,
+  ) {
     deps.library.beforeSheetDeleted(({ id }) => {
       this.cache.delete(id);
     });
@@ -65,7 +73,9 @@ export class EditStore {
     sheetId: string,
     change: (edits: SheetEdits, revision: number) => EditChanges,
   ): Promise<void> {
-    const { library, chunks, paths } = this.deps;
+    const { library, chunks, paths, ports } = this.deps;
+    const pathOf = (copy: WorkingCopy) =>
+      `${paths.sheet(sheetId)}/${copy.chunk.fileName}`;
 
     return this.inTurn(async () => {
       const before = await this.read(sheetId);
@@ -84,12 +94,16 @@ export class EditStore {
         () => before,
       );
       this.cache.set(sheetId, () => outcome);
-      await saved;
+      await saved.catch(async error => {
+        const unused = (changes.copies ?? []).map(pathOf);
+        await Promise.all(unused.map(path => ports.files.remove(path)));
+        throw error;
+      });
 
       chunks.removeLater(
         [...before.copies.values()]
           .filter(copy => after.copies.get(copy.index) !== copy)
-          .map(copy => `${paths.sheet(sheetId)}/${copy.chunk.fileName}`),
+          .map(pathOf),
       );
     });
   }
@@ -119,12 +133,25 @@ export class EditStore {
       copies: copies.filter(copy => present.has(copy.chunk.fileName)),
     });
 
+    edits.copies.forEach(copy =>
+      this.deps.checksums.checkBeforeUse(copy.chunk, () => this.drop(copy)),
+    );
+
     await Promise.all(
       unusedEditFiles(names, edits).map(name =>
         files.remove(`${folder}/${name}`),
       ),
     );
     return edits;
+  }
+
+  private async drop(damaged: WorkingCopy): Promise<void> {
+    const { sheetId, index } = damaged;
+
+    await this.commit(sheetId, ({ copies }) => ({
+      removedCopies: copies.get(index) === damaged ? [index] : [],
+    }));
+    this.onCopyLost();
   }
 
   /** The imported cells under edits that a working copy holds, but that are gone. */

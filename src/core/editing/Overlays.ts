@@ -12,7 +12,7 @@ export class Overlays {
   readonly recalculator: Recalculator;
 
   constructor(deps: EditDeps) {
-    this.store = new EditStore(deps);
+    this.store = new EditStore(deps, () => this.recalculator.request());
     this.recalculator = new Recalculator({ ...deps, store: this.store });
   }
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { WorkingCopy } from '../../ports/records/edit';
 import type { Column } from '../../ports/records/sheet';
 import type { Workspace } from '../sheets/Workspace';
-import { chunkCopy } from '../storage/chunkFiles';
+import { chunkCopy, sealFile } from '../storage/chunkFiles';
 import { FLAG, LINE, spellingOf, valueOf } from '../storage/rowColumns';
 import { newEditFileName } from './editFiles';
 import type { EditDeps } from './EditStore';
@@ -60,13 +60,13 @@ export async function writeCopies(
 
     paths.push(path);
     await work.rows(sql, { lane: 'chunk' });
-    await ports.files.sync(path);
+    const checksum = await sealFile(ports.files, path);
     onWritten?.();
 
     return {
       sheetId: sheet.sheet.id,
       index: piece.chunk.index,
-      chunk: { ...piece.chunk, fileName, layout },
+      chunk: { ...piece.chunk, fileName, layout, checksum },
       origin: piece.origin,
       edits: piece.edits.map(placeKey),
       revision: latestRevision(piece.edits),

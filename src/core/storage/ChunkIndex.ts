@@ -1,6 +1,7 @@
 import type { Chunk, Sheet } from '../../ports/records/sheet';
 import type { Change } from '../../ports/SheetStore';
 import type { Foundation } from '../Foundation';
+import type { Checksums } from './Checksums';
 import { isChunkFileName } from './chunkFiles';
 
 /** A sheet's record and its chunks, as they stood at one moment. */
@@ -21,7 +22,7 @@ export class ChunkIndex {
     string[]
   >();
 
-  constructor(private readonly deps: Foundation) {
+  constructor(private readonly deps: Foundation & { checksums: Checksums }) {
     deps.library.state.subscribe(() => this.forgetDeleted());
   }
 
@@ -83,6 +84,13 @@ export class ChunkIndex {
     await this.commit(sheetId, [], fields);
   }
 
+  async lacksFiles(sheetId: string): Promise<boolean> {
+    const { chunks, folder } = await this.read(sheetId);
+    const present = new Set(await this.deps.ports.files.list(folder));
+
+    return chunks.some(({ fileName }) => !present.has(fileName));
+  }
+
   /** Removes replaced files once no query can still need them. */
   removeLater(paths: string[]): void {
     if (paths.length > 0) {
@@ -112,6 +120,7 @@ export class ChunkIndex {
   private async loadAndSweep(sheetId: string): Promise<Chunk[]> {
     const chunks = await this.deps.ports.store.list('chunks', { sheetId });
 
+    chunks.forEach(chunk => this.deps.checksums.checkBeforeUse(chunk));
     await this.sweep(sheetId, chunks);
     return chunks;
   }

@@ -3,7 +3,12 @@ import type { Files } from '../../ports/Files';
 import type { Chunk } from '../../ports/records/sheet';
 import type { Database } from '../engine/Database';
 import type { Cells } from './Cells';
-import { newChunkFileName, readFilesSql, writeFileSql } from './chunkFiles';
+import {
+  newChunkFileName,
+  readFilesSql,
+  sealFile,
+  writeFileSql,
+} from './chunkFiles';
 import { layoutOf, slotsOf } from './layouts';
 import { FLAG, LINE, valueOf } from './rowColumns';
 import { storedTextSql } from './storedCellSql';
@@ -22,7 +27,7 @@ import { remainingNotations, tellingSql } from './typing/verdict';
 
 export type ChunkFile = Pick<
   Chunk,
-  'fileName' | 'rowCount' | 'flaggedCount' | 'layout'
+  'fileName' | 'rowCount' | 'flaggedCount' | 'layout' | 'checksum'
 >;
 
 /** Sees a chunk stored as plain text, while its types are still being judged. */
@@ -140,11 +145,11 @@ export class ChunkWriter {
   }
 
   private async finish(file: ChunkFile): Promise<ChunkFile> {
-    await Promise.all([
+    const [checksum] = await Promise.all([
+      sealFile(this.deps.files, this.pathOf(file)),
       this.judgeRivals(file),
-      this.deps.files.sync(this.pathOf(file)),
     ]);
-    return file;
+    return { ...file, checksum };
   }
 
   /** First the types give way, then spellings are kept, and last a column is text. */

@@ -1,3 +1,4 @@
+import type { Files } from '../../ports/Files';
 import type { Column } from '../../ports/records/sheet';
 import { newId } from '../common/ids';
 import { sqlText, sqlTextList } from '../engine/sql';
@@ -21,6 +22,12 @@ export function newChunkFileName(): string {
 
 export function isChunkFileName(name: string): boolean {
   return name.startsWith(PREFIX);
+}
+
+/** Gives a written file's checksum, once the file would survive a power cut. */
+export async function sealFile(files: Files, path: string): Promise<string> {
+  const [checksum] = await Promise.all([files.sha256(path), files.sync(path)]);
+  return checksum;
 }
 
 export function readFilesSql(paths: readonly string[]): string {

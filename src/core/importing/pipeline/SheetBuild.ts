@@ -12,6 +12,7 @@ import {
   chunkCopy,
   newChunkFileName,
   readFilesSql,
+  sealFile,
 } from '../../storage/chunkFiles';
 import type { ChunkIndex } from '../../storage/ChunkIndex';
 import { ChunkWriter, type ChunkFile } from '../../storage/ChunkWriter';
@@ -54,13 +55,14 @@ export class SheetBuild {
   ): Promise<T> {
     const { sheet, chunks } = await deps.chunks.read(sheetId);
     const [recipe] = await deps.ports.store.list('importRecipes', { sheetId });
-    const hasOnlyPreview = sheet.status === 'importing' && !recipe.next;
-    const build = new SheetBuild(
-      deps,
-      recipe,
-      hasOnlyPreview ? [] : chunks,
-      signal,
-    );
+
+    // It has only a preview, or a full disk took its files before its failure was stored.
+    const startsOver =
+      sheet.status === 'importing' &&
+      (!recipe.next || (await deps.chunks.lacksFiles(sheetId)));
+    const build = startsOver
+      ? new SheetBuild(deps, { ...recipe, next: null }, [], signal)
+      : new SheetBuild(deps, recipe, chunks, signal);
 
     return work(build).finally(() => build.removeUnpublished());
   }
@@ -113,14 +115,16 @@ export class SheetBuild {
 
     writer.fileNames.push(fileName);
     await database.query(sql, { lane: 'chunk', signal });
-    await ports.files.sync(path);
+    const checksum = await sealFile(ports.files, path);
 
     const [[flaggedCount]] = await database.rows<[number]>(
       `SELECT count(${FLAG}) FROM ${readFilesSql([path])}`,
       { lane: 'chunk', signal },
     );
     this.chunks = this.chunks.map(chunk =>
-      chunk === old ? { ...old, fileName, layout, flaggedCount } : chunk,
+      chunk === old
+        ? { ...old, fileName, layout, flaggedCount, checksum }
+        : chunk,
     );
   }
 
