@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as XLSX from 'xlsx';
 import { button, importFiles, see } from '../../dev/driver/actions';
 import { chooseFromColumnMenu, seeCells, tapCell } from '../../dev/driver/grid';
+import { expectAccessible } from '../support/browser/accessibility';
 import { openApp } from '../support/browser/openApp';
 import { scratchFile } from '../support/scratch';
 
@@ -55,6 +56,7 @@ test('shares the current view as a workbook, or the whole sheet', async () => {
   await button(page, 'Share').click();
   await see(page, '3 rows · 2 columns');
   await page.getByRole('radio', { name: 'Excel' }).click();
+  await expectAccessible(page);
 
   const { birds } = XLSX.read(
     (await download(page, 'Share file')).content,

@@ -5,6 +5,7 @@ import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
 import type { Workspace } from '../sheets/Workspace';
 import { ROWS_PER_GROUP } from '../storage/chunkFiles';
+import { ROW } from '../storage/rowColumns';
 import type { ExportedTable } from './ExportedTable';
 
 export interface ExportProgress {
@@ -22,7 +23,6 @@ interface Deps extends Foundation {
 const MEASURE_EVERY_MS = 150;
 
 const LARGEST_BATCH_BYTES = 40_000_000;
-const ROWS_PER_SORTED_BATCH = 122_880;
 const BYTES_PER_HELD_CELL = 16;
 
 /** The size is only estimated, so the bar stops short of its end. */
@@ -58,7 +58,10 @@ export class Output {
     );
     const rowBytes = bytes / (table.sampleCount || 1);
     this.expectedBytes = Math.max(table.rowCount * rowBytes, 1);
-    this.isStreamed = batchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
+
+    // A large sort leaves the engine no memory for batches.
+    this.isStreamed =
+      table.isSorted || batchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
 
     if (this.expectedBytes > (await this.deps.ports.files.freeBytes())) {
       throw new UserError(
@@ -140,21 +143,22 @@ export class Output {
 
 /** To write in order on every core, the engine holds a batch of rows on each. */
 function batchBytes(
-  { columns, isSorted, snapshot }: ExportedTable,
+  { columns, snapshot }: ExportedTable,
   rowBytes: number,
 ): number {
   const chunkRows = snapshot.chunks.reduce(
     (most, chunk) => Math.max(most, chunk.rowCount),
     0,
   );
-  const rows = isSorted
-    ? ROWS_PER_SORTED_BATCH
-    : Math.min(chunkRows, ROWS_PER_GROUP);
+  const rows = Math.min(chunkRows, ROWS_PER_GROUP);
 
   return rows * (rowBytes + columns.length * BYTES_PER_HELD_CELL);
 }
 
-/** One source that has no batches makes the engine write rows as they come, on one core. */
-function streamed(select: string): string {
-  return `FROM (${select}) AS written(first) UNION ALL BY NAME SELECT NULL AS first FROM range(0)`;
+/**
+ * One source that has no batches makes the engine write rows as they come, on one
+ * core. The first column takes the name ROW.
+ */
+export function streamed(select: string): string {
+  return `FROM (${select}) AS written(${ROW}) UNION ALL BY NAME SELECT NULL AS ${ROW} FROM range(0)`;
 }

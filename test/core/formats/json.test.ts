@@ -97,7 +97,7 @@ test('takes the last of a repeated key, and text that ends in half an emoji', as
   expect((await open(text, 'data.json', 1)).rows.flat()).toEqual([
     'x',
     'new',
-    'cut \\ud83d ',
+    'cut \\ud83d \uFFFD',
   ]);
 });
 

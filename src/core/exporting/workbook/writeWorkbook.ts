@@ -9,7 +9,7 @@ import type { Workspace } from '../../sheets/Workspace';
 import { ROW, textOf } from '../../storage/rowColumns';
 import type { ExportedTable } from '../ExportedTable';
 import { marginOf, type Margin } from '../Margin';
-import type { Output } from '../Output';
+import { streamed, type Output } from '../Output';
 import {
   cellXmlSql,
   MAX_CELL_CHARACTERS,
@@ -152,7 +152,7 @@ async function positioned(
   }
 
   // The view is written out once, so that each tab can take its part.
-  const file = await work.write(table.rowsSql);
+  const file = await work.write(streamed(table.rowsSql));
   return ({
     start,
     end,

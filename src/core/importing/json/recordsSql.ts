@@ -1,4 +1,5 @@
 import { t } from '../../../i18n';
+import { replaceAllSql } from '../../engine/replaceAllSql';
 import { sqlText } from '../../engine/sql';
 import { readLinesSql } from '../sources/readLinesSql';
 import type { Piece, Segment } from '../sources/Segment';
@@ -76,8 +77,13 @@ function objectSql({ header }: JsonSegment): string {
 
 /** JSON allows half an emoji, as in text that was cut short. The engine does not. */
 function mendedSql(text: string): string {
-  const halfPair = String.raw`(?i)(\\\\|\\ud[89ab]..\\ud[c-f]..)|\\ud[89a-f]..`;
+  // Whole pairs and escaped backslashes match first, and are put back as they were.
+  const escapes = String.raw`(?i)(\\\\|\\ud[89ab]..\\ud[c-f]..)|(\\u)d[89a-f]..`;
+  const marked = String.raw`regexp_replace(${text}, '${escapes}', '\1\2' || chr(1), 'g')`;
 
-  return String.raw`CASE WHEN json_valid(${text}) THEN ${text}
-    ELSE regexp_replace(${text}, '${halfPair}', '\1', 'g') END`;
+  const mended = replaceAllSql(marked, [
+    ['\\u\x01', '\uFFFD'],
+    ['\x01', ''],
+  ]);
+  return `CASE WHEN json_valid(${text}) THEN ${text} ELSE ${mended} END`;
 }
