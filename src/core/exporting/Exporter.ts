@@ -66,7 +66,9 @@ export class Exporter {
     const path = paths.newScratch(`.${format}`);
 
     try {
-      const rowCount = await this.writeTo(path, request, options);
+      const rowCount = await ports.background.keepWorking(() =>
+        this.writeTo(path, request, options),
+      );
       const { mimeType } = FORMATS[format];
 
       throwIfCancelled(options.signal);

@@ -1,14 +1,20 @@
 import { sqlText, sqlTextList } from '../engine/sql';
 import type { Workspace } from '../sheets/Workspace';
 import { ROW, spellingOf, textOf, valueOf } from '../storage/rowColumns';
+import { anyOf } from '../storage/typing/matchesSql';
 import type { ExportedTable } from './ExportedTable';
 import { marginOf, type CellSql } from './Margin';
 import type { Output } from './Output';
 
 const FORMULA_START = String.raw`^\s*[-=+@]`;
 
-/** Signed numbers and bare dashes, which a spreadsheet takes as they are. */
-const HARMLESS = String.raw`\s*(?:[-+][$£€¥]?[\d.,]+(?:[eE][-+]?\d+)?%?|[-+]+)\s*`;
+/** Signed numbers, bare dashes and spaced phone numbers, which cannot call anything. */
+const HARMLESS = String.raw`\s*${anyOf(
+  String.raw`[-+][$£€¥]?[\d.,]+(?:[eE][-+]?\d+)?%?`,
+  '[-+](?i:inf|infinity)',
+  '[-+]+',
+  String.raw`\+[\d().-]+ [(\d][\d ().-]*`,
+)}\s*`;
 
 const QUOTING = `DELIMITER ',', QUOTE '"'`;
 

@@ -63,7 +63,7 @@ describe('a CSV file', () => {
 
   test('makes inert what a spreadsheet would run, and nothing else', async () => {
     const run = ['=1+1', '@SUM(A1)', '+1+cmd|x', '-2+3', ' =A1', '\t=A1'];
-    const left = ['-5', '+4.5%', '-', 'a=b', '#1'];
+    const left = ['-5', '+4.5%', '-', 'a=b', '#1', '-inf', '+1 (415) 555-0100'];
     const sheetId = await sheetOf(
       `=name,n\n${[...run, ...left].map(text => `"${text}",-1\n`).join('')}`,
     );
