@@ -22,6 +22,7 @@ export { List } from './List';
 export { ListCard } from './ListCard';
 export { LockedState, ProBadge } from './Locked';
 export { Logo } from './Logo';
+export { LongText } from './LongText';
 export { Mark } from './Mark';
 export { ProgressBar } from './ProgressBar';
 export { DestructiveRow, MenuRow, Row, RowGroup, SectionTitle } from './Rows';

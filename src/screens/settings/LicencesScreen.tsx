@@ -5,6 +5,7 @@ import {
   BottomSheet,
   Card,
   List,
+  LongText,
   Row,
   Screen,
   SearchBar,
@@ -70,10 +71,10 @@ export function LicencesScreen() {
           {shown.notice !== '' && (
             <Text variant="captionStrong">{shown.notice}</Text>
           )}
-          <Text selectable variant="caption">
+          <LongText variant="caption">
             {TEXTS[shown.text] ??
               t('settings.licences.noText', { licence: shown.licence })}
-          </Text>
+          </LongText>
         </BottomSheet>
       )}
     </Screen>
