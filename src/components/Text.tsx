@@ -37,10 +37,13 @@ export function Text({
   ...props
 }: TextProps) {
   const theme = useTheme();
+  const live = props['aria-live'];
   const ink = { color: color ?? inkColor(theme, tone) };
 
   return (
     <NativeText
+      // Unlike View, Text ignores `aria-live` on a phone.
+      accessibilityLiveRegion={live === 'off' ? 'none' : live}
       {...props}
       style={[styles.base, styles[variant], align && styles[align], ink, style]}
     />
