@@ -35,6 +35,24 @@ test.each([
 });
 
 test.each([
+  ['1.250', '1250'],
+  ['1,250', '1.250'],
+  ['-1.250,50 €', '-1250.50'],
+  ['12.5', '12.5'],
+])('beside decimal commas, %j is read as %j', (typed, digits) => {
+  expect(parseNumber(typed, 'comma:2')).toBe(digits);
+});
+
+test.each([
+  ['03/04/2024', 'mdy:date', '2024-03-04T00:00'],
+  ['03/04/2024', 'dmy:date', '2024-04-03T00:00'],
+  ['3-4-65', 'dmy:date', '1965-04-03T00:00'],
+  ['3/4/24 9:05 PM', 'mdy:time', '2024-03-04T21:05'],
+])('%s in a column read as %s starts at %s', (typed, reading, from) => {
+  expect(+parsePeriod(typed, reading).start).toBe(Date.parse(`${from}Z`));
+});
+
+test.each([
   ['2024', '2024-01-01T00:00', '2025-01-01T00:00'],
   ['2024-02', '2024-02-01T00:00', '2024-03-01T00:00'],
   ['2024/2/29', '2024-02-29T00:00', '2024-03-01T00:00'],

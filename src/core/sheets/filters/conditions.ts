@@ -60,21 +60,24 @@ export function conditionSchema(column: Column) {
     }));
 }
 
-function operandProblem(column: Column, test: Test, typed: string) {
+function operandProblem({ type, reading }: Column, test: Test, typed: string) {
   if (!RANGE_TESTS.includes(test)) {
     return typed === '' ? t('query.problems.text') : null;
   }
-  if (column.type === 'number') {
-    return parseNumber(typed) === null ? t('query.problems.number') : null;
+  if (type === 'number') {
+    return parseNumber(typed, reading) ? null : t('query.problems.number');
   }
-  return parsePeriod(typed) === null ? t('query.problems.date') : null;
+  return parsePeriod(typed, reading) ? null : t('query.problems.date');
 }
 
-function orderProblem(column: Column, [from, to]: string[]) {
+function orderProblem({ type, reading }: Column, [from, to]: string[]) {
+  const number = (typed: string) => Number(parseNumber(typed, reading) ?? NaN);
+  const period = (typed: string) => parsePeriod(typed, reading);
+
   const isReversed =
-    column.type === 'number'
-      ? Number(parseNumber(from) ?? NaN) > Number(parseNumber(to))
-      : Number(parsePeriod(from)?.start) >= Number(parsePeriod(to)?.end);
+    type === 'number'
+      ? number(from) > number(to)
+      : Number(period(from)?.start) >= Number(period(to)?.end);
 
   return isReversed ? t('query.problems.order') : null;
 }

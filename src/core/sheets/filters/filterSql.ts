@@ -135,10 +135,13 @@ function rangeSql({ test, operands }: ConditionFilter, column: Column): string {
   return (test === 'before' ? first?.below : first?.above) ?? 'false';
 }
 
-function boundOf({ index, type }: Column, typed: string): Bound | null {
+function boundOf(
+  { index, type, reading }: Column,
+  typed: string,
+): Bound | null {
   const value = valueOf(index);
-  const digits = type === 'number' ? parseNumber(typed) : null;
-  const period = type === 'date' ? parsePeriod(typed) : null;
+  const digits = type === 'number' ? parseNumber(typed, reading) : null;
+  const period = type === 'date' ? parsePeriod(typed, reading) : null;
 
   if (digits !== null) {
     const number =
