@@ -15,10 +15,15 @@ interface LegendProps {
 // In a shorter window the legend is one line that scrolls sideways.
 const MIN_HEIGHT_TO_WRAP = 560;
 
+// Past this many, centred lines of names read as a ragged heap.
+const MOST_CENTRED = 3;
+
 export function Legend({ series, colors, shown, onToggle }: LegendProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const wraps = useWindowDimensions().height >= MIN_HEIGHT_TO_WRAP;
+  const { width, height } = useWindowDimensions();
+  const wraps = height >= MIN_HEIGHT_TO_WRAP;
+  const isList = series.length > MOST_CENTRED && width < height;
 
   return (
     <ScrollView
@@ -27,7 +32,11 @@ export function Legend({ series, colors, shown, onToggle }: LegendProps) {
       horizontal={!wraps}
       nestedScrollEnabled
       style={styles.legend}
-      contentContainerStyle={[styles.items, wraps && styles.wrapping]}
+      contentContainerStyle={[
+        styles.items,
+        wraps && styles.wrapping,
+        isList && styles.list,
+      ]}
     >
       {series.map(({ name }, at) => {
         const isShown = shown.includes(at);
@@ -68,6 +77,7 @@ const useStyles = makeStyles(({ sizes, spacing }) => ({
   legend: { flexGrow: 0, maxHeight: sizes.target * 2.5 },
   items: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
   wrapping: { flexWrap: 'wrap' },
+  list: { justifyContent: 'flex-start' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChartData } from '../../core/charts/ChartData';
 import { formatCount } from '../../core/common/format';
-import { readableNumber } from '../../core/sheets/figures';
+import { percentText, readableNumber } from '../../core/sheets/figures';
 import { makeStyles } from '../../theme';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -83,10 +83,11 @@ export function readValue(
   series: number,
   point: number,
 ): string | null {
-  const { values, additive } = data.series[series];
+  const { values, additive, isPercent } = data.series[series];
   const value = values[point] ?? (additive ? 0 : null);
+  const write = isPercent ? percentText : readableNumber;
 
-  return value === null ? null : readableNumber(value);
+  return value === null ? null : write(value);
 }
 
 const useStyles = makeStyles(({ colors, radii, shadows, spacing }) => ({

@@ -41,7 +41,8 @@ export function layOutPlot(request: PlotRequest): Plot {
 
   const isStacked = data.stacked && canStack(request);
   const layers = layersOf(data, shown, isStacked);
-  const values = valueAxis(layers.layers, type, height);
+  const isPercent = shown.every(series => data.series[series].isPercent);
+  const values = valueAxis(layers.layers, type, height, isPercent);
 
   const widths = values.ticks.map(({ label }) => labelWidth(label, fontSize));
   const left = Math.max(0, ...widths) + LABEL_MARGIN + 2;

@@ -8,7 +8,12 @@ const TICK_SPACING = 64;
 const MIN_SHARE_TO_ZOOM = 0.6;
 
 /** A round domain that holds every band, and its ticks. */
-export function valueAxis(layers: Layer[], type: ChartType, height: number) {
+export function valueAxis(
+  layers: Layer[],
+  type: ChartType,
+  height: number,
+  isPercent = false,
+) {
   const { low, high, isWhole } = extentOf(layers);
 
   const isZoomed =
@@ -23,7 +28,8 @@ export function valueAxis(layers: Layer[], type: ChartType, height: number) {
   const scale = scaleLinear().domain([from, to]).nice(count);
 
   const isLarge = Math.max(-from, to) >= 10_000;
-  const format = scale.tickFormat(count, isLarge ? '~s' : ',~f');
+  const usual = isLarge ? '~s' : ',~f';
+  const format = scale.tickFormat(count, isPercent ? ',~%' : usual);
 
   const ticks = scale.ticks(count).map(value => ({
     value,

@@ -16,4 +16,5 @@ export interface Series {
   values: (number | null)[];
   /** For counts and sums, no rows means zero. Other figures leave a gap. */
   additive: boolean;
+  isPercent?: boolean;
 }

@@ -1,7 +1,12 @@
+import { t } from '../../i18n';
 import type { Aggregation } from '../../ports/records/pivot';
 import type { Column } from '../../ports/records/sheet';
 import { computePivot, isTotalColumn } from '../pivots/computePivot';
-import { columnsRead, type PivotInput } from '../pivots/PivotPlan';
+import {
+  columnsRead,
+  measuredColumn,
+  type PivotInput,
+} from '../pivots/PivotPlan';
 import { groupValueSql, straySql } from '../sheets/cellSql';
 import { describeResult } from '../sheets/resultRows';
 import type { Workspace } from '../sheets/Workspace';
@@ -19,6 +24,8 @@ export interface ChartTable {
   rowCount: number;
   /** The series that `regroup` can only average, having no rows to go back to. */
   averaged: string[];
+  /** How it differs from the table that the user saw. */
+  notes: string[];
   /** A SELECT of `bucket` and each series' value, given a row's BIGINT bucket. */
   regroup(bucketSql: string): Promise<string>;
 }
@@ -52,6 +59,7 @@ export async function resultChartTable(
     sql: rows.sql(),
     rowCount: rows.rowCount,
     averaged: series.filter(one => !one.merge).map(one => one.column.name),
+    notes: [],
     regroup: async bucketSql =>
       `SELECT ${bucketSql} AS bucket, ${merged.join(', ')} FROM (${rows.sql()}) GROUP BY 1`,
   };
@@ -69,7 +77,13 @@ export async function pivotChartTable(
   const sql = pivot.rows.sql({ rows: { start: 0, end: pivot.groupCount } });
   const series = pivot.figures
     .filter(figure => !isTotalColumn(plan, figure))
-    .map(({ index, measure }) => ({ column: columns[index], agg: measure.agg }))
+    .map(({ index, measure }) => ({
+      column: {
+        ...columns[index],
+        isPercent: measuredColumn(measure)?.isPercent,
+      },
+      agg: measure.agg,
+    }))
     .filter(({ column }) => column.type === 'number');
 
   /** Pivots the rows again by bucket, so that averages and medians stay exact. */
@@ -98,6 +112,11 @@ export async function pivotChartTable(
   }
 
   const [{ agg }, ...otherMeasures] = plan.measures;
+  const [first, ...merged] = prepared.plan.rows.map(({ name }) => name);
+  const note = t('chart.notes.firstField', {
+    first,
+    merged: merged.join(', '),
+  });
 
   return {
     x: { ...columns[0], isUtc: plan.rows[0]?.isUtc },
@@ -106,6 +125,7 @@ export async function pivotChartTable(
     sql,
     rowCount: pivot.groupCount,
     averaged: [],
+    notes: merged.length > 0 ? [note] : [],
     regroup,
   };
 }

@@ -44,7 +44,10 @@ export function loadChart(
     const timed = await timePoints(work, table);
     const { points, notes } = timed ?? (await categoryPoints(work, table));
 
-    return { data: toChartData(table, points, timed !== null), notes };
+    return {
+      data: toChartData(table, points, timed !== null),
+      notes: [...table.notes, ...notes],
+    };
   });
 }
 
@@ -63,6 +66,7 @@ function toChartData(
       name: column.name,
       values: valuesByPoint.map(values => values[at]),
       additive: ZERO_WITHOUT_ROWS.includes(agg),
+      isPercent: column.isPercent,
     })),
     stacked,
   };

@@ -63,12 +63,8 @@ export async function timePoints(
       ? await eachRow(work, table)
       : await inBuckets(work, table, distinct, span);
 
-  const count = table.rowCount - dated;
-  const undated = t('chart.notes.undated', {
-    count,
-    amount: formatCount(count),
-  });
-  return { points, notes: count > 0 ? [...notes, undated] : notes };
+  const undated = dated < table.rowCount ? [t('chart.notes.undated')] : [];
+  return { points, notes: [...notes, ...undated] };
 }
 
 /** A row's TIMESTAMP, or NULL. */

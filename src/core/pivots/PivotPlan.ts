@@ -64,3 +64,8 @@ export function columnsRead({ rows, cols, measures }: PivotPlan): number[] {
   const measured = measures.flatMap(({ column }) => column ?? []);
   return [...rows, ...cols, ...measured].map(({ index }) => index);
 }
+
+/** The column that a figure is in the units of. A count has none. */
+export function measuredColumn({ agg, column }: Measure): Column | null {
+  return agg === 'count' || agg === 'distinct' ? null : column;
+}

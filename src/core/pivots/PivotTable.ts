@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { Column } from '../../ports/records/sheet';
 import type { Filter } from '../../ports/records/view';
-import { groupDigits, roundedText } from '../sheets/figures';
+import { exactText, groupDigits, roundedText } from '../sheets/figures';
 import { onlyValue } from '../sheets/filters/editFilters';
 import { ResultTable } from '../sheets/ResultTable';
 import type { CellRange, PageRow } from '../sheets/Table';
@@ -12,6 +12,7 @@ import {
   type Labels,
   type Pivot,
 } from './computePivot';
+import { measuredColumn } from './PivotPlan';
 
 export interface PivotCell {
   row: number;
@@ -125,8 +126,12 @@ export class PivotTable extends ResultTable {
       return text;
     }
 
-    return measure.column && ROUNDED.includes(measure.agg)
-      ? roundedText(Number(text), measure.column)
-      : groupDigits(text);
+    const column = measuredColumn(measure);
+    if (!column) {
+      return groupDigits(text);
+    }
+    return ROUNDED.includes(measure.agg)
+      ? roundedText(Number(text), column)
+      : exactText(text, column);
   }
 }

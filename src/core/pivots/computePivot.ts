@@ -112,18 +112,20 @@ function figureField(
   const sqlType = measureType(figure.measure);
   const text = resultTextSql(value, sqlType);
 
-  return { name: figureName(plan, figure), sqlType, value, text };
+  return { ...figureNames(plan, figure), sqlType, value, text };
 }
 
-function figureName(plan: PivotPlan, { measure, group }: FigureColumn) {
+function figureNames(plan: PivotPlan, { measure, group }: FigureColumn) {
   const figure = measureName(measure.agg, measure.column?.name);
   if (plan.cols.length === 0) {
-    return figure;
+    return { name: figure };
   }
 
   const name = Array.isArray(group)
     ? groupName(group)
     : t(group === 'all' ? 'pivot.total' : 'pivot.other');
 
-  return plan.measures.length > 1 ? `${name} · ${figure}` : name;
+  return plan.measures.length > 1
+    ? { name: `${name} · ${figure}`, heading: { above: figure, name } }
+    : { name };
 }

@@ -9,6 +9,7 @@ import {
   type ProfileRequest,
 } from './columnProfile';
 import { LiveView } from './LiveView';
+import { PercentColumns } from './PercentColumns';
 import { describeResult } from './resultRows';
 import { ResultTable } from './ResultTable';
 import { sharedWork } from './sharedWork';
@@ -28,8 +29,11 @@ export class Sheets {
     Sheet,
     () => Promise<SheetSnapshot>
   >();
+  private readonly percents: PercentColumns;
 
-  constructor(private readonly deps: Deps) {}
+  constructor(private readonly deps: Deps) {
+    this.percents = new PercentColumns(deps.database);
+  }
 
   async snapshot(sheetId: string): Promise<SheetSnapshot> {
     const sheet = this.deps.library.sheet(sheetId);
@@ -104,10 +108,11 @@ export class Sheets {
     const overlay = await this.deps.overlays.over(stored);
     const { dataRevision, editRevision } = stored.sheet;
 
-    return {
+    const snapshot = {
       ...stored,
       ...overlay,
       revision: `${dataRevision}.${editRevision}`,
     };
+    return { ...snapshot, columns: await this.percents.mark(snapshot) };
   }
 }

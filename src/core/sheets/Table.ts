@@ -1,9 +1,14 @@
 import type { Column } from '../../ports/records/sheet';
 import type { Watchable } from '../common/Watched';
 
+export interface TableColumn extends Column {
+  /** The name on two lines, for a header that would be too wide on one. */
+  heading?: { above: string; name: string };
+}
+
 /** What a grid pages through: a view of a sheet, a pivot or an answer. */
 export interface Table {
-  readonly columns: Column[];
+  readonly columns: TableColumn[];
   /** Grows when the columns, the row count or any cell may have changed. */
   readonly revision: Watchable<number>;
   rowCount(signal?: AbortSignal): Promise<number>;

@@ -4,7 +4,7 @@ import type { Filter } from '../../ports/records/view';
 import { valueOf } from '../storage/rowColumns';
 import { mayHaveStrays, straySql } from './cellSql';
 import { checkStrays } from './checkStrays';
-import { groupDigits, roundedText, timeText } from './figures';
+import { exactText, groupDigits, roundedText, timeText } from './figures';
 import { writeGroups } from './grouped';
 import { writePercentiles } from './percentiles';
 import { resultTextSql } from './resultRows';
@@ -70,7 +70,7 @@ export async function profileColumn(
       : await findCommonest(work, counts);
 
   const shown = (text: string | null) =>
-    text && column.type === 'number' ? groupDigits(text) : text;
+    text && column.type === 'number' ? exactText(text, column) : text;
 
   const extremes = { min: shown(min), max: shown(max) };
   return { rows, blanks, distinct, mistyped, ...extremes, ...spread };

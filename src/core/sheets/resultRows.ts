@@ -1,4 +1,4 @@
-import type { Column, SqlType } from '../../ports/records/sheet';
+import type { SqlType } from '../../ports/records/sheet';
 import { sqlText } from '../engine/sql';
 import {
   FLAG,
@@ -12,6 +12,7 @@ import type { SheetPart } from '../storage/storedRowsSql';
 import { typedColumn } from '../storage/typedColumn';
 import { columnTypeOf } from '../storage/typing/readings';
 import type { Rows } from './SheetSnapshot';
+import type { TableColumn } from './Table';
 import type { Workspace } from './Workspace';
 
 /** A Parquet file of results, read like a sheet. */
@@ -20,9 +21,10 @@ export interface ResultRows extends Rows {
 }
 
 /** A column, and its cells as expressions over the file's own columns. */
-export interface ResultField {
-  name: string;
-  sqlType: SqlType;
+export interface ResultField extends Pick<
+  TableColumn,
+  'name' | 'heading' | 'sqlType'
+> {
   value: string;
   text: string;
 }
@@ -62,13 +64,16 @@ export function resultRows(
   rowCount: number,
   fields: ResultField[],
 ): ResultRows {
-  const columns = fields.map(({ name, sqlType }, index): Column => ({
-    index,
-    name,
-    isFileColumn: false,
-    type: columnTypeOf(sqlType),
-    sqlType,
-  }));
+  const columns = fields.map(
+    ({ name, heading, sqlType }, index): TableColumn => ({
+      index,
+      name,
+      heading,
+      isFileColumn: false,
+      type: columnTypeOf(sqlType),
+      sqlType,
+    }),
+  );
 
   function sql(part: SheetPart = {}): string {
     const cells = (part.columns ?? [...fields.keys()]).map(index => {

@@ -13,6 +13,8 @@ export interface Column {
   sqlType: SqlType;
   /** Set when the source gave time zones, so the times are in UTC. */
   isUtc?: boolean;
+  /** Set in a snapshot where the cells are written like `12%`, as figures then are. */
+  isPercent?: boolean;
   /** How an imported column's text becomes its values. */
   reading?: Reading;
   /** Set while the column is shown as text because it can be read two ways. */

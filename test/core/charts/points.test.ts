@@ -53,7 +53,10 @@ test('a pivot is drawn by its first field, with no totals among its series', asy
     ],
     stacked: true,
   });
-  expect(notes).toEqual(['One row has no date, and is left out.']);
+  expect(notes).toEqual([
+    expect.stringContaining('is by “at” alone'),
+    'Rows with no date are left out.',
+  ]);
 });
 
 test.each([

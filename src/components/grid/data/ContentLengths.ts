@@ -1,10 +1,8 @@
 import { Watched } from '../../../core/common/Watched';
+import { placesTaken } from '../layout/measure';
 
 const LONGEST_AT_FIRST = 80;
 const LONGEST_LATER = 26;
-
-// Ideographs, kana and Hangul take two places in the grid's fixed-width face.
-const WIDE_CHARACTERS = /[\u2e80-\ud7a3\uff01-\uff60]/g;
 
 /** How many characters each column needs, by its index, from the cells seen. */
 export class ContentLengths extends Watched<Record<number, number>> {
@@ -39,6 +37,5 @@ export class ContentLengths extends Watched<Record<number, number>> {
 }
 
 function lengthOf(text: string | null): number {
-  return (text ?? '').slice(0, LONGEST_AT_FIRST).replace(WIDE_CHARACTERS, '  ')
-    .length;
+  return placesTaken((text ?? '').slice(0, LONGEST_AT_FIRST));
 }

@@ -1,5 +1,6 @@
 import { memo, useContext } from 'react';
 import { Text, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { columnLetter } from '../../../core/editing/address';
 import { t } from '../../../i18n';
 import type { View as SheetView } from '../../../ports/records/view';
@@ -9,6 +10,7 @@ import { sequence } from '../layout/numbers';
 import type { Bounds } from '../layout/selection';
 import { inBrowser } from './browserOnly';
 import { DrawnContext } from './DrawnProvider';
+import { KeptInSight } from './KeptInSight';
 import { scrolledRowId, type Paint } from './Paint';
 
 const HEADER_ROW = -1;
@@ -18,6 +20,7 @@ export interface HeadersProps {
   view: SheetView | undefined;
   bounds: Bounds | null;
   showsLetters: boolean;
+  scrollX: SharedValue<number>;
 }
 
 export function PinnedHeaders({
@@ -88,6 +91,7 @@ const Header = memo(function HeaderView({
   paint,
   view,
   showsLetters,
+  scrollX,
   place,
   isSelected,
 }: HeaderProps) {
@@ -97,7 +101,11 @@ const Header = memo(function HeaderView({
 
   const iconSize = paint.metrics.cellFont;
   const letter = columnLetter(column.index);
-  const note = [showsLetters && letter, column.isUtc && t('sheet.grid.utc')];
+  const note = [
+    showsLetters && letter,
+    column.heading?.above,
+    column.isUtc && t('sheet.grid.utc'),
+  ];
   const hint = [
     t(`sheet.types.${column.type}`),
     direction && t(`sheet.sort.${direction}`),
@@ -114,42 +122,46 @@ const Header = memo(function HeaderView({
       {...inBrowser({ 'aria-colindex': place + 2, 'aria-sort': direction })}
       style={[styles.header, isSelected && styles.selected, box]}
     >
-      <View style={styles.headerMarks}>
-        {!!column.name && <Icon name={columnIcon(column)} size={iconSize} />}
+      <KeptInSight {...{ paint, place, scrollX }}>
+        <View style={styles.headerMarks}>
+          {!!column.name && <Icon name={columnIcon(column)} size={iconSize} />}
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.headerNote, styles.shrinking]}
+          >
+            {note.filter(Boolean).join(' · ')}
+          </Text>
+          <View style={styles.viewMarks}>
+            {isFiltered && (
+              <Icon name="filter" size={iconSize} tone="primary" />
+            )}
+            {direction && (
+              <Icon
+                name={
+                  direction === 'ascending'
+                    ? 'arrow-up-thick'
+                    : 'arrow-down-thick'
+                }
+                size={iconSize}
+                tone="primary"
+              />
+            )}
+            {rank && (
+              <Text allowFontScaling={false} style={styles.headerNote}>
+                {rank}
+              </Text>
+            )}
+          </View>
+        </View>
         <Text
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.headerNote, styles.spacer]}
+          style={styles.headerName}
         >
-          {note.filter(Boolean).join(' · ')}
+          {column.heading?.name ?? column.name}
         </Text>
-        <View style={styles.viewMarks}>
-          {isFiltered && <Icon name="filter" size={iconSize} tone="primary" />}
-          {direction && (
-            <Icon
-              name={
-                direction === 'ascending'
-                  ? 'arrow-up-thick'
-                  : 'arrow-down-thick'
-              }
-              size={iconSize}
-              tone="primary"
-            />
-          )}
-          {rank && (
-            <Text allowFontScaling={false} style={styles.headerNote}>
-              {rank}
-            </Text>
-          )}
-        </View>
-      </View>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={styles.headerName}
-      >
-        {column.name}
-      </Text>
+      </KeptInSight>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import type { Column } from '../../../ports/records/sheet';
+import type { TableColumn } from '../../../core/sheets/Table';
 import type { PageCache } from '../data/PageCache';
 import type { Metrics } from '../layout/measure';
 import type { CellLookup, MatchFinder } from '../types';
@@ -9,7 +9,7 @@ export interface Paint {
   /** Starts the ids by which a browser's screen reader joins the panes. */
   id: string;
   pages: PageCache;
-  columns: Column[];
+  columns: TableColumn[];
   edges: number[];
   frozenCount: number;
   metrics: Metrics;

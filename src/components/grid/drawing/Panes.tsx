@@ -56,7 +56,7 @@ export function Panes({
     transform: [{ translateX: Math.round(-x.get() * density) / density }],
   }));
 
-  const headers = { paint, view, bounds, showsLetters };
+  const headers = { paint, view, bounds, showsLetters, scrollX: x };
   const outlines = (
     <Outlines
       paint={paint}

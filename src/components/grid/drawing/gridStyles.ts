@@ -114,7 +114,7 @@ export function gridStyles(
       fontSize: metrics.smallFont,
       color: colors.textSecondary,
     },
-    spacer: { flex: 1 },
+    shrinking: { flexShrink: 1 },
     viewMarks: { flexDirection: 'row', alignItems: 'center' },
     headerName: {
       height: metrics.lineHeight,

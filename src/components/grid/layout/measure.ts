@@ -1,5 +1,5 @@
 import { formatCount } from '../../../core/common/format';
-import type { Column } from '../../../ports/records/sheet';
+import type { TableColumn } from '../../../core/sheets/Table';
 import type { Geometry } from './geometry';
 import { clamp } from './numbers';
 
@@ -12,11 +12,15 @@ const NARROWEST_FIT = 76;
 const NARROWEST_GUTTER = 44;
 const MARGIN_COLUMN_CHARACTERS = 12;
 const LONGEST_FITTED_NAME = 24;
+const TYPE_ICON_CHARACTERS = 3;
 const FROZEN_SHARE = 0.62;
 
 // In ems. The cells' face is fixed-width; for names this is a generous mean.
 const CELL_CHARACTER = 0.6;
 const NAME_CHARACTER = 0.66;
+
+// Ideographs, kana and Hangul take two places in the grid's fixed-width face.
+const WIDE_CHARACTERS = /[\u2e80-\ud7a3\uff01-\uff60]/g;
 
 export interface Size {
   width: number;
@@ -39,9 +43,25 @@ export function metricsFor(fontScale: number) {
   };
 }
 
+export function placesTaken(text: string): number {
+  return text.replace(WIDE_CHARACTERS, '  ').length;
+}
+
+/** About how wide the words in a column's header are. */
+export function headingWidth(column: TableColumn, metrics: Metrics): number {
+  const { above, name } = column.heading ?? { above: '', name: column.name };
+  const places = (text: string) =>
+    Math.min(placesTaken(text), LONGEST_FITTED_NAME);
+
+  return Math.max(
+    places(name) * NAME_CHARACTER * metrics.nameFont,
+    (TYPE_ICON_CHARACTERS + places(above)) * CELL_CHARACTER * metrics.smallFont,
+  );
+}
+
 /** The width that shows a column's name and `length` characters of content. */
 export function fittedWidth(
-  column: Column,
+  column: TableColumn,
   length: number,
   metrics: Metrics,
   gridWidth: number,
@@ -51,10 +71,7 @@ export function fittedWidth(
     column.name ? 0 : MARGIN_COLUMN_CHARACTERS,
   );
   const content = characters * CELL_CHARACTER * metrics.cellFont;
-  const name =
-    Math.min(column.name.length, LONGEST_FITTED_NAME) *
-    NAME_CHARACTER *
-    metrics.nameFont;
+  const name = headingWidth(column, metrics);
 
   const wanted = Math.max(content, name) + 2 * CELL_PADDING + 4;
   const widest =

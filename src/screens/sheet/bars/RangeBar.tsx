@@ -7,6 +7,7 @@ import { selectedRange } from '../../../components/grid/layout/selection';
 import type { Selection } from '../../../components/grid/types';
 import { useCopyCells } from '../../../components/grid/useCopyCells';
 import { userMessage } from '../../../core/common/errors';
+import { DOUBLE_DIGITS, percentText } from '../../../core/sheets/figures';
 import type { RangeSummary } from '../../../core/sheets/Table';
 import { useQuery } from '../../../hooks/useQuery';
 import { makeStyles } from '../../../theme';
@@ -15,10 +16,8 @@ import { useOpenSheet } from '../SheetContext';
 
 const SUMMED_AFTER_MS = 80;
 
-// A double holds 15 digits; any more would only show its rounding.
-const DIGITS = 15;
 const exact = new Intl.NumberFormat('en-US', {
-  maximumSignificantDigits: DIGITS,
+  maximumSignificantDigits: DOUBLE_DIGITS,
 });
 
 /** The sum, average and count of several selected cells, and Copy. */
@@ -49,6 +48,9 @@ export function RangeBar({ selection }: { selection: Selection }) {
     ),
   );
   const isCurrent = !loading && asked === wanted;
+  const isPercent = wanted.range.columns.every(
+    index => table.columns[index]?.isPercent,
+  );
 
   return (
     <Stack row style={styles.bar}>
@@ -67,13 +69,13 @@ export function RangeBar({ selection }: { selection: Selection }) {
         )}
         {isCurrent &&
           data &&
-          figuresOf(data).map(([name, value]) => {
+          figuresOf(data, isPercent).map(([name, value]) => {
             const amount = t(`sheet.selection.${name}`);
             return (
               <Figure
                 key={name}
                 label={isPartial ? t('sheet.soFar', { amount }) : amount}
-                value={figureText(value)}
+                value={value}
               />
             );
           })}
@@ -89,25 +91,25 @@ export function RangeBar({ selection }: { selection: Selection }) {
 
 function figureText(value: number): string {
   const losesCents =
-    Math.abs(value) >= 1e13 && Number(value.toPrecision(DIGITS)) !== value;
+    Math.abs(value) >= 1e13 &&
+    Number(value.toPrecision(DOUBLE_DIGITS)) !== value;
   return `${losesCents ? '≈ ' : ''}${exact.format(value)}`;
 }
 
-function figuresOf({
-  sum,
-  average,
-  count,
-}: RangeSummary): [keyof RangeSummary, number][] {
+function figuresOf(
+  { sum, average, count }: RangeSummary,
+  isPercent: boolean,
+): [keyof RangeSummary, string][] {
   if (sum === null || average === null) {
-    return [['count', count]];
+    return [['count', figureText(count)]];
   }
 
   const rounded =
     Math.abs(average) < 1 ? average.toPrecision(4) : average.toFixed(2);
   return [
-    ['sum', sum],
-    ['average', Number(rounded)],
-    ['count', count],
+    ['sum', isPercent ? percentText(sum) : figureText(sum)],
+    ['average', isPercent ? percentText(average) : figureText(Number(rounded))],
+    ['count', figureText(count)],
   ];
 }
 

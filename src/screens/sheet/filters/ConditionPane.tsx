@@ -38,6 +38,11 @@ export function ConditionPane({
     test === 'contains' || test === 'startsWith' || column.type === 'bool';
   const kind = comparesText ? 'text' : (column.type as keyof typeof KEYBOARDS);
   const labels = test === 'between' ? [t('from'), t('to')] : [t('value')];
+  const examples = {
+    text: undefined,
+    number: column.isPercent ? t('percentExample') : undefined,
+    date: t('dateExample'),
+  };
 
   return (
     <ScrollView
@@ -82,7 +87,7 @@ export function ConditionPane({
           control={form.control}
           name={`operands.${index}`}
           label={label}
-          placeholder={kind === 'date' ? t('dateExample') : undefined}
+          placeholder={examples[kind]}
           hint={kind === 'date' && column.isUtc ? t('inUtc') : undefined}
           keyboardType={KEYBOARDS[kind]}
           autoCapitalize="none"
