@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSideways } from '../hooks/useIsShortWindow';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './overlay/Overlay';
@@ -18,6 +19,7 @@ interface BottomSheetProps {
   tall?: boolean;
   /** False gives a bare body, for a sheet with its own list. */
   scroll?: boolean;
+  /** In a tall sheet on a phone on its side, it moves up beside the title. */
   footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
@@ -37,6 +39,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const isFooterAbove = useIsSideways() && tall && !!footer;
 
   if (!visible) {
     return null;
@@ -62,6 +65,7 @@ export function BottomSheet({
               </Text>
             )}
           </Stack>
+          {isFooterAbove && <View style={styles.footerAbove}>{footer}</View>}
           {actions}
           <IconButton
             variant="soft"
@@ -83,7 +87,9 @@ export function BottomSheet({
           <View style={styles.body}>{children}</View>
         )}
 
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && !isFooterAbove && (
+          <View style={styles.footer}>{footer}</View>
+        )}
       </View>
     </Overlay>
   );
@@ -118,6 +124,7 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     paddingBottom: spacing.edge,
   },
   body: { flexGrow: 1, flexShrink: 1 },
+  footerAbove: { width: 320, marginHorizontal: spacing.gap },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.edge,

@@ -12,6 +12,7 @@ import { MAX_COLUMN_GROUPS } from '../../../core/pivots/computePivot';
 import { pivotTitle } from '../../../core/pivots/names';
 import type { PivotRequest } from '../../../core/pivots/PivotPlan';
 import type { PivotTable } from '../../../core/pivots/PivotTable';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import {
   useAppNavigation,
   useBottomClearance,
@@ -33,6 +34,7 @@ export function PivotActions({ request, query, folderId }: PivotActionsProps) {
   const promptForName = useNamePrompt();
   const toast = useToast();
   const clearance = useBottomClearance();
+  const isShort = useIsShortWindow();
 
   const { table, loading } = query;
   const title = pivotTitle(request.layout);
@@ -66,7 +68,7 @@ export function PivotActions({ request, query, folderId }: PivotActionsProps) {
 
   return (
     <Stack gap="sm" style={[styles.bar, clearance]}>
-      {count > 0 && (
+      {count > 0 && (!isShort || table?.hasOther) && (
         <Text variant="caption" tone="secondary" align="center">
           {t('pivot.groups', { count, amount: formatCount(count) })}
           {' · '}

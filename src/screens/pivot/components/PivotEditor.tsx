@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Banner, Stack } from '../../../components';
 import { usableLayout } from '../../../core/pivots/layout';
 import type { SheetSnapshot } from '../../../core/sheets/SheetSnapshot';
+import { useIsSideways } from '../../../hooks/useIsShortWindow';
 import type { PivotLayout } from '../../../ports/records/pivot';
 import type { Filter } from '../../../ports/records/view';
 import { makeStyles } from '../../../theme';
@@ -38,6 +39,7 @@ export function PivotEditor({
   const { t } = useTranslation();
   const styles = useStyles();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
+  const areActionsAside = useIsSideways() && showsBuilder;
 
   const [filters, setFilters] = useState(initialFilters);
   const [menu, setMenu] = useState<Field | 'search' | null>(null);
@@ -57,6 +59,9 @@ export function PivotEditor({
   const query = usePivotTable(request);
   const drag = useFieldDrag(layout, onChange);
   const host = { layout, drag, onPress: setMenu };
+  const actions = (
+    <PivotActions request={request} query={query} folderId={sheet.folderId} />
+  );
 
   return (
     <View
@@ -70,6 +75,7 @@ export function PivotEditor({
           host={host}
           isBeside={isSideBySide}
           onSearch={() => setMenu('search')}
+          footer={areActionsAside && actions}
         />
       )}
 
@@ -89,11 +95,7 @@ export function PivotEditor({
         )}
 
         <PivotResult sheetId={sheet.id} query={query} />
-        <PivotActions
-          request={request}
-          query={query}
-          folderId={sheet.folderId}
-        />
+        {!areActionsAside && actions}
       </Stack>
 
       <DraggedChip host={host} />

@@ -8,6 +8,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
+import { useIsSideways } from '../../../hooks/useIsShortWindow';
 import type { SortKey } from '../../../ports/records/view';
 import { makeStyles } from '../../../theme';
 import { useOpenSheet } from '../SheetContext';
@@ -87,6 +88,7 @@ interface KeyCardProps {
 function KeyCard({ name, keys, rank, onChange }: KeyCardProps) {
   const { t } = useTranslation(undefined, { keyPrefix: 'sheet.sort' });
   const styles = useStyles();
+  const isSideways = useIsSideways();
   const key = keys[rank];
   const others = keys.filter(other => other !== key);
 
@@ -94,8 +96,8 @@ function KeyCard({ name, keys, rank, onChange }: KeyCardProps) {
     onChange([...others.slice(0, at), changed, ...others.slice(at)]);
 
   return (
-    <Stack style={styles.card}>
-      <Stack row gap="sm" style={styles.heading}>
+    <Stack row={isSideways} style={[styles.card, isSideways && styles.line]}>
+      <Stack row grow={isSideways} gap="sm" style={styles.heading}>
         <Text variant="strong" tone="primary">
           {rank + 1}
         </Text>
@@ -119,15 +121,17 @@ function KeyCard({ name, keys, rank, onChange }: KeyCardProps) {
           />
         </Stack>
       </Stack>
-      <SegmentedControl
-        label={t('order', { name })}
-        options={[
-          { value: 'up', label: t('ascending'), icon: 'arrow-up' },
-          { value: 'down', label: t('descending'), icon: 'arrow-down' },
-        ]}
-        value={key.descending ? 'down' : 'up'}
-        onChange={way => put(rank, { ...key, descending: way === 'down' })}
-      />
+      <Stack grow={isSideways}>
+        <SegmentedControl
+          label={t('order', { name })}
+          options={[
+            { value: 'up', label: t('ascending'), icon: 'arrow-up' },
+            { value: 'down', label: t('descending'), icon: 'arrow-down' },
+          ]}
+          value={key.descending ? 'down' : 'up'}
+          onChange={way => put(rank, { ...key, descending: way === 'down' })}
+        />
+      </Stack>
     </Stack>
   );
 }
@@ -141,5 +145,6 @@ const useStyles = makeStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.group,
     borderColor: colors.border,
   },
+  line: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   heading: { paddingLeft: spacing.sm },
 }));
