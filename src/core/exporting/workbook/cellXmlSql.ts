@@ -8,6 +8,7 @@ export const MAX_CELL_CHARACTERS = 32_767;
 /** The engine's error for a cell past that limit. Its source row follows. */
 export const TOO_LONG = 'Too long for Excel in row';
 
+const CURRENCIES = ['$', '€', '£'] as const;
 const MAX_DIGITS = 15;
 const SERIAL_OF_1970 = 25_569;
 
@@ -27,7 +28,6 @@ export const cellXmlSql: CellSql = cell => {
 
   const either = (fits: string, attributes: string, content: string) =>
     `CASE WHEN ${fits} THEN concat(${attributes}, ${content}, '</v></c>') ELSE ${text} END`;
-  const styled = (style: keyof typeof STYLES) => `' s="${STYLES[style]}"><v>'`;
 
   switch (type) {
     case 'text':
@@ -50,14 +50,35 @@ export const cellXmlSql: CellSql = cell => {
             `epoch_us(${value}) / 86400e6 + ${SERIAL_OF_1970}`,
           );
     }
-    case 'number': {
-      const usual = sqlType === 'BIGINT' ? styled('whole') : `'><v>'`;
-      const style = `if(ends_with(${spelling}, '%'), ${styled('percent')}, ${usual})`;
-
-      return either(keepsDigitsSql(value, sqlType), style, value);
-    }
+    case 'number':
+      return either(
+        keepsDigitsSql(value, sqlType),
+        numberStyleSql(spelling, sqlType),
+        value,
+      );
   }
 };
+
+function styled(style: keyof typeof STYLES): string {
+  return `' s="${STYLES[style]}"><v>'`;
+}
+
+/** Percentages and money keep their look, unless that would hide a digit of money. */
+function numberStyleSql(spelling: string, sqlType: string): string {
+  const percent = `WHEN ends_with(${spelling}, '%') THEN ${styled('percent')}`;
+  if (sqlType !== 'BIGINT' && !sqlType.endsWith(',2)')) {
+    return `CASE ${percent} ELSE '><v>' END`;
+  }
+
+  const usual = styled(sqlType === 'BIGINT' ? 'whole' : 'cents');
+
+  // A letter makes it another currency, as in R$.
+  const money = CURRENCIES.map(
+    sign =>
+      `WHEN contains(${spelling}, '${sign}') AND NOT regexp_matches(${spelling}, '[A-Z]') THEN ${styled(sign)}`,
+  );
+  return `CASE WHEN ${spelling} IS NULL THEN ${usual} ${percent} ${money.join(' ')} ELSE ${usual} END`;
+}
 
 /** A text's XML after `<c r="A1"`. Inline text is never run as a formula. */
 export function textXmlSql(text: string): string {

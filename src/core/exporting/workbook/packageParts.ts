@@ -1,7 +1,17 @@
 import { t } from '../../../i18n';
 
 /** Places in the `cellXfs` list below. */
-export const STYLES = { header: 1, date: 2, moment: 3, whole: 4, percent: 5 };
+export const STYLES = {
+  header: 1,
+  date: 2,
+  moment: 3,
+  whole: 4,
+  percent: 5,
+  cents: 6,
+  $: 7,
+  '€': 8,
+  '£': 9,
+};
 
 const LONGEST_TAB_NAME = 31;
 
@@ -12,9 +22,12 @@ const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const CONTENT = 'application/vnd.openxmlformats';
 
 const STYLE_SHEET = `<styleSheet xmlns="${MAIN}">
-<numFmts count="2">
+<numFmts count="5">
 <numFmt numFmtId="164" formatCode="yyyy\\-mm\\-dd"/>
 <numFmt numFmtId="165" formatCode="yyyy\\-mm\\-dd\\ hh:mm:ss"/>
+<numFmt numFmtId="166" formatCode="&quot;$&quot;#,##0.00"/>
+<numFmt numFmtId="167" formatCode="&quot;€&quot;#,##0.00"/>
+<numFmt numFmtId="168" formatCode="&quot;£&quot;#,##0.00"/>
 </numFmts>
 <fonts count="2">
 <font><sz val="11"/><name val="Calibri"/></font>
@@ -26,8 +39,9 @@ const STYLE_SHEET = `<styleSheet xmlns="${MAIN}">
 </fills>
 <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
 <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-<cellXfs count="6">
+<cellXfs count="10">
 ${[style(0), style(0, 1), style(164), style(165), style(1), style(10)].join('\n')}
+${[style(2), style(166), style(167), style(168)].join('\n')}
 </cellXfs>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
