@@ -13,6 +13,8 @@ import { useOpenSheet } from '../sheet/SheetContext';
 
 const MAX_CLEARED_CELLS = 10_000;
 
+export type CellEditing = ReturnType<typeof useCellEditing>;
+
 /** Changes to cells, addressed as the grid shows them. */
 export function useCellEditing() {
   const { t } = useTranslation();
@@ -33,6 +35,17 @@ export function useCellEditing() {
       table,
       signal,
     });
+  }
+
+  /** One step to undo. */
+  async function writeAll(inputs: [CellPosition, string][]) {
+    const cells = await Promise.all(
+      inputs.map(async ([cell, input]) => ({
+        ...(await addressOf(cell)),
+        input,
+      })),
+    );
+    await editor.setCells(sheet.id, cells, { table });
   }
 
   async function putBack(cell: CellPosition) {
@@ -76,6 +89,7 @@ export function useCellEditing() {
 
   return {
     write,
+    writeAll,
     putBack: (cell: CellPosition) => putBack(cell).catch(toast.error),
     clear: (selection: Selection) => clear(selection).catch(toast.error),
     undo: () => editor.undo(sheet.id).then(show).catch(toast.error),

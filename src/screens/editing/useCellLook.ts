@@ -8,6 +8,7 @@ import type {
 } from '../../components/grid/types';
 import { typeOfEdit } from '../../core/editing/editTypes';
 import { placeKey } from '../../core/editing/SheetEdits';
+import { shownText } from '../../core/editing/shownText';
 import { isErrorCode } from '../../core/formulas/faults';
 import { extent, findReferences } from '../../core/formulas/syntax/references';
 import type { SheetSnapshot } from '../../core/sheets/SheetSnapshot';
@@ -35,7 +36,7 @@ export function useCellLook(
         return undefined;
       }
 
-      const { edits, layout } = snapshot;
+      const { edits, layout, columns } = snapshot;
       const row = cell.sourceRow ?? rowCount - 1 - cell.row;
       const edit = edits.cells.get(
         placeKey({ row, col: layout.lastingCol(cell.column) }),
@@ -43,9 +44,12 @@ export function useCellLook(
 
       if (edit) {
         return {
-          text: edit.formula && !edit.stamp ? t('editing.pending') : edit.value,
+          text:
+            edit.formula && !edit.stamp
+              ? t('editing.pending')
+              : shownText(edit, columns[cell.column]),
           mark: markOf(edit, layout.isInMargin(edit)),
-          align: typeOfEdit(edit) === 'number' ? 'right' : 'left',
+          align: alignmentOf(edit),
         };
       }
 
@@ -78,6 +82,14 @@ export function referencedAreas(
         focus: { row: bottom, column: right },
       };
     });
+}
+
+/** An error lines up with its column. */
+function alignmentOf(edit: CellEdit): CellLook['align'] {
+  if (edit.typed.kind === 'error') {
+    return undefined;
+  }
+  return typeOfEdit(edit) === 'number' ? 'right' : 'left';
 }
 
 function markOf(edit: CellEdit, isInMargin: boolean): CellLook['mark'] {

@@ -153,6 +153,8 @@ function useRevealAddedColumn() {
 
   const reveal = useEffectEvent(() => {
     if (length > Math.max(known.current, sheet.columns.length)) {
+      // The margin comes into sight too, as room for the column to widen into.
+      scrollTo({ column: length });
       scrollTo({ column: length - 1 });
     }
     known.current = length;

@@ -36,7 +36,7 @@ export function useEditing() {
   const drafting = useDraft();
   const cells = useCellEditing();
   const columns = useColumnEditing(snapshot, drafting);
-  const autoSum = useAutoSum(cells.write);
+  const autoSum = useAutoSum(cells);
   const { draft } = drafting;
 
   /** `replacement` is typed over what the cell holds. */

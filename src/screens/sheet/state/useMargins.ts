@@ -1,28 +1,34 @@
 import { useEffect } from 'react';
 import type { Margins } from '../../../components/grid/types';
+import { placeKey } from '../../../core/editing/SheetEdits';
+import { shownText } from '../../../core/editing/shownText';
 import { useSnapshot } from '../../editing/useSnapshot';
 import { useOpenSheet } from '../SheetContext';
 
 const SPARE_ROWS = 3;
 const SPARE_COLUMNS = 1;
-const NONE: never[] = [];
 
 /** The room for totals past the last row and column. It grows as it is used. */
 export function useMargins(): Margins | undefined {
   const { sheet, table, feed, rowCount, isPartial } = useOpenSheet();
-  const used = useSnapshot()?.margin ?? NONE;
+  const snapshot = useSnapshot();
 
   // A total is often longer than the numbers above it.
   useEffect(() => {
-    used.forEach(({ col, text }) =>
-      feed.lengths.measure([col], [{ cells: [text] }]),
-    );
-  }, [feed, used]);
+    snapshot?.margin.forEach(cell => {
+      const { edits, layout, columns } = snapshot;
+      const edit = edits.cells.get(placeKey(layout.placeOf(cell)));
+      const text = edit ? shownText(edit, columns[cell.col]) : cell.text;
+
+      feed.lengths.measure([cell.col], [{ cells: [text] }]);
+    });
+  }, [feed, snapshot]);
 
   if (isPartial || rowCount === 0) {
     return undefined;
   }
 
+  const used = snapshot?.margin ?? [];
   const rows = used.map(({ row }) => row + 1 - sheet.rowCount);
   const columns = used.map(({ col }) => col + 1 - table.columns.length);
   return {
