@@ -47,7 +47,7 @@ function flagTests(
   const [first = 'NULL', ...others] = names
     .slice(0, CELLS_LOOKED_AT)
     .map((_, column) => cell(column));
-  const isTotals = `CASE WHEN contains('GSTgst', left(${first}, 1))
+  const isTotals = `CASE WHEN ${first} BETWEEN 'G' AND 'H' OR ${first} BETWEEN 'S' AND 'U' OR ${first} = 'total'
     THEN ${matchesSql(first, TOTALS)} END`;
   const isNote = `CASE WHEN coalesce(${others.join(', ')}) IS NULL
     THEN regexp_matches(${first}, ${sqlText(SENTENCE)}) END`;

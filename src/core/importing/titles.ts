@@ -24,9 +24,7 @@ export function countTitles(lines: Line[]): number {
 
 /** Whether lines above a table may be another table's rows. */
 export function holdRows(lines: Line[]): boolean {
-  const rows = lines.filter(
-    (line, at) => !isCaption(line) && lines[at - 1]?.filled > 1,
-  );
+  const rows = lines.filter(line => !isCaption(line)).slice(1);
   return rows.length > 2 || rows.some(({ kinds }) => kinds.includes('number'));
 }
 
@@ -34,7 +32,8 @@ function startsTable(above: Line[], line: Line, below: Line[]): boolean {
   const widths = (lines: Line[]) => lines.map(({ filled }) => filled);
   const widestAbove = Math.max(...widths(above));
   const usualWidth = quantile(widths(below), 0.75) ?? line.filled;
-  const isSetApart = followsGap(above[above.length - 1], line, below[0]);
+  const previous = above[above.length - 1];
+  const isSetApart = followsGap(previous, line, below[0]);
 
   const isAmongValues = startsWithValue(above[0]) && hasValue(line);
   if (isAmongValues || line.filled * 2 <= usualWidth) {
@@ -50,7 +49,12 @@ function startsTable(above: Line[], line: Line, below: Line[]): boolean {
   // Straight above a row of values, a narrow line is a header that lacks names.
   return hasValue(line)
     ? isSetApart && widestAbove === 1
-    : isSetApart || widestAbove * 2 <= line.filled;
+    : isSetApart ||
+        (widestAbove * 2 <= line.filled && !lacksFirstName(previous));
+}
+
+function lacksFirstName({ kinds, filled }: Line): boolean {
+  return filled > 1 && kinds[0] === 'blank';
 }
 
 /** Where width does not tell titles from the table, it takes two other signs. */

@@ -66,6 +66,18 @@ test.each([{}, { forceZip64Format: true }, { compress: false }])(
   },
 );
 
+test('opens the one table beside a readme and a licence', async () => {
+  const zip = await zipOf({
+    'README.txt': 'Notes',
+    'data/LICENSE': 'Terms',
+    'a.csv': CSV,
+  });
+
+  expect(await openAll(core, 'all.zip', zip)).toMatchObject([
+    { name: 'a', folderId: null },
+  ]);
+});
+
 test('imports only the tables that the user chooses', async () => {
   const path = scratchFile(
     'all.zip',

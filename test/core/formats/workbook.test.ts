@@ -114,6 +114,25 @@ test('flags rows of units and totals, which do not change a column’s type', as
   });
 });
 
+test('a footnote changes no type, and a decimal comma in text changes no number', async () => {
+  const book = new ExcelJS.Workbook();
+  book
+    .addWorksheet()
+    .addRows([
+      ['rate', 'size'],
+      [1.234, '1,5'],
+      [2.345, '2,5'],
+      [],
+      ['Source: survey'],
+    ]);
+
+  expect((await open(book.xlsx.writeBuffer())).rows).toEqual([
+    [1.234, 1.5],
+    [2.345, 2.5],
+    ['Source: survey', null],
+  ]);
+});
+
 test('keeps rows and cells apart when only some say where they are', async () => {
   const tab = `<sheetData><row r="3">${['a', 'b', 'c'].map(inline).join('')}</row>
     <row r='4'><c t="n" r="B4"><v>1</v></c><c><v>2</v></c></row>

@@ -3,6 +3,7 @@ import {
   MAX_COLUMNS,
   MAX_RECORD_BYTES,
 } from '../../../src/core/importing/limits';
+import { HEAD_BYTES } from '../../../src/core/importing/sources/SourceReader';
 import { openCore } from '../../support/core';
 import { numberedCsv, readBack, textsOf } from './support';
 
@@ -303,6 +304,16 @@ describe('encodings', () => {
     ]);
   });
 });
+
+test.each([1, 2, 3])(
+  'a first accent with %i bytes inside the head is UTF-8',
+  async inside => {
+    const cell = `${'x'.repeat(HEAD_BYTES - 2 - inside)}🌿é`;
+    expect((await readBack(await openCore(), `a\n${cell}\n`)).rows).toEqual([
+      [cell],
+    ]);
+  },
+);
 
 describe('limits', () => {
   const wide = count =>

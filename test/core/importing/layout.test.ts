@@ -27,6 +27,7 @@ test.each([
   ['a gap and a word below the header', 'name,n\n\nAnn,absent\nBob,5\nCy,6', 1],
   ['the header again after a gap', `name,qty,price\nDi,,\n\n${TABLE}`, 1],
   ['addresses in its first row', 'Ann,a@example.org\nBob,b@example.org', 0],
+  ['few names over text', ',tree,,hue\na,alder,x,red\nb,rowan,y,tan', 1],
   ['a sparse first row', '1,,,\n2,Bob,x,3\n3,Cy,y,4', 0],
 ])('finds the header of a file with %s', (_, csv, headerRow) => {
   const rows = csv.split('\n').map(line => line.split(','));
@@ -102,6 +103,11 @@ describe.each([undefined, 1])('in chunks of %s bytes', chunkBytes => {
       'commas in its names',
       'a, b;c, d\nLee, Ann;1,5\nRay, Bob;2,5\n',
       ['1,5', '2,5'],
+    ],
+    [
+      'a title over two columns of text',
+      'Staff\na,b\nAnn,Oslo\nBob,Rome\n',
+      ['Oslo', 'Rome'],
     ],
   ])('splits a file with %s', async (_, csv, cells) => {
     const { texts, flags } = await readBack(await openCore(), csv, chunkBytes);

@@ -14,6 +14,9 @@ const DOCUMENT_PART =
 const SYSTEM_CLUTTER =
   /(^|\/)(__MACOSX\/|\.[^/]*$|~\$[^/]*$|Thumbs\.db$|desktop\.ini$)/i;
 
+const PAPERWORK =
+  /(^|\/)(read_?me|licen[cs]e|copying|citation)(\.(txt|md|rst|cff))?$/i;
+
 /** The files inside a picked one, as ranges that are inflated while they stream. */
 export async function unpack(
   picked: SourceEntry,
@@ -73,6 +76,13 @@ async function unpackZip(
 
   for (const entry of listed.filter(({ name }) => !SYSTEM_CLUTTER.test(name))) {
     const { name, size } = entry;
+    if (PAPERWORK.test(name)) {
+      unpacked.skipped.push({
+        name,
+        reason: t('formats.zip.paperwork', { name }),
+      });
+      continue;
+    }
 
     try {
       const file = {

@@ -130,7 +130,10 @@ function isOneColumn({ rows, filledRows, width, regularity }: Trial): boolean {
   }
 
   const isSetApart = !rows[rows.indexOf(first) + 1].some(isFilled);
-  const isTable = isSetApart || header.headerRow > 2 || width > 2;
+  const isTight = filledRows
+    .slice(1)
+    .every(row => row.length === width && !row[1].startsWith(' '));
+  const isTable = isSetApart || isTight || header.headerRow > 2 || width > 2;
   return !header.isCertain && !(isTable && regularity >= 0.5);
 }
 

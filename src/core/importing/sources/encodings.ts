@@ -31,9 +31,10 @@ export function encodingOf(head: Uint8Array): TextEncoding {
   const sample = head.subarray(start, start + SAMPLE_BYTES);
 
   // Detection is slow, so it sees only a little, and only what is not UTF-8.
+  // The last character may be one that the sample's end cut in two.
   if (
     first < 0 ||
-    (!sample.includes(0) && !utf8Text(sample).includes('\ufffd'))
+    !/[\0\ufffd]/.test(utf8Text(sample).replace(/\ufffd{1,3}$/, ''))
   ) {
     return 'utf-8';
   }
@@ -82,7 +83,9 @@ export async function encodingAfterFault(
   range: SourceRange,
   sources: SourceReader,
 ): Promise<TextEncoding> {
-  const sample = await accentedLines(range, 1, sources);
+  const line = await accentedLines(range, 1, sources);
+  const sample = Uint8Array.of(...line, LINE_FEED);
+
   return encodingOf(sample) === 'utf-8' ? 'utf-8-repaired' : 'windows-1252';
 }
 
