@@ -7,6 +7,7 @@ import type { Files, SourceFile } from '../../src/ports/Files';
 import { unlessMissing, type Sources } from './Sources';
 
 const COPY_BUFFER = { highWaterMark: 1024 * 1024 };
+const HASH_BUFFER_BYTES = 128 * 1024;
 
 export function createNodeFiles(dataFolder: string, sources: Sources): Files {
   return {
@@ -46,17 +47,32 @@ export function createNodeFiles(dataFolder: string, sources: Sources): Files {
       await file.datasync().finally(() => file.close());
     },
 
-    async sha256(path) {
-      const hash = createHash('sha256');
-      await pipeline(createReadStream(path, COPY_BUFFER), hash);
-      return hash.digest('hex');
-    },
+    sha256,
 
     async freeBytes() {
       const { bavail, bsize } = await fs.statfs(dataFolder);
       return bavail * bsize;
     },
   };
+}
+
+/** Every chunk is hashed, and a stream would leave its whole size as garbage. */
+async function sha256(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  const buffer = Buffer.allocUnsafe(HASH_BUFFER_BYTES);
+  const file = await fs.open(path);
+
+  try {
+    for (;;) {
+      const { bytesRead } = await file.read({ buffer });
+      if (bytesRead === 0) {
+        return hash.digest('hex');
+      }
+      hash.update(buffer.subarray(0, bytesRead));
+    }
+  } finally {
+    await file.close();
+  }
 }
 
 export async function listTree(folder: string): Promise<SourceFile[]> {
