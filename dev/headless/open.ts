@@ -22,7 +22,7 @@ export async function openCommand(services: Services, args: string[]) {
   const sheets = [];
   for (const sheet of await importPath(services, positionals[0])) {
     reportQuestions(sheet);
-    await reportEncoding(services, sheet);
+    reportEncoding(sheet);
     await reportFlags(services, sheet);
     sheets.push(await plainSheet(services, sheet.id, Number(values.rows)));
   }
@@ -46,10 +46,8 @@ function reportQuestions(sheet: Sheet): void {
   }
 }
 
-async function reportEncoding({ imports }: Services, sheet: Sheet) {
-  const { options } = await imports.settingsOf(sheet.id);
-
-  if (options.encoding === 'windows-1252') {
+function reportEncoding(sheet: Sheet): void {
+  if (sheet.hasGuessedEncoding) {
     console.error(`${sheet.name}: ${t('importSettings.notUnicode')}`);
   }
 }

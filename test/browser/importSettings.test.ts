@@ -23,6 +23,19 @@ test('one tap says which way round ambiguous dates are', async () => {
   await seeCells(page, 'paid', ['02/01/2024', '01/02/2024']);
 });
 
+test('a sheet says that its encoding is a guess, until that is dismissed', async () => {
+  const { page } = await openApp();
+  await importFiles(
+    page,
+    scratchFile('old.csv', Buffer.from('name,n\ncaf\xe9,1\n', 'latin1')),
+  );
+
+  await see(page, 'Read as Western European text.');
+  await button(page, 'Dismiss').click();
+  await page.getByText('Western European').waitFor({ state: 'detached' });
+  await seeCells(page, 'name', ['café']);
+});
+
 test('Import settings overrule the separator, the header row and a type', async () => {
   const { page } = await openApp();
   await importFiles(

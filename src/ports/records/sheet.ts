@@ -68,6 +68,8 @@ export interface Sheet {
   rowCount: number;
   /** Rows that were kept although they were short, long or malformed. */
   flaggedCount: number;
+  /** Set until the user dismisses the notice that the encoding is a guess. */
+  hasGuessedEncoding?: boolean;
   columns: Column[];
   status: 'importing' | 'ready' | 'failed';
   errorMessage: string | null;

@@ -87,11 +87,6 @@ export function FileOptions({
               control={control}
               name="encoding"
               label={t('importSettings.encoding')}
-              hint={
-                options.encoding === 'windows-1252'
-                  ? t('importSettings.notUnicode')
-                  : undefined
-              }
               options={ENCODINGS.map(value => ({
                 value,
                 label: t(`importSettings.encodings.${value}`),

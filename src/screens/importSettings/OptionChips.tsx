@@ -7,7 +7,6 @@ interface OptionChipsProps {
   control: Control<ReadOptionsForm>;
   name: 'separator' | 'quoting' | 'encoding';
   label: string;
-  hint?: string;
   options: { value: string; label: string }[];
 }
 
@@ -15,7 +14,6 @@ export function OptionChips({
   control,
   name,
   label,
-  hint,
   options,
 }: OptionChipsProps) {
   const { field } = useController({ control, name });
@@ -33,11 +31,6 @@ export function OptionChips({
           />
         ))}
       </Stack>
-      {hint && (
-        <Text variant="caption" tone="secondary">
-          {hint}
-        </Text>
-      )}
     </Stack>
   );
 }

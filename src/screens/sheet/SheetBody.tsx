@@ -7,6 +7,7 @@ import { makeStyles } from '../../theme';
 import { EditingBar } from '../editing/EditingBar';
 import { useEditing } from '../editing/useEditing';
 import { ColumnQuestion } from '../importSettings/ColumnQuestion';
+import { EncodingNotice } from '../importSettings/EncodingNotice';
 import { LogBar } from '../logs/LogBar';
 import { CellButtons } from './bars/CellButtons';
 import { ImportBar } from './bars/ImportBar';
@@ -59,6 +60,7 @@ export function SheetBody(failure: ViewFailure) {
       {isBrowsing && <LogBar />}
       {!editing.isTyping && <ViewChips />}
       {isBrowsing && <ColumnQuestion sheet={sheet} />}
+      {isBrowsing && <EncodingNotice sheet={sheet} />}
       <Notices {...failure} />
 
       <Stack grow style={styles.grid}>

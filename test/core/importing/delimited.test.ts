@@ -295,10 +295,11 @@ describe('encodings', () => {
       latin(`${csv}1,caf\xc3\xa9\n2,a\xffb\n`),
       ['café', 'a\ufffdb'],
     ],
-  ])('%s', async (_, content, lastNames) => {
-    const { rows } = await readBack(await openCore(), content, 20_000);
+  ])('%s', async (name, content, lastNames) => {
+    const { rows, sheet } = await readBack(await openCore(), content, 20_000);
 
-    expect(rows.slice(-2).map(([, name]) => name)).toEqual(lastNames);
+    expect(!!sheet.hasGuessedEncoding).toBe(name.startsWith('Windows-1252'));
+    expect(rows.slice(-2).map(row => row[1])).toEqual(lastNames);
     expect(rows.slice(0, 5000).map(([id]) => id)).toEqual([
       ...Array(5000).keys(),
     ]);

@@ -1,5 +1,9 @@
 import type { Ports } from '../../../ports';
-import type { Sheet, SourcePosition } from '../../../ports/records/sheet';
+import type {
+  ImportRecipe,
+  Sheet,
+  SourcePosition,
+} from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { throwIfCancelled } from '../../common/cancellation';
 import { UserError } from '../../common/errors';
@@ -36,12 +40,13 @@ export async function readTable(
   let from = build.recipe.next;
 
   do {
-    const reader = await source.open(from);
+    const start = from;
+    const reader = await source.open(start);
 
     try {
       from = await convertBatches(reader, conversion);
       if (!from) {
-        await complete(build, source, reader);
+        await complete(build, source, reader, start);
       }
     } finally {
       await reader.close();
@@ -93,15 +98,32 @@ async function complete(
   build: SheetBuild,
   source: TableSource,
   reader: TableReader,
+  start: SourcePosition | null,
 ): Promise<void> {
   await build.settle();
   await setTotalsAside(build);
 
-  const fields = await source.finish?.(reader);
+  const fields = {
+    ...(await source.finish?.(reader)),
+    ...(hasGuessedEncoding(build.recipe, start) && {
+      hasGuessedEncoding: true,
+    }),
+  };
   const bookkeeping = await reader.bookkeeping?.(build.recipe.sheetId);
 
   throwIfCancelled(build.signal);
   await build.publish(null, { ...fields, status: 'ready' }, bookkeeping);
+}
+
+/** A late first accent changes the encoding of the position, not of the plan. */
+function hasGuessedEncoding(
+  { plan, options }: ImportRecipe,
+  start: SourcePosition | null,
+): boolean {
+  const planned = plan.detected?.encoding;
+  const used = planned && (start?.encodings?.[0] ?? planned);
+
+  return used === 'windows-1252' && !options.encoding;
 }
 
 /** Stops early when even half of what the rest should need is not there. */
