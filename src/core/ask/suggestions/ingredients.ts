@@ -1,4 +1,5 @@
-import { differenceInDays, parseISO } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { parseISO } from 'date-fns/parseISO';
 import { hasIdName, isKey, isQuantity } from '../knowledge/roles';
 import { stemsOf } from '../knowledge/words';
 import type { Scope, ScopeColumn, ScopeTable } from '../scope/Scope';
