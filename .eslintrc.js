@@ -58,6 +58,11 @@ const MISSING_PROPERTIES = [
   { object: 'Intl', property: 'Segmenter' },
 ];
 
+const WHOLE_DATE_FNS = {
+  selector: "ImportDeclaration[source.value='date-fns'][importKind='value']",
+  message: "Metro does not tree-shake. Import from 'date-fns/NAME'.",
+};
+
 const forbidImports = patterns => [
   'error',
   { patterns: ['node:*', ...patterns] },
@@ -86,6 +91,7 @@ module.exports = {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
       rules: {
         'no-restricted-imports': forbidImports(DEVICE_LIBRARIES),
+        'no-restricted-syntax': ['error', WHOLE_DATE_FNS],
         'no-restricted-globals': [
           'error',
           ...MISSING_GLOBALS.map(name => ({ name, message })),
