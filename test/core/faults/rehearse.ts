@@ -60,7 +60,7 @@ export async function rehearse(activity: Activity, withFault) {
     });
     await atRest?.();
 
-    return { dataFolder, confirmed, complaint, moments: fault.moments };
+    return { dataFolder, confirmed, complaint, ...fault };
   }
 
   /** Confirmed steps hold, the next is whole or absent, and the rest can follow. */
