@@ -26,4 +26,6 @@ export interface CellColumn {
   value?: { sql: string; sqlType: SqlType };
   isFileColumn?: boolean;
   isUtc?: boolean;
+  /** Some cell is a number of the format's own, with a decimal point. */
+  hasDecimalPoint?: boolean;
 }

@@ -143,7 +143,7 @@ export interface TablePlan<Settings = unknown> {
   columns?: { key: string; name: string }[];
   /** What was found for each option that the user may overrule. */
   detected?: ReadOptions;
-  /** Unset where the format itself writes numbers with a decimal point. */
+  /** Unset where a bare `1.234` may be one of the format's own numbers. */
   decimalPoint?: DecimalPoint;
 }
 
@@ -178,6 +178,8 @@ export interface ColumnEvidence {
   name: string;
   isFileColumn?: boolean;
   isUtc?: boolean;
+  /** The format vouches that a point in this column marks decimals. */
+  hasDecimalPoint?: boolean;
   /** The user's choice, which overrules all else. */
   chosen?: Reading;
   /** What the format vouches for, so that the cells have no say. */

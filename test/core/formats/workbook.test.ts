@@ -133,6 +133,21 @@ test('a footnote changes no type, and a decimal comma in text changes no number'
   ]);
 });
 
+test.each([
+  ['text follows its neighbours', ['1.500', '2'], [1500, 2]],
+  ['a number never means thousands', ['1,5', 1.234], ['1,5', '1.234']],
+])('a point in %s', async (_, cells, values) => {
+  const book = new ExcelJS.Workbook();
+  book
+    .addWorksheet()
+    .addRows([['a', 'b'], ...cells.map(cell => [cell, '2,5'])]);
+
+  for (const chunkBytes of [undefined, 1]) {
+    const { rows } = await open(book.xlsx.writeBuffer(), chunkBytes);
+    expect(rows.map(([value]) => value)).toEqual(values);
+  }
+});
+
 test('keeps rows and cells apart when only some say where they are', async () => {
   const tab = `<sheetData><row r="3">${['a', 'b', 'c'].map(inline).join('')}</row>
     <row r='4'><c t="n" r="B4"><v>1</v></c><c><v>2</v></c></row>

@@ -339,6 +339,7 @@ describe('limits', () => {
 
   test.each([
     ['an empty file', '', 'This file is empty.'],
+    ['a UTF-16 mark alone', Buffer.from('fffe', 'hex'), 'This file is empty.'],
     ['blank lines', '\ufeff\n \n', 'This file is empty.'],
     [
       'a binary file',

@@ -30,12 +30,13 @@ export function encodingOf(head: Uint8Array): TextEncoding {
   const start = first - (first % 2);
   const sample = head.subarray(start, start + SAMPLE_BYTES);
 
+  // The last character may be one that the end of the head or sample cut in two.
+  const whole = utf8Text(sample);
+  const text =
+    head.length < SAMPLE_BYTES ? whole : whole.replace(/\ufffd{1,3}$/, '');
+
   // Detection is slow, so it sees only a little, and only what is not UTF-8.
-  // The last character may be one that the sample's end cut in two.
-  if (
-    first < 0 ||
-    !/[\0\ufffd]/.test(utf8Text(sample).replace(/\ufffd{1,3}$/, ''))
-  ) {
+  if (first < 0 || !/[\0\ufffd]/.test(text)) {
     return 'utf-8';
   }
 
@@ -83,9 +84,7 @@ export async function encodingAfterFault(
   range: SourceRange,
   sources: SourceReader,
 ): Promise<TextEncoding> {
-  const line = await accentedLines(range, 1, sources);
-  const sample = Uint8Array.of(...line, LINE_FEED);
-
+  const sample = await accentedLines(range, 1, sources);
   return encodingOf(sample) === 'utf-8' ? 'utf-8-repaired' : 'windows-1252';
 }
 

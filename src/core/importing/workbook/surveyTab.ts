@@ -83,6 +83,7 @@ export async function surveyTab(
       names,
     },
     detected: { headerRow },
+    decimalPoint: 'likely',
   };
 }
 

@@ -23,6 +23,8 @@ export interface TabRows {
   cellsSql: string;
   /** The columns that hold a cell, in order. */
   columns: number[];
+  /** Those that hold a number with decimals. */
+  decimalColumns: number[];
 }
 
 export type Lines = Pick<Piece, 'path' | 'cut' | 'firstLine'>;
@@ -90,8 +92,10 @@ async function readCells(
   ).flat();
   const { placed, kinds } = placedCellsSql(table, labels, workbook);
 
-  const used = await rows<[column: number, lastId: number]>(
-    `SELECT col, coalesce(max(id), -1) FROM (${placed}) GROUP BY col, id // ${STRINGS_PER_BLOCK} ORDER BY col`,
+  const used = await rows<[column: number, lastId: number, decimals: number]>(
+    `SELECT col, coalesce(max(id), -1),
+      count(*) FILTER (kind = ${kinds.indexOf('number')} AND contains(value, '.'))
+    FROM (${placed}) GROUP BY col, id // ${STRINGS_PER_BLOCK} ORDER BY col`,
   );
   if (used.some(([, id]) => id >= strings.count)) {
     throw damagedWorkbook();
@@ -106,6 +110,9 @@ async function readCells(
 
   return {
     columns: [...new Set(used.map(([column]) => column))],
+    decimalColumns: used.flatMap(([column, , decimals]) =>
+      decimals > 0 ? column : [],
+    ),
     cellsSql: `
       SELECT line, col, nullif(text, '') AS text FROM (
         SELECT line, col, coalesce(CASE kind ${texts.join(' ')} END, value) AS text

@@ -82,6 +82,7 @@ function cellsOf(tab: Tab, rows: TabRows): Cells {
       key: String(column),
       name: names[column - firstColumn] ?? '',
       text: textOf(column),
+      hasDecimalPoint: rows.decimalColumns.includes(column),
     })),
 
     flag: `CASE ${flagBranchesSql(tab, at => textOf(firstColumn + at))} END`,

@@ -29,7 +29,8 @@ export class ColumnJudge {
   }
 
   /** The column's index, which is new if its key is. */
-  admit({ key, name, text, value, isFileColumn, isUtc }: CellColumn): number {
+  admit(column: CellColumn): number {
+    const { key, name, text, value, isFileColumn, isUtc } = column;
     const given = value && givenReading(value.sqlType);
     const index = this.indexByKey.get(key) ?? this.evidence.length;
     const known = this.evidence[index] ?? { key, name, isFileColumn, given };
@@ -39,6 +40,7 @@ export class ColumnJudge {
       ...known,
       given: known.given === given ? given : 'text',
       isUtc: known.isUtc || isUtc,
+      hasDecimalPoint: known.hasDecimalPoint || column.hasDecimalPoint,
       ...(value && text && { isSpelled: true }),
     };
 

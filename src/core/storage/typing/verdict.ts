@@ -65,8 +65,14 @@ export function widerFit(a: NotationFit, b: NotationFit = a): NotationFit {
   };
 }
 
-export function remainingNotations({ fits }: ColumnEvidence): Notation[] {
-  return NOTATIONS.filter(notation => !fits || fits[notation]);
+export function remainingNotations({
+  fits,
+  hasDecimalPoint,
+}: ColumnEvidence): Notation[] {
+  return NOTATIONS.filter(
+    notation =>
+      (!fits || fits[notation]) && !(hasDecimalPoint && notation === 'comma'),
+  );
 }
 
 /** While two notations are in the running: a test for cells that may tell more. */
@@ -101,9 +107,11 @@ export function verdictsOn(
     decimalPoint === 'unknown' || marks.has('comma') ? null : 'point';
   const mark = marks.size === 1 ? [...marks][0] : usualMark;
 
-  // A workbook's own numbers keep their point, whatever its text cells use.
+  // Decimal commas in JSON's strings say nothing sure about its numbers.
+  const bareMark = !decimalPoint && mark === 'comma' ? null : mark;
+
   return columns.map(evidence =>
-    verdictOn(evidence, !decimalPoint && evidence.fits?.plain ? 'point' : mark),
+    verdictOn(evidence, evidence.fits?.plain ? bareMark : mark),
   );
 }
 
@@ -131,19 +139,21 @@ function candidates(evidence: ColumnEvidence): [Reading, Reading?] {
     return ['blank'];
   }
 
+  const remaining = remainingNotations(evidence);
   const readingIn = (notation?: Notation) => {
-    const fit = notation && fits[notation];
-    return fit && readingFor(notation, fit);
+    const fit = notation && remaining.includes(notation) && fits[notation];
+    return fit ? readingFor(notation, fit) : undefined;
   };
 
-  const [first] = remainingNotations(evidence);
+  const [first] = remaining;
   return [readingIn(first) ?? 'text', readingIn(RIVALS[first])];
 }
 
-function provenMark({ fits }: ColumnEvidence): DecimalMark[] {
-  if (!fits?.point === !fits?.comma) {
-    return [];
-  }
+function provenMark(evidence: ColumnEvidence): DecimalMark[] {
+  const remaining = remainingNotations(evidence);
+  const marks = (['point', 'comma'] as const).filter(mark =>
+    remaining.includes(mark),
+  );
 
-  return [fits?.point ? 'point' : 'comma'];
+  return marks.length === 1 ? marks : [];
 }
