@@ -4,7 +4,9 @@ import { useToast } from '../../context/ToastContext';
 import { useCopy } from '../../hooks/useCopy';
 
 /** Copies cells as text that pastes into any spreadsheet. */
-export function useCopyCells(table: Table): (range: CellRange) => void {
+export function useCopyCells(
+  table: Pick<Table, 'page'>,
+): (range: CellRange) => void {
   const copy = useCopy();
   const toast = useToast();
 

@@ -39,7 +39,7 @@ export interface PageRow {
 export interface RangeSummary {
   /** The cells that are not blank. */
   count: number;
-  /** Of the cells that are numbers. Null when there are none. */
-  sum: number | null;
-  average: number | null;
+  /** How many of them are numbers, and their sum. */
+  numbers: number;
+  sum: number;
 }

@@ -77,9 +77,7 @@ export async function summarizeRange(
     { signal },
   );
 
-  return numberCount > 0
-    ? { count, sum, average: sum / numberCount }
-    : { count, sum: null, average: null };
+  return { count, numbers: numberCount, sum };
 }
 
 /** A grid may still ask for a column in the moment after it was removed. */

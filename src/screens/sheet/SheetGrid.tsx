@@ -2,8 +2,8 @@ import { Grid } from '../../components/grid/Grid';
 import { shortcutOf } from '../../components/grid/input/keys';
 import {
   isSameCell,
-  selectedRange,
   singleCell,
+  wholeRange,
 } from '../../components/grid/layout/selection';
 import type {
   CellPosition,
@@ -13,7 +13,7 @@ import type {
 import { useCopyCells } from '../../components/grid/useCopyCells';
 import type { Editing } from '../editing/useEditing';
 import { useOpenSheet } from './SheetContext';
-import { useMargins } from './state/useMargins';
+import { useMargins, useTableWithMargins } from './state/useMargins';
 
 interface SheetGridProps {
   editing: Editing;
@@ -105,12 +105,13 @@ export function SheetGrid({ editing, findMatches, onSearch }: SheetGridProps) {
 type KeyActions = Record<string, (() => unknown) | undefined>;
 
 function useSheetKeys(editing: Editing, onSearch: () => void) {
-  const { table, columns, rowCount, selection, openPanel } = useOpenSheet();
-  const copy = useCopyCells(table);
+  const { table, columns, selection, openPanel } = useOpenSheet();
+  const copy = useCopyCells(useTableWithMargins());
 
   function actionFor(press: KeyPress) {
     const shortcuts: KeyActions = {
-      c: () => selection && copy(selectedRange(selection, columns, rowCount)),
+      c: () =>
+        selection && copy(wholeRange(selection, columns, table.columns.length)),
       f: onSearch,
       g: () => openPanel({ kind: 'goTo' }),
       y: editing.redo,

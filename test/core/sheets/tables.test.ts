@@ -229,8 +229,8 @@ test('a file of results is typed and paged like a sheet', async () => {
   ]);
   expect(await table.summarize({ start: 1, end: 3, columns: [0, 4] })).toEqual({
     count: 2,
+    numbers: 2,
     sum: 15,
-    average: 7.5,
   });
 });
 

@@ -87,12 +87,11 @@ test('a selection counts its filled cells and adds up its numbers', () => {
     const numbers = cellsIn(
       range.columns.filter(column => [AMOUNT, SIZE].includes(column)),
     ).flatMap(({ value }) => value ?? []);
-    const sum = numbers.length > 0 ? numbers.reduce((a, b) => a + b) : null;
 
     expect(await table.summarize(range)).toEqual({
       count: cellsIn(range.columns).filter(({ text }) => text !== null).length,
-      sum,
-      average: sum === null ? null : sum / numbers.length,
+      numbers: numbers.length,
+      sum: numbers.reduce((a, b) => a + b, 0),
     });
   });
 });

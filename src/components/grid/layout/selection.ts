@@ -1,6 +1,7 @@
 import type { CellRange } from '../../../core/sheets/Table';
 import type { Column } from '../../../ports/records/sheet';
 import type { CellPosition, Selection } from '../types';
+import { sequence } from './numbers';
 
 /** A selection by rows and places, with all four sides included. */
 export interface Bounds {
@@ -58,4 +59,20 @@ export function selectedRange(
       .slice(Math.min(...places), Math.max(...places) + 1)
       .map(column => column.index),
   };
+}
+
+/** All of a selection, with its cells in the margins, which start at that column. */
+export function wholeRange(
+  selection: Selection,
+  shown: Column[],
+  firstMargin: number,
+): CellRange {
+  const range = selectedRange(selection, shown, Infinity);
+  const corners = [selection.anchor.column, selection.focus.column];
+  const beside = sequence(
+    Math.max(Math.min(...corners), firstMargin),
+    Math.max(...corners) + 1,
+  );
+
+  return { ...range, columns: [...range.columns, ...beside] };
 }

@@ -3,16 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { IconButton, Spinner, Stack, Text } from '../../../components';
-import { selectedRange } from '../../../components/grid/layout/selection';
+import { wholeRange } from '../../../components/grid/layout/selection';
 import type { Selection } from '../../../components/grid/types';
 import { useCopyCells } from '../../../components/grid/useCopyCells';
 import { userMessage } from '../../../core/common/errors';
-import { DOUBLE_DIGITS, percentText } from '../../../core/sheets/figures';
+import {
+  DOUBLE_DIGITS,
+  percentText,
+  readableNumber,
+} from '../../../core/sheets/figures';
 import type { RangeSummary } from '../../../core/sheets/Table';
 import { useQuery } from '../../../hooks/useQuery';
 import { makeStyles } from '../../../theme';
 import { Figure } from '../panels/Figure';
 import { useOpenSheet } from '../SheetContext';
+import { useTableWithMargins } from '../state/useMargins';
 
 const SUMMED_AFTER_MS = 80;
 
@@ -24,27 +29,22 @@ const exact = new Intl.NumberFormat('en-US', {
 export function RangeBar({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { table, columns, rowCount, settledRevision, isPartial } =
-    useOpenSheet();
-  const copy = useCopyCells(table);
+  const { table, columns, settledRevision, isPartial } = useOpenSheet();
+  const cells = useTableWithMargins();
+  const copy = useCopyCells(cells);
 
-  // The count is capped, so that a growing import does not restart the sum.
-  const reach = Math.min(
-    rowCount,
-    Math.max(selection.anchor.row, selection.focus.row) + 1,
-  );
   const wanted = useMemo(
     () => ({
-      range: selectedRange(selection, columns, reach),
+      range: wholeRange(selection, columns, table.columns.length),
       settledRevision,
     }),
-    [selection, columns, reach, settledRevision],
+    [selection, columns, table, settledRevision],
   );
   const [asked] = useDebounce(wanted, SUMMED_AFTER_MS);
   const { data, error, loading } = useQuery(
     useCallback(
-      (signal: AbortSignal) => table.summarize(asked.range, signal),
-      [table, asked],
+      (signal: AbortSignal) => cells.summarize(asked.range, signal),
+      [cells, asked],
     ),
   );
   const isCurrent = !loading && asked === wanted;
@@ -97,18 +97,17 @@ function figureText(value: number): string {
 }
 
 function figuresOf(
-  { sum, average, count }: RangeSummary,
+  { count, numbers, sum }: RangeSummary,
   isPercent: boolean,
-): [keyof RangeSummary, string][] {
-  if (sum === null || average === null) {
+): ['sum' | 'average' | 'count', string][] {
+  if (numbers === 0) {
     return [['count', figureText(count)]];
   }
 
-  const rounded =
-    Math.abs(average) < 1 ? average.toPrecision(4) : average.toFixed(2);
+  const average = sum / numbers;
   return [
     ['sum', isPercent ? percentText(sum) : figureText(sum)],
-    ['average', isPercent ? percentText(average) : figureText(Number(rounded))],
+    ['average', isPercent ? percentText(average) : readableNumber(average)],
     ['count', figureText(count)],
   ];
 }

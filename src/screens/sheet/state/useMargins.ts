@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { Margins } from '../../../components/grid/types';
+import { useServices } from '../../../context/ServicesContext';
 import { placeKey } from '../../../core/editing/SheetEdits';
 import { shownText } from '../../../core/editing/shownText';
+import { withMargins } from '../../../core/sheets/withMargins';
 import { useSnapshot } from '../../editing/useSnapshot';
 import { useOpenSheet } from '../SheetContext';
 
@@ -35,4 +37,15 @@ export function useMargins(): Margins | undefined {
     rows: Math.max(0, ...rows) + SPARE_ROWS,
     columns: Math.max(0, ...columns) + SPARE_COLUMNS,
   };
+}
+
+/** The open table with its margins, for reading a selection. */
+export function useTableWithMargins() {
+  const { sheets } = useServices();
+  const { sheet, table } = useOpenSheet();
+
+  return useMemo(
+    () => withMargins(table, () => sheets.snapshot(sheet.id)),
+    [table, sheets, sheet.id],
+  );
 }
