@@ -1,9 +1,16 @@
 import { readFileSync } from 'node:fs';
 import * as XLSX from 'xlsx';
-import { button, control, importFiles, see } from '../../dev/driver/actions';
+import {
+  button,
+  control,
+  importFiles,
+  longPress,
+  see,
+} from '../../dev/driver/actions';
 import { axisLabels, readTooltip, tapPlot } from '../../dev/driver/chart';
 import {
   chooseFromColumnMenu,
+  findCell,
   findHeader,
   seeCells,
   tapCell,
@@ -22,24 +29,29 @@ const ORDERS = `day,region,units,price,discount,note
 `;
 
 async function openOrders() {
-  const { page } = await openApp();
+  const { page } = await openApp({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
 
   await importFiles(page, scratchFile('orders.csv', ORDERS));
   await see(page, /^5 rows$/);
   return page;
 }
 
+async function addColumn(page, name, formula) {
+  await button(page, 'Sheet menu').click();
+  await button(page, 'Add formula column').click();
+  await page.getByLabel('Column formula').fill(formula);
+  await button(page, 'Fill column').click();
+  await page.getByLabel('Column name').fill(name);
+  await button(page, 'Add column').click();
+  await page.getByLabel('Column formula').waitFor({ state: 'detached' });
+}
+
 test('a formula column is sorted, filtered, recalculated, pivoted and exported', async () => {
   const page = await openOrders();
 
-  await button(page, 'Sheet menu').click();
-  await button(page, 'Add formula column').click();
-  await page.getByLabel('Column formula').fill('=C1*D1');
-  await button(page, 'Fill column').click();
-  await page.getByLabel('Column name').fill('gross');
-  await button(page, 'Add column').click();
-  await page.getByLabel('Column formula').waitFor({ state: 'detached' });
-
+  await addColumn(page, 'gross', '=C1*D1');
   await chooseFromColumnMenu(page, 'gross', 'Sort ascending');
   await seeCells(page, 'gross', ['50.0', '99.9', '801.0', '3150.0', '#VALUE!']);
 
@@ -78,6 +90,21 @@ test('a formula column is sorted, filtered, recalculated, pivoted and exported',
   expect(orders.D4).toMatchObject({ v: 1050, w: '$1,050.00' });
 });
 
+test('a sort stays with its formula column when an earlier one is removed', async () => {
+  const page = await openOrders();
+
+  await addColumn(page, 'spare', '=D1');
+  await addColumn(page, 'owed', '=-D1');
+  await chooseFromColumnMenu(page, 'owed', 'Sort descending');
+  await chooseFromColumnMenu(page, 'spare', 'Remove column');
+  await page
+    .getByRole('columnheader', { name: 'spare' })
+    .waitFor({ state: 'detached' });
+
+  await seeCells(page, 'owed', ['-10.0', '-20.0', '-99.9']);
+  await button(page, 'Remove sort by owed').waitFor();
+});
+
 test('figures of a percent column are percentages, in a profile, a pivot and its chart', async () => {
   const page = await openOrders();
 
@@ -105,7 +132,7 @@ test('figures of a percent column are percentages, in a profile, a pivot and its
   expect(await axisLabels(page, 'y')).toContain('7%');
 });
 
-test('AutoSum totals every selected column, written like its numbers', async () => {
+test('AutoSum totals every selected column, and the totals add up and copy', async () => {
   const page = await openOrders();
 
   await tapCell(page, 1, 'units');
@@ -125,6 +152,19 @@ test('AutoSum totals every selected column, written like its numbers', async () 
   await seeCells(page, 'units', ['11'], 6);
   await seeCells(page, 'price', ['1,580.40'], 6);
   await seeCells(page, 'discount', ['32.5%'], 6);
+
+  await tapCell(page, 5, 'units');
+  await page.keyboard.press('Shift+ArrowDown');
+  await page.getByLabel('Sum: 12').waitFor();
+  await button(page, 'Copy').click();
+  await see(page, 'Copied');
+  expect(await page.evaluate('navigator.clipboard.readText()')).toBe('1\n11');
+
+  await longPress(await findCell(page, 1, 'region'));
+  await button(page, 'Only this').click();
+  await see(page, '3 of 5 rows');
+  await tapCell(page, 4, 'units');
+  await see(page, 'The filters have changed');
 });
 
 test('AutoSum says when it stopped at a gap, or replaced a cell', async () => {

@@ -15,7 +15,7 @@ export interface Selection {
 export interface CellLook {
   /** Shown instead of the table's text. */
   text?: string | null;
-  mark?: 'edited' | 'error' | 'total';
+  mark?: 'edited' | 'error' | 'total' | 'faded';
   align?: 'left' | 'right';
 }
 

@@ -3,11 +3,12 @@ import type { Column } from '../../ports/records/sheet';
 import { autoFunctionOf } from '../formulas/writing/autoSum';
 import { exactText, roundedText, scaleOf } from '../sheets/figures';
 
-/** An edit as the grid shows it. A column's total is written like its numbers. */
+/** An edit as the grid shows it. The total below a column is written like its numbers. */
 export function shownText(edit: CellEdit, column: Column | undefined): string {
   const { value, typed, formula, references } = edit;
   const total = autoFunctionOf(formula ?? '');
   const isOwnTotal =
+    edit.row < 0 &&
     total &&
     total !== 'COUNT' &&
     references[0]?.cols.every(col => col === edit.col);

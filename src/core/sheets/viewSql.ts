@@ -66,6 +66,29 @@ export function usableView(view: View, columns: Column[]): View {
   };
 }
 
+/** The same view once its columns have moved. `move` gives null for one that is gone. */
+export function movedView(
+  view: View,
+  move: (column: number) => number | null,
+): View {
+  function moved<Part extends SortKey | Filter>(part: Part): Part[] {
+    const columns = columnsOf(part).map(move);
+
+    if (columns.includes(null)) {
+      return [];
+    }
+    if ('columns' in part) {
+      return [{ ...part, columns }];
+    }
+    return ['column' in part ? { ...part, column: columns[0] } : part];
+  }
+
+  return {
+    sort: view.sort.flatMap(moved),
+    filters: view.filters.flatMap(moved),
+  };
+}
+
 function columnsOf(part: SortKey | Filter): number[] {
   if ('columns' in part) {
     return part.columns;

@@ -15,6 +15,7 @@ import type { SheetSnapshot } from '../../core/sheets/SheetSnapshot';
 import type { CellEdit } from '../../ports/records/edit';
 import { useOpenSheet } from '../sheet/SheetContext';
 import type { Draft } from './useDraft';
+import { useTotalsOtherRows } from './useTotalsOtherRows';
 
 /** Shows the draft, edits and margin cells without waiting for the table's next page. */
 export function useCellLook(
@@ -23,6 +24,7 @@ export function useCellLook(
 ): CellLookup {
   const { t } = useTranslation();
   const { feed, rowCount } = useOpenSheet();
+  const totalsOtherRows = useTotalsOtherRows();
 
   const typedCell = draft?.target.kind === 'cell' ? draft.target.cell : null;
   const typedText = typedCell && draft?.text;
@@ -48,7 +50,9 @@ export function useCellLook(
             edit.formula && !edit.stamp
               ? t('editing.pending')
               : shownText(edit, columns[cell.column]),
-          mark: markOf(edit, layout.isInMargin(edit)),
+          mark: totalsOtherRows(edit)
+            ? 'faded'
+            : markOf(edit, layout.isInMargin(edit)),
           align: alignmentOf(edit),
         };
       }
@@ -58,7 +62,7 @@ export function useCellLook(
         isErrorCode(feed.pages.text(cell.row, cell.column));
       return hasFailed ? { mark: 'error' } : undefined;
     },
-    [snapshot, typedCell, typedText, feed, rowCount, t],
+    [snapshot, typedCell, typedText, feed, rowCount, totalsOtherRows, t],
   );
 }
 

@@ -4,7 +4,6 @@ import { useNamePrompt, useToast } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { uniqueName } from '../../core/library/names';
 import type { SheetSnapshot } from '../../core/sheets/SheetSnapshot';
-import { usableView } from '../../core/sheets/viewSql';
 import type { FormulaColumn } from '../../ports/records/edit';
 import type { MenuAction } from '../sheet/panels/ActionRows';
 import { useOpenSheet } from '../sheet/SheetContext';
@@ -121,25 +120,20 @@ export function useColumnEditing(
   return { begin, save, actions };
 }
 
-/** A view names columns by index, so it lets go of those that another has replaced. */
+/** A view names columns by index, which changes when an earlier one goes or comes back. */
 function useViewOfMovedColumns(snapshot: SheetSnapshot | undefined) {
-  const { view, setView, arrangement } = useOpenSheet();
+  const { arrangement } = useOpenSheet();
   const known = useRef<readonly FormulaColumn[]>([]);
 
-  const follow = useEffectEvent(({ edits, layout, columns }: SheetSnapshot) => {
+  const follow = useEffectEvent(({ edits, layout }: SheetSnapshot) => {
     const before = known.current;
-    const first = before.findIndex(
-      ({ col }, at) => edits.columns[at]?.col !== col,
-    );
     known.current = edits.columns;
 
-    if (first >= 0) {
-      setView(usableView(view, columns.slice(0, layout.importedCount + first)));
-
-      for (let at = first; at < before.length; at++) {
-        arrangement.setHidden(layout.importedCount + at, false);
-        arrangement.setFrozen(layout.importedCount + at, false);
-      }
+    if (before.some(({ col }, at) => edits.columns[at]?.col !== col)) {
+      arrangement.moveColumns(index => {
+        const column = before[index - layout.importedCount];
+        return column ? layout.columnIndex(column.col) : index;
+      });
     }
   });
 

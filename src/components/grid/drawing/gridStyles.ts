@@ -66,6 +66,7 @@ export function gridStyles(
     },
     error: { backgroundColor: tones.danger.soft, color: tones.danger.text },
     total: { backgroundColor: grid.header, fontFamily: fonts.monoMedium },
+    faded: { color: colors.textSecondary },
     matchRow: { backgroundColor: grid.matchRow },
     match: { backgroundColor: grid.match, color: colors.text },
     currentMatch: { backgroundColor: grid.currentMatch, color: colors.text },

@@ -13,11 +13,14 @@ import { useQuery } from '../../../hooks/useQuery';
 import type { CellEdit } from '../../../ports/records/edit';
 import { sizes, spacing } from '../../../theme';
 import type { CellContents } from '../useCellReader';
+import { useTotalsOtherRows } from '../useTotalsOtherRows';
 
 /** Above the formula bar: why a cell shows an error, and the other kinds of total. */
 export function CellNotes({ contents }: { contents: CellContents }) {
   const { t } = useTranslation();
   const error = useCellError(contents);
+  const totalsOtherRows = useTotalsOtherRows();
+  const isOfOtherRows = !!contents.edit && totalsOtherRows(contents.edit);
 
   return (
     <>
@@ -29,8 +32,11 @@ export function CellNotes({ contents }: { contents: CellContents }) {
           style={styles.note}
         />
       )}
-      {contents.formula?.isFromOtherView && (
-        <Banner message={t('editing.otherView')} style={styles.note} />
+      {(isOfOtherRows || contents.formula?.isFromOtherView) && (
+        <Banner
+          message={t(isOfOtherRows ? 'editing.otherRows' : 'editing.otherView')}
+          style={styles.note}
+        />
       )}
       {contents.edit && <TotalKinds edit={contents.edit} />}
     </>

@@ -3,6 +3,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useToast } from '../../../components';
 import type { ScrollPosition } from '../../../components/grid/types';
 import { useServices } from '../../../context/ServicesContext';
+import { movedView } from '../../../core/sheets/viewSql';
 import type { Column } from '../../../ports/records/sheet';
 import type { SavedView, View } from '../../../ports/records/view';
 
@@ -56,6 +57,21 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
       showAll: () => change({ hiddenColumns: [] }),
       getPosition: () => latest.current.position,
       setPosition: (position: ScrollPosition) => remember({ position }),
+
+      /** `move` gives a column's new index, or null when it is gone. */
+      moveColumns(move: (column: number) => number | null) {
+        const { view, widths, hiddenColumns, frozenColumns } = latest.current;
+        const kept = Object.entries(widths)
+          .map(([column, width]) => [move(Number(column)), width])
+          .filter(([column]) => column !== null);
+
+        change({
+          view: movedView(view, move),
+          widths: Object.fromEntries(kept),
+          hiddenColumns: hiddenColumns.flatMap(column => move(column) ?? []),
+          frozenColumns: frozenColumns.flatMap(column => move(column) ?? []),
+        });
+      },
 
       /** Null fits the column to its content again. */
       setWidth(column: number, width: number | null) {
