@@ -19,6 +19,7 @@ interface Room {
 }
 
 const LABEL_GAP = 10;
+const SLANTED_SPACING = 1.65;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
@@ -68,7 +69,7 @@ export function categoryTicks(x: Scale, labels: string[], room: Room): XTicks {
     return { ticks: all, isSlanted: false, height: fontSize };
   }
 
-  const every = Math.ceil((fontSize * 2) / (x(1) - x(0)));
+  const every = Math.ceil((fontSize * SLANTED_SPACING) / (x(1) - x(0)));
   const ticks = all
     .filter((_, at) => at % every === Math.floor(every / 2))
     .map(({ at, label }) => {

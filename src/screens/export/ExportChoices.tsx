@@ -13,6 +13,7 @@ import type {
   ExportFormat,
   ExportRequest,
 } from '../../core/exporting/Exporter';
+import { useIsSideways } from '../../hooks/useIsShortWindow';
 import { useQuery } from '../../hooks/useQuery';
 
 export type ExportScope = 'wholeSheet' | 'currentView';
@@ -43,6 +44,7 @@ export function ExportChoices({
   const { t } = useTranslation();
   const { exporter } = useServices();
   const { sheetId, view, columns } = request;
+  const isSideways = useIsSideways();
 
   const { data: size, loading } = useQuery(
     useCallback(
@@ -85,19 +87,27 @@ export function ExportChoices({
         {loading ? t('export.counting') : summary}
       </Text>
 
-      <Stack gap="sm" role="radiogroup" aria-label={t('export.format')}>
+      <Stack
+        row={isSideways}
+        gap="sm"
+        role="radiogroup"
+        aria-label={t('export.format')}
+      >
         {FORMATS.map(({ format, ...look }) => (
-          <ListCard
-            key={format}
-            {...look}
-            role="radio"
-            aria-checked={format === request.format}
-            selected={format === request.format}
-            title={t(`export.formats.${format}`)}
-            subtitle={t(`export.about.${format}`)}
-            trailing={<Mark kind="radio" checked={format === request.format} />}
-            onPress={() => onFormat(format)}
-          />
+          <Stack key={format} grow={isSideways}>
+            <ListCard
+              {...look}
+              role="radio"
+              aria-checked={format === request.format}
+              selected={format === request.format}
+              title={t(`export.formats.${format}`)}
+              subtitle={isSideways ? undefined : t(`export.about.${format}`)}
+              trailing={
+                <Mark kind="radio" checked={format === request.format} />
+              }
+              onPress={() => onFormat(format)}
+            />
+          </Stack>
         ))}
       </Stack>
 

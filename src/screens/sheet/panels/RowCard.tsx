@@ -6,6 +6,7 @@ import {
   BottomSheet,
   Button,
   Icon,
+  LongText,
   Skeleton,
   Stack,
   Text,
@@ -152,13 +153,9 @@ function Field({
         {text === undefined ? (
           <Skeleton width="60%" height={20} />
         ) : (
-          <Text
-            selectable
-            variant="mono"
-            tone={text === null ? 'secondary' : 'main'}
-          >
+          <LongText variant="mono" tone={text === null ? 'secondary' : 'main'}>
             {text?.slice(0, length) ?? t('query.blank')}
-          </Text>
+          </LongText>
         )}
         {!!text && text.length > length && (
           <Button
