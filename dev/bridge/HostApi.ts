@@ -25,7 +25,7 @@ export interface HostApi {
 export interface StandInAddresses {
   samples: SampleDataset[];
   bucketUrl: string;
-  modelHubUrl: string;
+  modelRegistryUrl: string;
 }
 
 export interface OfferedFile extends FileStat {

@@ -21,7 +21,7 @@ async function main(): Promise<void> {
     billing: createStandInBilling({ tier, store, isOnline: network.isOnline }),
     clipboard: { copy: text => navigator.clipboard.writeText(text) },
     documents: createBrowserDocuments(host),
-    models: createStandInModels(host.standIns.modelHubUrl),
+    models: createStandInModels(host.standIns.modelRegistryUrl),
     network,
     samples: host.standIns.samples,
   };

@@ -1,6 +1,6 @@
 import type { StandInAddresses } from '../bridge/HostApi';
 import { startBucketServer } from '../standIns/bucket/bucketServer';
-import { startModelHub } from '../standIns/modelHub';
+import { startModelRegistry } from '../standIns/modelRegistry';
 import { startSampleServer } from '../standIns/samples/sampleServer';
 
 /** Loopback servers that take the place of the internet. */
@@ -8,14 +8,14 @@ export async function startStandInServers() {
   const servers = await Promise.all([
     startSampleServer(),
     startBucketServer(),
-    startModelHub(),
+    startModelRegistry(),
   ]);
-  const [samples, bucket, hub] = servers;
+  const [samples, bucket, modelRegistry] = servers;
 
   const addresses: StandInAddresses = {
     samples: samples.datasets,
     bucketUrl: bucket.url,
-    modelHubUrl: hub.url,
+    modelRegistryUrl: modelRegistry.url,
   };
 
   return {

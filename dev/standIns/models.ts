@@ -2,10 +2,10 @@ import { UserError } from '../../src/core/common/errors';
 import type { DeviceModels, ModelRunner } from '../../src/ports/ModelRunner';
 import { cannedFor } from './modelQueries';
 
+/** The size and checksum of a zero-filled file. */
 export const DEMO_MODEL_FILE = {
-  repository: 'longsheet/demo',
-  fileName: 'demo.gguf',
   size: 24_000_000,
+  sha256: '83917435f6d90d1d6376c90eef82c1360b22c0c74415be2acf61718e1facc8ac',
 };
 
 const FILLER =
@@ -33,8 +33,8 @@ const cannedRunner: ModelRunner = {
   },
 };
 
-/** Runs in the browser and in Node. The download needs `startModelHub`'s address. */
-export function createStandInModels(hubUrl: string): DeviceModels {
+/** Runs in the browser and in Node. The download needs `startModelRegistry`'s address. */
+export function createStandInModels(registryUrl: string): DeviceModels {
   return {
     system: {
       ...cannedRunner,
@@ -43,8 +43,7 @@ export function createStandInModels(hubUrl: string): DeviceModels {
     },
     downloadable: {
       name: 'Demo download',
-      approximateSize: DEMO_MODEL_FILE.size,
-      source: { hubUrl, ...DEMO_MODEL_FILE },
+      file: { url: `${registryUrl}/demo.gguf`, ...DEMO_MODEL_FILE },
       runnerFor: () => cannedRunner,
     },
   };

@@ -69,9 +69,7 @@ export type SystemModelStatus =
 
 export interface DownloadableModel {
   name: string;
-  /** For display. The host's listing has the exact size and the checksum. */
-  approximateSize: number;
-  /** A file on a host that speaks the Hugging Face Hub's API. */
-  source: { hubUrl: string; repository: string; fileName: string };
+  /** A GGUF file. `size` is in bytes and `sha256` is hexadecimal. */
+  file: { url: string; size: number; sha256: string };
   runnerFor(path: string): ModelRunner;
 }

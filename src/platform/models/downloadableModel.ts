@@ -13,16 +13,19 @@ import type { DownloadableModel } from '../../ports/ModelRunner';
 
 const ALL_LAYERS = 99;
 
+// The weights layer of qwen3:4b-instruct-2507-q4_K_M in Ollama's registry.
+const MODEL_SHA256 =
+  '85e4a5b7b8ef0e48af0e8658f5aaab9c2324c76c1641493f4d1e25fce54b18b9';
+
 // Two copies of the model would not fit in a phone's memory.
 const inTurn = pLimit(1);
 
 export const downloadableModel: DownloadableModel = {
-  name: 'Qwen3.5 4B',
-  approximateSize: 2_740_000_000,
-  source: {
-    hubUrl: 'https://huggingface.co',
-    repository: 'unsloth/Qwen3.5-4B-GGUF',
-    fileName: 'Qwen3.5-4B-Q4_K_M.gguf',
+  name: 'Qwen3 4B Instruct',
+  file: {
+    url: `https://registry.ollama.ai/v2/library/qwen3/blobs/sha256:${MODEL_SHA256}`,
+    size: 2_497_280_480,
+    sha256: MODEL_SHA256,
   },
 
   runnerFor: path =>

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
 import { serveOnLoopback } from '../../../dev/host/loopback';
-import { startModelHub } from '../../../dev/standIns/modelHub';
+import { startModelRegistry } from '../../../dev/standIns/modelRegistry';
 import {
   createStandInModels,
   standInModels,
@@ -227,10 +227,10 @@ test('a system model that reports its use is untouched without consent', async (
 
 describe('the downloaded model', () => {
   async function download(options, isSettled, freeBytes?) {
-    const hub = await startModelHub({ msPerPiece: 0, ...options });
-    cleanUpLater(hub.close);
+    const registry = await startModelRegistry({ chunkDelayMs: 0, ...options });
+    cleanUpLater(registry.close);
 
-    const ports = testPorts({ models: createStandInModels(hub.url) });
+    const ports = testPorts({ models: createStandInModels(registry.url) });
     ports.files = { ...ports.files, ...(freeBytes && { freeBytes }) };
 
     const core = await openCore(ports);
@@ -257,7 +257,10 @@ describe('the downloaded model', () => {
   });
 
   test('is thrown away when it does not match its checksum', async () => {
-    const { models, paths, ports } = await download({ damaged: true }, isEmpty);
+    const { models, paths, ports } = await download(
+      { isCorrupt: true },
+      isEmpty,
+    );
 
     expect(models.config.get()).toMatchObject({
       downloadState: 'failed',

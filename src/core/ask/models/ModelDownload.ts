@@ -1,28 +1,12 @@
-import { z } from 'zod';
-import { t } from '../../../i18n';
 import type { ModelConfig } from '../../../ports/records/ask';
-import { OfflineError, UserError } from '../../common/errors';
 import type { Watchable } from '../../common/Watched';
 import type { Downloads } from '../../downloads/Downloads';
 import type { Foundation } from '../../Foundation';
 import type { Plans } from '../../plans/Plans';
-import { readJson } from './readJson';
-import { withDeadline } from './withDeadline';
 
 export type ModelDeps = Foundation & { downloads: Downloads; plans: Plans };
 
 const STORED_NAME = 'model.gguf';
-const LISTING_MS = 20_000;
-
-const Listing = z.array(
-  z.object({
-    path: z.string(),
-    // For a large file, the Hub's object id is the SHA-256 of its contents.
-    lfs: z
-      .object({ oid: z.string().regex(/^[\da-f]{64}$/), size: z.number() })
-      .nullish(),
-  }),
-);
 
 /** Fetches, verifies and deletes the large model's file. */
 export class ModelDownload {
@@ -35,15 +19,14 @@ export class ModelDownload {
   /** Queues the download, which carries on from wherever it last stopped. */
   async start(): Promise<void> {
     const { downloads, plans, ports } = this.deps;
-    const { name, source } = ports.models.downloadable;
+    const { name, file } = ports.models.downloadable;
+    const { url, size, sha256 } = file;
 
     if (!(await plans.require({ feature: 'model' }))) {
       return;
     }
 
-    const { oid: sha256, size } = await this.published();
     const id = `model-${sha256}`;
-    const url = `${source.hubUrl}/${source.repository}/resolve/main/${source.fileName}`;
 
     const { downloadId: earlier } = this.config.get();
     if (earlier && earlier !== id) {
@@ -56,7 +39,7 @@ export class ModelDownload {
       name,
       size,
       target: async () => ({ url, headers: {} }),
-      deliver: file => this.install(file.uri, sha256),
+      deliver: ({ uri }) => this.install(uri, sha256),
       onCancelled: () => this.forget(),
     });
   }
@@ -71,27 +54,6 @@ export class ModelDownload {
     }
     await ports.files.remove(paths.models);
     await this.forget();
-  }
-
-  private async published(): Promise<{ oid: string; size: number }> {
-    const { models, network } = this.deps.ports;
-    const { hubUrl, repository, fileName } = models.downloadable.source;
-    const url = `${hubUrl}/api/models/${repository}/tree/main`;
-
-    const reply = await withDeadline(
-      { ms: LISTING_MS, message: t('errors.offline') },
-      signal => network.request({ method: 'GET', url, headers: {} }, signal),
-    ).catch(() => {
-      throw new OfflineError();
-    });
-
-    const files = readJson(reply.body, Listing);
-    const published = files?.find(({ path }) => path === fileName)?.lfs;
-
-    if (!published) {
-      throw new UserError(t('models.download.notListed'));
-    }
-    return published;
   }
 
   private async install(path: string, sha256: string): Promise<void> {

@@ -28,8 +28,8 @@ export function DownloadedModel() {
     state.downloads.find(({ id }) => id === downloadId),
   );
 
-  const { name, approximateSize } = ports.models.downloadable;
-  const size = formatSize(approximateSize);
+  const { name, file } = ports.models.downloadable;
+  const size = formatSize(file.size);
   const isReady = downloadState === 'ready';
   const startLabel = t(
     downloadState === 'downloading'
