@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
-import { readJson } from '../../src/core/ask/models/readJson';
 import { userMessage } from '../../src/core/common/errors';
+import { readJson } from '../../src/core/common/readJson';
 import type { Services } from '../../src/core/services';
 import type { QueryResult } from '../../src/ports/Engine';
 import { importPath } from './importPath';

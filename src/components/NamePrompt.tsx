@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useConfirmDiscard } from '../context/ConfirmContext';
 import { userMessage } from '../core/common/errors';
-import { nameSchema } from '../core/library/names';
+import { nameSchema } from '../core/library/nameSchema';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Stack } from './Stack';

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { ChartData } from '../../core/charts/ChartData';
 
 /** One series at one place on the X axis. Null is a gap. */
@@ -19,8 +20,6 @@ export interface Layers {
 
 // Months differ in length by up to a ninth.
 const STEP_TOLERANCE = 1.15;
-
-const DAY_MS = 86_400_000;
 
 /** What each shown series covers, piled up if `stacked`. */
 export function layersOf(
@@ -59,7 +58,8 @@ function stopsOf({ labels, times }: ChartData) {
   const places = times ?? [...labels.keys()];
   const gaps = places.slice(1).map((place, at) => place - places[at]);
 
-  const step = gaps.length > 0 ? Math.min(...gaps) : times ? DAY_MS : 1;
+  const step =
+    gaps.length > 0 ? Math.min(...gaps) : times ? millisecondsInDay : 1;
   const isOneStep = (gap: number) => gap <= step * STEP_TOLERANCE;
   const isPeriodic = gaps.filter(isOneStep).length * 2 >= gaps.length;
 

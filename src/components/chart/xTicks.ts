@@ -1,5 +1,6 @@
 import { UTCDate } from '@date-fns/utc';
 import { scaleUtc, type ScaleLinear } from 'd3-scale';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { labelWidth, type Tick } from './plotTypes';
 
@@ -21,7 +22,6 @@ interface Room {
 const LABEL_GAP = 10;
 const SLANTED_SPACING = 1.65;
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /** As many round times as fit, and none finer than the data. */
 export function timeTicks(
@@ -91,12 +91,13 @@ function timeLabel(time: number, all: number[]): string {
   if (time % MINUTE_MS !== 0) {
     return format(date, time % 1000 === 0 ? 'HH:mm:ss' : 'ss.SSS');
   }
-  if (time % DAY_MS !== 0) {
+  if (time % millisecondsInDay !== 0) {
     return format(date, 'HH:mm');
   }
   if (
     all.some(
-      other => new UTCDate(other).getDate() !== 1 || other % DAY_MS !== 0,
+      other =>
+        new UTCDate(other).getDate() !== 1 || other % millisecondsInDay !== 0,
     )
   ) {
     return format(date, 'MMM d');

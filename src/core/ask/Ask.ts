@@ -3,6 +3,7 @@ import type { AskFailure, AskRequest } from '../../ports/records/ask';
 import type { Sheet } from '../../ports/records/sheet';
 import { throwIfCancelled } from '../common/cancellation';
 import { Cancelled, UserError, userMessage } from '../common/errors';
+import type { Service } from '../Foundation';
 import type { Importer } from '../importing/Importer';
 import type { Plans } from '../plans/Plans';
 import { Answers } from './Answers';
@@ -24,7 +25,7 @@ import {
 type Deps = QueryDeps & { imports: Importer; models: Models; plans: Plans };
 
 /** Takes a question from its words to an approved query and its answer. */
-export class Ask {
+export class Ask implements Service {
   readonly queries: Queries;
   readonly history: History;
   readonly answers: Answers;

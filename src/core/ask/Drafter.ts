@@ -3,9 +3,9 @@ import type { ModelQuestion, ModelRunner } from '../../ports/ModelRunner';
 import { onAbort } from '../common/cancellation';
 import { Cancelled, UserError } from '../common/errors';
 import { Watched } from '../common/Watched';
+import { runWithTimeout } from '../common/runWithTimeout';
 import type { Database } from '../engine/Database';
 import type { Models } from './models/Models';
-import { withDeadline } from './models/withDeadline';
 import { briefingText, briefModel, type Briefing } from './prompt/briefing';
 import type { CheckedQuery, Queries } from './query/Queries';
 import { QueryRefused } from './query/QueryRefused';
@@ -108,7 +108,7 @@ async function propose(
   { schema, sampleRows, question }: Briefing,
   signal: AbortSignal,
 ): Promise<string> {
-  const written = await withDeadline(
+  const written = await runWithTimeout(
     { ms: MODEL_TIMEOUT_MS, message: t('ask.draft.timeout'), signal },
     limited => runner.propose(schema, sampleRows, question, limited),
   ).catch(error => {

@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import { t } from '../../i18n';
 import type { HttpReply, HttpRequest, Network } from '../../ports/Network';
-import { onAbort, throwIfCancelled } from '../common/cancellation';
+import { throwIfCancelled } from '../common/cancellation';
 import { OfflineError, UserError } from '../common/errors';
+import { runWithTimeout } from '../common/runWithTimeout';
 import { explainFailure } from './failures';
 import { parseXml } from './xml';
 
@@ -16,18 +17,15 @@ export async function send(
   request: HttpRequest,
   signal?: AbortSignal,
 ): Promise<HttpReply> {
-  const controller = new AbortController();
-  const unlink = onAbort(signal, () => controller.abort());
-  const timer = setTimeout(() => controller.abort(), SLOW_AFTER_MS);
+  const deadline = { ms: SLOW_AFTER_MS, message: t('errors.offline'), signal };
 
   try {
-    return await network.request(request, controller.signal);
+    return await runWithTimeout(deadline, inTime =>
+      network.request(request, inTime),
+    );
   } catch {
     throwIfCancelled(signal);
     throw new OfflineError();
-  } finally {
-    clearTimeout(timer);
-    unlink();
   }
 }
 

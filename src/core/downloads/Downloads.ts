@@ -1,10 +1,9 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { t } from '../../i18n';
 import { throwIfCancelled } from '../common/cancellation';
 import { OfflineError, UserError, userMessage } from '../common/errors';
 import { formatSize } from '../common/format';
+import { hashText } from '../common/hashText';
 import { Watched } from '../common/Watched';
 import type { Foundation, Service } from '../Foundation';
 import type { Download, DownloadTask } from './Download';
@@ -65,7 +64,7 @@ export class Downloads implements Service {
       return this.retry(id);
     }
 
-    const folder = `${this.partialFolder}/${bytesToHex(sha256(utf8ToBytes(id)))}`;
+    const folder = `${this.partialFolder}/${hashText(id)}`;
     const file = new PartialFile(this.deps.ports.files, folder);
     const entry = {
       task,

@@ -1,3 +1,4 @@
+import type { Service } from '../Foundation';
 import { sharedWork } from '../sheets/sharedWork';
 import type { StoredSheet } from '../storage/ChunkIndex';
 import { EditStore, type EditDeps } from './EditStore';
@@ -7,7 +8,7 @@ import { Recalculator } from './recalculation/Recalculator';
 export type { Overlay } from './Overlay';
 
 /** Lays edits and formula columns over stored sheets, and keeps formulas current. */
-export class Overlays {
+export class Overlays implements Service {
   readonly store: EditStore;
   readonly recalculator: Recalculator;
 

@@ -1,6 +1,7 @@
 import type { CellEdit } from '../../ports/records/edit';
 import type { Column, ColumnType, SqlType } from '../../ports/records/sheet';
 import {
+  MAX_DECIMAL_PLACES,
   MAX_WHOLE_DIGITS,
   partsOf,
   readingOf,
@@ -8,7 +9,6 @@ import {
 
 const BIGINT_DIGITS = 19;
 const MAX_DECIMAL_DIGITS = 38;
-const MAX_DECIMAL_PLACES = 9;
 
 /** The kind of column in which the edit is a value, and not just text. */
 export function typeOfEdit({ typed }: CellEdit): ColumnType {

@@ -5,6 +5,7 @@ import type {
   ReadOptions,
   Sheet,
 } from '../../ports/records/sheet';
+import type { Service } from '../Foundation';
 import type { Plans } from '../plans/Plans';
 import { append, type Appending } from './append';
 import { choiceOf, type TypeChoice } from './chooseReading';
@@ -38,7 +39,7 @@ export interface ImportSettings {
 }
 
 /** Every sheet is made, and every stored row changed, through here. */
-export class Importer {
+export class Importer implements Service {
   readonly state: JobRunner['state'];
 
   private readonly deps: ImportDeps & { plans: Plans };

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Notation, NotationFit, Reading } from '../../ports/records/sheet';
 import { t } from '../../i18n';
 import { UserError } from '../common/errors';
@@ -66,7 +67,7 @@ export async function chooseReading(
       return {
         notation,
         fits,
-        texts: fits.reduce((sum, fit) => sum + fit.texts, 0),
+        texts: sum(fits, fit => fit.texts),
       };
     })
     .sort((a, b) => b.texts - a.texts);

@@ -107,7 +107,7 @@ function shareOf(
 
 function kindOf(cell: HeadRow[number]): Kind {
   const text = cell?.trim() ?? '';
-  return KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'label';
+  return KINDS.find(kind => kind[1].test(text))?.[0] ?? 'label';
 }
 
 function isValue(kind: Kind = 'blank'): boolean {

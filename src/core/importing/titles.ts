@@ -31,12 +31,20 @@ export function holdRows(lines: Line[]): boolean {
 function startsTable(above: Line[], line: Line, below: Line[]): boolean {
   const widths = (lines: Line[]) => lines.map(({ filled }) => filled);
   const widestAbove = Math.max(...widths(above));
+
+  // Nearly every line ends here, as one more row of values.
+  const followsRows =
+    startsWithValue(above[0]) ||
+    (line.filled <= widestAbove && !above.every(isCaption));
+  if (followsRows && hasValue(line)) {
+    return false;
+  }
+
   const usualWidth = quantile(widths(below), 0.75) ?? line.filled;
   const previous = above[above.length - 1];
   const isSetApart = followsGap(previous, line, below[0]);
 
-  const isAmongValues = startsWithValue(above[0]) && hasValue(line);
-  if (isAmongValues || line.filled * 2 <= usualWidth) {
+  if (line.filled * 2 <= usualWidth) {
     return false;
   }
   if (Math.min(line.filled, usualWidth) <= widestAbove) {
@@ -64,15 +72,14 @@ function followsWideTitles(
   below: Line[],
   isSetApart: boolean,
 ): boolean {
-  const isRepeat = above.some(({ cells }) => `${cells}` === `${line.cells}`);
   const isPeriods = above.every(isCaption) && namesPeriods(line, below);
   const hasRowsAbove =
     line.filled === 1 ? above.some(hasValue) : holdRows(above);
   if (
-    isRepeat ||
     hasRowsAbove ||
     opensWithHeader(above[0], below) ||
-    (hasValue(line) && !isPeriods)
+    (hasValue(line) && !isPeriods) ||
+    above.some(earlier => isRepeat(earlier, line))
   ) {
     return false;
   }
@@ -83,6 +90,10 @@ function followsWideTitles(
     line.filled > 1 && above.every(isCaption) && !isCaption(line),
   ];
   return signs.filter(Boolean).length >= 2;
+}
+
+function isRepeat(earlier: Line, line: Line): boolean {
+  return `${earlier.cells}` === `${line.cells}`;
 }
 
 /** Below a title, two words may also be a key and its value. */
@@ -105,10 +116,10 @@ function followsGap(previous: Line, line: Line, next?: Line): boolean {
 }
 
 /** A lone cell, a `# comment`, a `Key:` and its value, or a sentence with commas. */
-function isCaption({ cells: [first, ...rest], filled }: Line): boolean {
+function isCaption({ cells, filled }: Line): boolean {
   return (
     filled === 1 ||
-    /^#\D|:$/.test(first ?? '') ||
-    rest.every(cell => !cell || cell.startsWith(' '))
+    /^#\D|:$/.test(cells[0] ?? '') ||
+    cells.every((cell, at) => at === 0 || !cell || cell.startsWith(' '))
   );
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Sheet } from '../../ports/records/sheet';
 import type { SampleDataset } from '../../ports/SampleDataset';
 
@@ -69,7 +70,8 @@ export function findSample({ files }: SampleDataset, sheets: Sheet[]) {
 }
 
 export function downloadSize(samples: SampleDataset[]): number {
-  return samples
-    .flatMap(sample => sample.files)
-    .reduce((total, file) => total + file.size, 0);
+  return sum(
+    samples.flatMap(sample => sample.files),
+    file => file.size,
+  );
 }

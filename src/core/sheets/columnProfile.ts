@@ -1,4 +1,5 @@
 import { scaleLinear, scaleUtc } from 'd3-scale';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Column } from '../../ports/records/sheet';
 import type { Filter } from '../../ports/records/view';
 import { valueOf } from '../storage/rowColumns';
@@ -152,7 +153,7 @@ async function measureSpread(
 
 /** Where each bin starts: round numbers, or round times. */
 function binEdges({ type, sqlType }: Column, low: number, high: number) {
-  const unit = { BIGINT: 1, DATE: 86_400_000 }[sqlType as string];
+  const unit = { BIGINT: 1, DATE: millisecondsInDay }[sqlType as string];
   const bins = unit ? Math.min(BINS, (high - low) / unit) : BINS;
 
   const scale = type === 'date' ? scaleUtc() : scaleLinear();

@@ -1,6 +1,7 @@
+import { sum } from 'd3-array';
 import type { Chunk, Sheet } from '../../ports/records/sheet';
 import type { Change } from '../../ports/SheetStore';
-import type { Foundation } from '../Foundation';
+import type { Foundation, Service } from '../Foundation';
 import type { Checksums } from './Checksums';
 import { isChunkFileName } from './chunkFiles';
 
@@ -15,7 +16,7 @@ export interface StoredSheet {
 const KEEP_REPLACED_MS = 120_000;
 
 /** The row-offset index of every sheet, cached. */
-export class ChunkIndex {
+export class ChunkIndex implements Service {
   private readonly cache = new Map<string, Promise<readonly Chunk[]>>();
   private readonly replaced = new Map<
     ReturnType<typeof setTimeout>,
@@ -49,7 +50,7 @@ export class ChunkIndex {
   ): Promise<void> {
     const before = await this.chunksOf(sheetId);
     const total = (count: 'rowCount' | 'flaggedCount') =>
-      chunks.reduce((sum, chunk) => sum + chunk[count], 0);
+      sum(chunks, chunk => chunk[count]);
 
     const saved = this.deps.library.updateSheet(
       sheetId,

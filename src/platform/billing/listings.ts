@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import {
   fetchProducts,
   isEligibleForIntroOfferIOS,
@@ -96,8 +97,8 @@ function freePhaseOf(offer?: SubscriptionOffer) {
 
 /** Reads an ISO 8601 period such as `P1W` or `P1W3D`. */
 function daysIn(period: string): number {
-  return [...period.matchAll(/(\d+)([DWMY])/g)].reduce(
-    (days, [, count, unit]) => days + Number(count) * DAYS_IN[unit],
-    0,
+  return sum(
+    period.matchAll(/(\d+)([DWMY])/g),
+    ([, count, unit]) => Number(count) * DAYS_IN[unit],
   );
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { formatSize } from '../../core/common/format';
 import type { LibraryState } from '../../core/library/libraryState';
 import { t } from '../../i18n';
@@ -24,8 +25,8 @@ export function byName(a: { name: string }, b: { name: string }): number {
 export function totalsOf(sheets: Sheet[]): Totals {
   return {
     sheets: sheets.length,
-    rows: sheets.reduce((sum, sheet) => sum + sheet.rowCount, 0),
-    bytes: sheets.reduce((sum, sheet) => sum + sheet.byteSize, 0),
+    rows: sum(sheets, sheet => sheet.rowCount),
+    bytes: sum(sheets, sheet => sheet.byteSize),
   };
 }
 

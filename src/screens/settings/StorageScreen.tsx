@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -82,7 +83,7 @@ function Usage({
     .filter(sheet => bytesBySheet.has(sheet.id))
     .map(sheet => ({ sheet, bytes: bytesBySheet.get(sheet.id) ?? 0 }))
     .sort((a, b) => b.bytes - a.bytes);
-  const used = largestFirst.reduce((sum, { bytes }) => sum + bytes, 0);
+  const used = sum(largestFirst, ({ bytes }) => bytes);
 
   return (
     <List

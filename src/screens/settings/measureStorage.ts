@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import pLimit from 'p-limit';
 import { throwIfCancelled } from '../../core/common/cancellation';
 import type { Foundation } from '../../core/Foundation';
@@ -20,7 +21,7 @@ export async function measureStorage(
     const stats = await Promise.all(
       names.map(name => files.stat(`${folder}/${name}`)),
     );
-    return [sheetId, stats.reduce((sum, stat) => sum + (stat?.size ?? 0), 0)];
+    return [sheetId, sum(stats, stat => stat?.size ?? 0)];
   }
 
   return {

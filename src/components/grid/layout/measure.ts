@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { formatCount } from '../../../core/common/format';
 import type { TableColumn } from '../../../core/sheets/Table';
 import type { Geometry } from './geometry';
@@ -142,8 +143,4 @@ export function geometryOf(
     maxX: Math.max(0, edges[edges.length - 1] - width),
     maxY: Math.max(0, rowCount * rowHeight - bodyHeight),
   };
-}
-
-function sum(numbers: number[]): number {
-  return numbers.reduce((total, number) => total + number, 0);
 }

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import type { ColumnName, Link } from '../../../ports/ModelRunner';
 import type { Database } from '../../engine/Database';
 import { sqlName, sqlTextList } from '../../engine/sql';
@@ -23,12 +24,7 @@ export async function findLinks(
   tables: ScopeTable[],
 ): Promise<Link[]> {
   const main = mainTables(tables);
-  const byTarget = new Map<LinkEnd, LinkCandidate[]>();
-
-  for (const candidate of linkCandidates(main)) {
-    const others = byTarget.get(candidate.to) ?? [];
-    byTarget.set(candidate.to, [...others, candidate]);
-  }
+  const byTarget = group(linkCandidates(main), candidate => candidate.to);
 
   const confirmed = await Promise.all(
     [...byTarget].map(([to, candidates]) => confirm(database, to, candidates)),

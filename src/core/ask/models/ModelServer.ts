@@ -4,13 +4,13 @@ import type { ModelRunner } from '../../../ports/ModelRunner';
 import type { HttpReply, Network } from '../../../ports/Network';
 import { throwIfCancelled } from '../../common/cancellation';
 import { OfflineError, UserError } from '../../common/errors';
+import { readJson } from '../../common/readJson';
 import {
   chatRunner,
   CONTEXT_TOKENS,
   REPLY_SCHEMA,
   type ChatMessage,
 } from '../prompt/chat';
-import { readJson } from './readJson';
 import type { ServerAddress } from './serverSettings';
 
 /** A model that cannot be told not to think needs room to. */

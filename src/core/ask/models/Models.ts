@@ -7,10 +7,11 @@ import type {
 import type { ModelConfig, ModelKind } from '../../../ports/records/ask';
 import { UserError } from '../../common/errors';
 import { Watched } from '../../common/Watched';
+import { runWithTimeout } from '../../common/runWithTimeout';
+import type { Service } from '../../Foundation';
 import { ModelDownload, type ModelDeps } from './ModelDownload';
 import { ModelServer } from './ModelServer';
 import type { ServerAddress, ServerSettings } from './serverSettings';
-import { withDeadline } from './withDeadline';
 
 const CONNECTION_TEST_MS = 10_000;
 
@@ -18,7 +19,7 @@ const CONNECTION_TEST_MS = 10_000;
 const keyNameFor = (serverUrl: string) => `model-server ${serverUrl}`;
 
 /** Which model writes Ask's queries, and its settings. */
-export class Models {
+export class Models implements Service {
   readonly config = new Watched<ModelConfig>({
     kind: 'system',
     serverUrl: null,
@@ -133,8 +134,9 @@ export class Models {
     const { serverUrl } = address;
     const message = t('models.fault.unreachable', { serverUrl });
 
-    return withDeadline({ ms: CONNECTION_TEST_MS, message, signal }, limited =>
-      server.listModels(limited),
+    return runWithTimeout(
+      { ms: CONNECTION_TEST_MS, message, signal },
+      limited => server.listModels(limited),
     );
   }
 

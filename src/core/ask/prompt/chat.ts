@@ -7,9 +7,9 @@ import type {
   ModelTable,
   SampleRows,
 } from '../../../ports/ModelRunner';
+import { readJson } from '../../common/readJson';
 import { sqlText } from '../../engine/sql';
 import { linkGroups } from '../knowledge/linkGroups';
-import { readJson } from '../models/readJson';
 import { readableName } from '../scope/identifiers';
 
 export interface ChatMessage {

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { foldName } from '../scope/identifiers';
 import {
   childrenOf,
@@ -83,7 +84,7 @@ function queryLength(query: SqlNode, outer: Lengths): number {
 function resultLength(call: SqlNode, lengths: number[]): number {
   const [, second] = call.children ?? [];
   const [subject, , replacement = 1] = lengths;
-  const total = lengths.reduce((sum, length) => sum + length, 0);
+  const total = sum(lengths);
 
   switch (call.function_name) {
     case '||':

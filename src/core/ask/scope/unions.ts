@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { sqlName, sqlText } from '../../engine/sql';
 import { uniqueName } from '../../library/names';
 import type { SheetSnapshot } from '../../sheets/SheetSnapshot';
@@ -64,7 +65,7 @@ export function unionTable(
   return {
     name: claimName(unionName(tables)),
     sheetIds: tables.flatMap(table => table.sheetIds),
-    rowCount: tables.reduce((sum, table) => sum + table.rowCount, 0),
+    rowCount: sum(tables, table => table.rowCount),
     columns: [sheetColumn, ...columns],
     unionOf: tables.map(table => table.name),
     sql: members

@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import type { Operand } from '../../formulas/Operand';
 import { Scope } from '../../formulas/sql/Scope';
 import {
@@ -66,11 +67,8 @@ function storable(value: Value): Value {
 }
 
 function batchesOf(pieces: Piece[]): Piece[][] {
-  const batches = new Map<number, Piece[]>();
-
-  for (const piece of pieces) {
-    const key = Math.floor(piece.chunk.firstRow / ROWS_PER_BATCH);
-    batches.set(key, [...(batches.get(key) ?? []), piece]);
-  }
+  const batches = group(pieces, ({ chunk }) =>
+    Math.floor(chunk.firstRow / ROWS_PER_BATCH),
+  );
   return [...batches.values()];
 }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { SqlType } from '../../../ports/records/sheet';
 import { endsAtPlaces, toFifteenDigits } from '../../formulas/sql/numberText';
 import type { Scope } from '../../formulas/sql/Scope';
@@ -33,7 +34,7 @@ export function resultType(
   { format }: Value,
 ): SqlType {
   const [numbers, texts, bools] = [0, 1, 2].map(at =>
-    censuses.reduce((sum, census) => sum + census[at], 0),
+    sum(censuses, census => census[at]),
   );
   const [precision, largest] = [3, 4].map(at =>
     Math.max(0, ...censuses.map(census => census[at])),

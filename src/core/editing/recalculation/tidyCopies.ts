@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { Workspace } from '../../sheets/Workspace';
 import { looseEdits, type OverlaidSheet, type Piece } from '../Overlay';
 import { writeCopies } from '../writeCopies';
@@ -20,7 +21,7 @@ export async function tidyCopies(
     (piece.copy?.edits.filter(key => !edits.cells.has(key)).length ?? 0);
 
   const behind = pieces.filter(piece => isNeeded(piece) && backlog(piece) > 0);
-  const total = behind.reduce((sum, piece) => sum + backlog(piece), 0);
+  const total = sum(behind, piece => backlog(piece));
 
   const removedCopies = [...edits.copies.keys()].filter(
     index => !pieces[index]?.copy || !isNeeded(pieces[index]),

@@ -1,4 +1,5 @@
 import { replaceAllSql } from '../../engine/replaceAllSql';
+import { EPOCH, UNIX_EPOCH_SERIAL } from '../../formulas/sql/serials';
 import { ROW } from '../../storage/rowColumns';
 import type { CellSql } from '../Margin';
 import { STYLES } from './packageParts';
@@ -10,7 +11,6 @@ export const TOO_LONG = 'Too long for Excel in row';
 
 const CURRENCIES = ['$', '€', '£'] as const;
 const MAX_DIGITS = 15;
-const SERIAL_OF_1970 = 25_569;
 
 const NOT_XML = String.raw`\x00-\x08\x0b\x0c\x0e-\x1f\x{fffe}\x{ffff}`;
 
@@ -43,11 +43,11 @@ export const cellXmlSql: CellSql = cell => {
       const fits = `${value} >= '1900-03-01' AND ${value} < '10000-01-01'`;
 
       return sqlType === 'DATE'
-        ? either(fits, styled('date'), `${value} - DATE '1899-12-30'`)
+        ? either(fits, styled('date'), `${value} - ${EPOCH}`)
         : either(
             fits,
             styled('moment'),
-            `epoch_us(${value}) / 86400e6 + ${SERIAL_OF_1970}`,
+            `epoch_us(${value}) / 86400e6 + ${UNIX_EPOCH_SERIAL}`,
           );
     }
     case 'number':

@@ -1,7 +1,7 @@
 // Excel counts days from 1900, and takes day 60 for a 29 February that never was.
 
-const EPOCH = "DATE '1899-12-30'";
-const UNIX_EPOCH_SERIAL = 25_569;
+export const EPOCH = "DATE '1899-12-30'";
+export const UNIX_EPOCH_SERIAL = 25_569;
 
 export const SECONDS_A_DAY = 86_400;
 

@@ -1,3 +1,5 @@
+import { replaceAllSql } from '../../engine/replaceAllSql';
+
 // Characters set aside for private use hold the escaped ones meanwhile.
 const ESCAPES = [
   ['~~', '\ue000', '~'],
@@ -13,21 +15,14 @@ export function hasWildcards(text: string): string {
 
 /** The regular expression for a text with Excel's `*`, `?` and `~`. */
 export function wildcardRegex(pattern: string): string {
-  const held = replaced(
+  const held = replaceAllSql(
     pattern,
     ESCAPES.map(([written, holder]) => [written, holder]),
   );
 
-  return replaced(`regexp_escape(replace(${held}, '~', ''))`, [
+  return replaceAllSql(`regexp_escape(replace(${held}, '~', ''))`, [
     ['\\*', '(?s:.*)'],
     ['\\?', '(?s:.)'],
     ...ESCAPES.map(([, holder, regex]) => [holder, regex]),
   ]);
-}
-
-function replaced(text: string, pairs: string[][]): string {
-  return pairs.reduce(
-    (sql, [from, to]) => `replace(${sql}, '${from}', '${to}')`,
-    text,
-  );
 }

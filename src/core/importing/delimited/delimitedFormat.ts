@@ -14,7 +14,7 @@ import { columnKey } from './delimitedCells';
 import { DelimitedRules } from './DelimitedRules';
 import { declaredSeparator, detectDialect } from './detectDialect';
 import type { Dialect } from './dialect';
-import { splitHead } from './splitHead';
+import { createSplitter } from './splitHead';
 
 interface Settings {
   dialect: Dialect;
@@ -141,8 +141,9 @@ async function sample(
     const bytes = await tools.sources.readHead(input.range, size, encoding);
     const head = { bytes, isWhole: bytes.length < size };
 
-    const dialect = detectDialect(head, options);
-    const { rows, starts } = splitHead(head, dialect, headerRow + SAMPLE_ROWS);
+    const splitBy = createSplitter(head, headerRow + SAMPLE_ROWS);
+    const dialect = detectDialect(head, splitBy, options);
+    const { rows, starts } = splitBy(dialect);
     if (declaredSeparator(head)) {
       rows[0] = [];
     }

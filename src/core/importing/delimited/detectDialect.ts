@@ -3,7 +3,7 @@ import { findHeader } from '../findHeader';
 import { isFilled, looksLikeValue } from '../headLines';
 import { utf8Text } from '../sources/encodings';
 import type { Dialect } from './dialect';
-import { splitHead, type Head, type SplitHead } from './splitHead';
+import type { Head, SplitHead, Splitter } from './splitHead';
 
 /** A tie goes to the earlier, since commas also occur inside cells. */
 export const SEPARATORS = ['\t', ';', '|', ','] as const;
@@ -33,11 +33,15 @@ export function declaredSeparator({ bytes }: Head): string | undefined {
   )?.[1];
 }
 
-export function detectDialect(head: Head, options: ReadOptions): Dialect {
+export function detectDialect(
+  head: Head,
+  splitBy: Splitter,
+  options: ReadOptions,
+): Dialect {
   const chosen = options.separator ?? declaredSeparator(head);
   const { separator, filledRows, width } = chosen
-    ? trial(head, chosen)
-    : bestTrial(head);
+    ? trial(head, splitBy, chosen)
+    : bestTrial(head, splitBy);
   const later = filledRows
     .filter(row => row.length === width)
     .flatMap(row => row.slice(1, SAMPLE_COLUMNS));
@@ -45,8 +49,7 @@ export function detectDialect(head: Head, options: ReadOptions): Dialect {
   const isPadded =
     shareOf(later.filter(isFilled), cell => cell.startsWith(' ')) >=
     PADDED_SHARE;
-  const split = (quoting: Quoting) =>
-    splitHead(head, { separator, isPadded, quoting }, SAMPLE_ROWS);
+  const split = (quoting: Quoting) => splitBy({ separator, isPadded, quoting });
 
   return {
     separator,
@@ -81,23 +84,18 @@ function quotingOf(
   return isNeverQuoted ? 'none' : 'doubled';
 }
 
-function bestTrial(head: Head): Trial {
-  const trials = SEPARATORS.map(separator => trial(head, separator));
+function bestTrial(head: Head, splitBy: Splitter): Trial {
+  const trials = SEPARATORS.map(separator => trial(head, splitBy, separator));
   const best = trials.reduce((a, b) => (b.score > a.score ? b : a));
   const unused = trials.filter(({ score }) => score === 0);
 
   return isOneColumn(best) ? (unused.pop() ?? best) : best;
 }
 
-function trial(head: Head, separator: string): Trial {
+function trial(head: Head, splitBy: Splitter, separator: string): Trial {
   const isUsed = head.bytes.includes(separator.charCodeAt(0));
-  const rows = isUsed
-    ? splitHead(
-        head,
-        { separator, isPadded: false, quoting: 'doubled' },
-        SAMPLE_ROWS,
-      ).rows
-    : [];
+  const dialect: Dialect = { separator, isPadded: false, quoting: 'doubled' };
+  const rows = isUsed ? splitBy(dialect).rows.slice(0, SAMPLE_ROWS) : [];
   const filledRows = rows.filter(row => row.some(isFilled));
 
   const width = commonest(

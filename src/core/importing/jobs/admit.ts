@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Files, SourceFile } from '../../../ports/Files';
 import { t } from '../../../i18n';
 import { onAbort } from '../../common/cancellation';
@@ -187,5 +188,5 @@ async function chooseAmong(
 }
 
 export function totalSize(items: readonly { size: number }[]): number {
-  return items.reduce((sum, { size }) => sum + size, 0);
+  return sum(items, ({ size }) => size);
 }

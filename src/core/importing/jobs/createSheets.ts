@@ -1,9 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ImportRecipe, TablePlan } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { throwIfCancelled } from '../../common/cancellation';
 import { UserError } from '../../common/errors';
+import { hashText } from '../../common/hashText';
 import type { Library } from '../../library/Library';
 import type { ImportTools } from '../Format';
 import { addEmptySheets, type EmptySheet } from './addEmptySheets';
@@ -90,9 +89,10 @@ export async function addLaterSheets(
   );
   for (const [index, plan] of plans.entries()) {
     // The same after a kill, so that no table is added twice.
-    const id = bytesToHex(
-      sha256(utf8ToBytes(`${recipe.sheetId} ${index}`)),
-    ).slice(0, recipe.sheetId.length);
+    const id = hashText(`${recipe.sheetId} ${index}`).slice(
+      0,
+      recipe.sheetId.length,
+    );
 
     if (!library.findSheet(id)) {
       const fields = {

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { ByteStream, Cut } from '../../../ports/ByteMover';
 import type { SourcePosition } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
@@ -194,7 +195,7 @@ export class SegmentReader<S extends Segment> implements TableReader {
 }
 
 function storedSize(segments: readonly Segment[]): number {
-  return segments.reduce((sum, { range }) => sum + range.length, 0);
+  return sum(segments, ({ range }) => range.length);
 }
 
 function refuseFault({ cut }: Piece, lastLine: number): void {

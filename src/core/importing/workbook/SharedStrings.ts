@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Cut } from '../../../ports/ByteMover';
 import type { SourceRange } from '../../../ports/records/sheet';
 import { sqlText } from '../../engine/sql';
@@ -37,7 +38,7 @@ export class SharedStrings {
   }
 
   get count(): number {
-    return this.files.reduce((sum, file) => sum + file.count, 0);
+    return sum(this.files, file => file.count);
   }
 
   /** A table of `id` and `string` that holds at least these blocks. */

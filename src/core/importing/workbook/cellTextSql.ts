@@ -1,10 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { NumberStyle, NumberStyles } from './numberStyles';
 import { xmlTextSql } from './xmlTextSql';
 
 export type CellKind =
   'shared' | 'inline' | 'bool' | 'isoDate' | 'number' | NumberStyle;
-
-const DAY_MS = 86_400_000;
 
 /** The serial of 1 January 10000, where Excel's calendar ends. */
 const END_OF_DATES = 2_958_466;
@@ -51,7 +50,7 @@ export function cellTextSql(kind: CellKind, is1904: boolean): string {
 }
 
 const SERIAL = 'TRY_CAST(value AS DOUBLE)';
-const MILLISECONDS = `TRY_CAST(${SERIAL} * ${DAY_MS} AS BIGINT)`;
+const MILLISECONDS = `TRY_CAST(${SERIAL} * ${millisecondsInDay} AS BIGINT)`;
 
 /** Excel saves 8.2 as 8.1999999999999993. Long whole numbers keep every digit. */
 const NUMBER = String.raw`CASE
@@ -77,7 +76,7 @@ function momentSql(kind: NumberStyle, is1904: boolean): string {
     WHEN NOT (${SERIAL} >= 0 AND ${SERIAL} < ${end}) THEN ${NUMBER}
     WHEN ${!hasDayZero} AND ${SERIAL} < 1 THEN ${DURATION}
     WHEN ${!is1904} AND floor(${SERIAL}) = 60 THEN '1900-02-29 ' || CAST(${moment} AS TIME)
-    WHEN ${kind === 'date'} AND ${MILLISECONDS} % ${DAY_MS} = 0 THEN CAST(CAST(${moment} AS DATE) AS VARCHAR)
+    WHEN ${kind === 'date'} AND ${MILLISECONDS} % ${millisecondsInDay} = 0 THEN CAST(CAST(${moment} AS DATE) AS VARCHAR)
     ELSE CAST(${moment} AS VARCHAR) END`;
 }
 

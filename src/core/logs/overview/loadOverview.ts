@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Column } from '../../../ports/records/sheet';
 import type { Filter } from '../../../ports/records/view';
 import type { Foundation } from '../../Foundation';
@@ -40,7 +41,7 @@ export function loadOverview(
     const used = Object.values(roles).flatMap(column => column?.index ?? []);
     const rowsSql = filteredSql(snapshot, filters, used);
     const traffic = await measureTraffic(work, rowsSql, roles);
-    const rowCount = traffic.classes.reduce((sum, { total }) => sum + total, 0);
+    const rowCount = sum(traffic.classes, ({ total }) => total);
 
     const ranked: Ranking['role'][] = roles.url
       ? ['url', 'ip']

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Filter } from '../../../ports/records/view';
 import { LEVELS } from '../../importing/logs/definitions/levels';
 import type { Workspace } from '../../sheets/Workspace';
@@ -79,10 +80,17 @@ export async function measureTraffic(
 
   const classes = CLASSES.flatMap(name => {
     const own = groups.filter(group => classOf(group) === name);
-    const counts = starts.map(start => sum(own.filter(([at]) => at === start)));
+    const counts = starts.map(start =>
+      rowsIn(own.filter(([at]) => at === start)),
+    );
 
     return own.length > 0
-      ? { name, counts, total: sum(own), filter: filterFor(name, own, roles) }
+      ? {
+          name,
+          counts,
+          total: rowsIn(own),
+          filter: filterFor(name, own, roles),
+        }
       : [];
   });
 
@@ -130,6 +138,6 @@ function filterFor(
   return level && name !== 'other' ? oneOf(level, [...levels].sort()) : null;
 }
 
-function sum(groups: Group[]): number {
-  return groups.reduce((total, [, , , count]) => total + count, 0);
+function rowsIn(groups: Group[]): number {
+  return sum(groups, ([, , , count]) => count);
 }

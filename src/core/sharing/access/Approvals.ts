@@ -2,10 +2,10 @@ import { t } from '../../../i18n';
 import type { QueryOutline } from '../../../ports/records/ask';
 import type { Peer } from '../../../ports/records/share';
 import type { Sheet } from '../../../ports/records/sheet';
-import { withDeadline } from '../../ask/models/withDeadline';
 import { UserError } from '../../common/errors';
 import { newId } from '../../common/ids';
 import { Watched } from '../../common/Watched';
+import { runWithTimeout } from '../../common/runWithTimeout';
 import { stoppable, type Stop } from './stoppable';
 
 const APPROVAL_MS = 2 * 60 * 1000;
@@ -83,7 +83,7 @@ export class Approvals {
     const message = t('sharing.refusal.unanswered');
 
     return (subject, signal) =>
-      withDeadline({ ms: APPROVAL_MS, message, signal }, () => {
+      runWithTimeout({ ms: APPROVAL_MS, message, signal }, () => {
         const approval = new Promise<void>(
           resolve => (entry.approve = resolve),
         );

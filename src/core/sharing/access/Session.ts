@@ -1,9 +1,9 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import { t } from '../../../i18n';
 import type { Peer, ShareSession } from '../../../ports/records/share';
 import type { SheetStore } from '../../../ports/SheetStore';
+import { hashText } from '../../common/hashText';
 import { newId } from '../../common/ids';
 import { Watched } from '../../common/Watched';
 import { uniqueName } from '../../library/names';
@@ -83,7 +83,7 @@ export class Session {
       name: uniqueName(name, names),
       pairedAt: new Date().toISOString(),
       address,
-      tokenHash: hashOf(token),
+      tokenHash: hashText(token),
     };
 
     await this.change({ peers: [...session.peers, peer], ...freshCode() });
@@ -91,7 +91,7 @@ export class Session {
   }
 
   peerWith(token: string): Peer | undefined {
-    const hash = hashOf(token);
+    const hash = hashText(token);
     return this.state.get().peers.find(peer => peer.tokenHash === hash);
   }
 
@@ -136,8 +136,4 @@ function freshCode() {
     codeExpiresAt: new Date(Date.now() + CODE_LIFETIME_MS).toISOString(),
     wrongAttempts: 0,
   };
-}
-
-function hashOf(token: string): string {
-  return bytesToHex(sha256(utf8ToBytes(token)));
 }

@@ -5,10 +5,10 @@ import type {
   HttpRequest,
   HttpTarget,
 } from '../../../ports/Network';
-import { readJson } from '../../ask/models/readJson';
-import { withDeadline } from '../../ask/models/withDeadline';
 import { UserError } from '../../common/errors';
+import { readJson } from '../../common/readJson';
 import { Watched } from '../../common/Watched';
+import { runWithTimeout } from '../../common/runWithTimeout';
 import { inputForText } from '../../editing/typedInput';
 import type { ImportOutcome } from '../../importing/Importer';
 import type { StartedImport } from '../../remote/Remote';
@@ -166,7 +166,7 @@ export class OtherDevice {
   private send(request: HttpRequest, signal?: AbortSignal, ms = REPLY_MS) {
     const message = t('sharing.connect.unreachable');
 
-    return withDeadline({ ms, message, signal }, inTime =>
+    return runWithTimeout({ ms, message, signal }, inTime =>
       this.deps.ports.network.request(request, inTime).catch(() => {
         throw new UserError(message);
       }),

@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import { t } from '../../../i18n';
 import type { PeerSocket } from '../../../ports/Listener';
 import type { HttpHead, HttpReply } from '../../../ports/Network';
-import { withDeadline } from '../../ask/models/withDeadline';
+import { runWithTimeout } from '../../common/runWithTimeout';
 
 const STALLED_MS = 30_000;
 
@@ -33,7 +33,7 @@ export class Connection {
   write(bytes: Uint8Array | string): Promise<void> {
     this.hasWritten = true;
 
-    return withDeadline(
+    return runWithTimeout(
       { ms: STALLED_MS, message: t('errors.offline'), signal: this.signal },
       () =>
         this.socket.write(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { HttpReply } from '../../../ports/Network';
-import { readJson } from '../../ask/models/readJson';
 import { userMessage } from '../../common/errors';
+import { readJson } from '../../common/readJson';
 import type { Pairing } from '../copies/wire';
 import { jsonReply, Refusal } from '../http/replies';
 import type { Exchange } from '../http/Server';

@@ -92,10 +92,11 @@ async function count(
 
 /** Stacks the columns, so that the patterns are compiled once for them all. */
 function censusSql({ from, texts, notations }: CensusRequest): string {
+  // Listed first, or `unnest` would carry every column along with each cell.
+  const listed = `SELECT ${FLAG}, [${texts.map(([, text]) => text).join(', ')}] AS cells FROM ${from}`;
   const stacked = `SELECT DISTINCT ${FLAG},
-    unnest([${texts.map(([column]) => column).join(', ')}]) AS col,
-    unnest([${texts.map(([, text]) => text).join(', ')}]) AS cell
-    FROM ${from}`;
+    unnest([${texts.map(([column]) => column).join(', ')}]) AS col, unnest(cells) AS cell
+    FROM (${listed})`;
 
   const sorted = String.raw`SELECT col, cell,
     regexp_matches(cell, '^\D{0,24}[0-9０-９]') AS has_digit,

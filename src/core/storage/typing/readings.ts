@@ -15,7 +15,7 @@ export const MAX_WHOLE_DIGITS = 15;
 
 /** The widest decimal that the engine keeps in 64 bits. */
 const MAX_DECIMAL_DIGITS = 18;
-const MAX_DECIMAL_PLACES = 9;
+export const MAX_DECIMAL_PLACES = 9;
 
 const DATE_PRECISIONS: DatePrecision[] = ['date', 'time', 'zoned'];
 

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +38,7 @@ export function ReadingCard({ conversation }: { conversation: Conversation }) {
   const namesOf = (some: typeof sheets) =>
     some.map(({ name }) => name).join(', ');
 
-  const rows = read.reduce((sum, sheet) => sum + sheet.rowCount, 0);
+  const rows = sum(read, sheet => sheet.rowCount);
   const howMany =
     read.length === sheets.length
       ? t('common.sheets', { count: read.length })

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components';
 import { useAppNavigation } from '../../../navigation/hooks';
@@ -12,7 +13,7 @@ export function SubjectPicker() {
 
   const folderRows = folders.flatMap(({ id, name }) => {
     const members = sheets.filter(sheet => sheet.folderId === id);
-    const rows = members.reduce((sum, sheet) => sum + sheet.rowCount, 0);
+    const rows = sum(members, sheet => sheet.rowCount);
 
     return members.length === 0 ? (
       []

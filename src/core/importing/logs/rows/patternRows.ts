@@ -1,3 +1,4 @@
+import { buildNestedSelectSql } from '../../../engine/buildNestedSelectSql';
 import { sqlName, sqlText, sqlTextList } from '../../../engine/sql';
 import type { PatternDefinition, Shortcut } from '../definitions/LogDefinition';
 import { logColumn, MESSAGE, TIME, ZONE } from '../logColumns';
@@ -16,7 +17,6 @@ export function patternRows(
   const { source, names } = compile(definition);
   const groups = ['whole', ...names.map((_, at) => `group_${at}`)];
 
-  // Each step is a level of the query, so that nothing is computed twice.
   const steps = [
     ...shortcut.steps,
     `${shortcut.applies} AS is_usual`,
@@ -26,10 +26,7 @@ export function patternRows(
     ZONE_NUMBER_SQL,
     `${timeSql(stamps, names.includes('year'))} AS moment`,
   ];
-  const parsed = steps.reduce(
-    (from, step) => `(SELECT *, ${step} FROM ${from})`,
-    entriesSql(texts, leads),
-  );
+  const parsed = buildNestedSelectSql(entriesSql(texts, leads), steps);
 
   const optional = [...definition.optional, ZONE];
   const cells = [...columns, ZONE].map(

@@ -1,4 +1,5 @@
 import type { W3cDirectives } from '../../../../ports/records/log';
+import { buildNestedSelectSql } from '../../../engine/buildNestedSelectSql';
 import { sqlName, sqlText } from '../../../engine/sql';
 import type { ImportTools } from '../../Format';
 import {
@@ -70,9 +71,9 @@ export function w3cRows(texts: LogText[]): LogRows {
       || ' ' || coalesce(tokens[${time}], '00:00:00') AS TIMESTAMP) AS moment`,
     `len(tokens) = ${width} AND (moment IS NOT NULL OR ${date} + ${time} = 0) AS fits`,
   ];
-  const parsed = steps.reduce(
-    (from, step) => `(SELECT *, ${step} FROM ${from})`,
+  const parsed = buildNestedSelectSql(
     `${entriesSql(texts)} WHERE NOT starts_with(entry, '#')`,
+    steps,
   );
 
   const cells = columns.map(({ key }) => {

@@ -1,4 +1,3 @@
-import { UTCDate } from '@date-fns/utc';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { ImportTools } from '../../Format';
 import { utf8Text } from '../../sources/encodings';
@@ -71,7 +70,7 @@ async function lastEntries(
 }
 
 function latestBy(entry: Captures, limit: number): number {
-  const year = new UTCDate(limit).getFullYear();
+  const year = new Date(limit).getUTCFullYear();
   const inYear = (own: number) => timeOf({ ...entry, year: String(own) });
 
   return inYear(year) <= limit ? inYear(year) : inYear(year - 1);

@@ -1,15 +1,15 @@
-import { onAbort, throwIfCancelled } from '../../common/cancellation';
-import { Cancelled, UserError } from '../../common/errors';
+import { onAbort, throwIfCancelled } from './cancellation';
+import { Cancelled, UserError } from './errors';
 
-interface Deadline {
+interface TimeoutOptions {
   ms: number;
   message: string;
   signal?: AbortSignal;
 }
 
-/** Gives up on time or on abort, even if the work ignores its signal. */
-export async function withDeadline<T>(
-  { ms, message, signal }: Deadline,
+/** Rejects after `ms` or when `signal` aborts, even if `work` ignores its signal. */
+export async function runWithTimeout<T>(
+  { ms, message, signal }: TimeoutOptions,
   work: (signal: AbortSignal) => Promise<T>,
 ): Promise<T> {
   throwIfCancelled(signal);
