@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { makeStyles, useTheme } from '../../../theme';
 import type { Tool } from './useTools';
@@ -9,6 +9,7 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useTheme();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   return (
     <ScrollView
@@ -25,7 +26,7 @@ export function Toolbar({ tools }: { tools: Tool[] }) {
           key={label}
           aria-label={label}
           onPress={() => onPress()}
-          style={styles.tool}
+          style={[styles.tool, hasLargeText && styles.paddedTool]}
         >
           <View style={[styles.icon, isOn && styles.on]}>
             <Icon
@@ -60,6 +61,7 @@ const useStyles = makeStyles(({ fonts, radii, sizes, spacing, tones }) => ({
     paddingBottom: spacing.sm,
     borderRadius: radii.button,
   },
+  paddedTool: { paddingHorizontal: spacing.sm },
   icon: {
     alignItems: 'center',
     width: spacing.xxl,
