@@ -18,10 +18,6 @@ export function Checkbox(props: ChoiceProps) {
   return <Choice kind="checkbox" {...props} />;
 }
 
-export function Radio(props: ChoiceProps) {
-  return <Choice kind="radio" {...props} />;
-}
-
 export function Switch(props: ChoiceProps) {
   return <Choice kind="switch" {...props} />;
 }
@@ -35,14 +31,14 @@ function Choice({
   trailing,
   style,
   ...props
-}: ChoiceProps & MarkProps) {
+}: ChoiceProps & { kind: 'checkbox' | 'switch' }) {
   const mark = <Mark kind={kind} checked={checked} />;
 
   return (
     <Touchable
       role={kind}
       aria-checked={checked}
-      onPress={() => onChange(kind === 'radio' || checked !== true)}
+      onPress={() => onChange(checked !== true)}
       {...props}
       style={[styles.row, style]}
     >

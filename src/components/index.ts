@@ -8,7 +8,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
-export { Checkbox, Radio, Switch } from './Choice';
+export { Checkbox, Switch } from './Choice';
 export { CodeBlock } from './CodeBlock';
 export { Dialog } from './Dialog';
 export { DownloadCard } from './DownloadCard';
