@@ -28,11 +28,14 @@ export function buildCutTable(
     next: steps.map(({ next }) => next),
     action: steps.map(({ action }) => action ?? CutAction.None),
     output: steps.some(({ write }) => write)
-      ? steps.map(({ write }, at) => (write ? packed(write) : at % 256))
+      ? steps.map(({ write }, at) =>
+          write ? packOutputBytes(write) : at % 256,
+        )
       : null,
   };
 }
 
-function packed([first = -1, second = 0]: readonly number[]): number {
-  return first + second * 256;
+/** Encodes up to two bytes as one entry of `CutTable.output`. */
+export function packOutputBytes(bytes: readonly number[]): number {
+  return (bytes[0] ?? -1) + (bytes[1] ?? 0) * 256;
 }

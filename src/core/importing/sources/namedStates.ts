@@ -1,5 +1,5 @@
 import { CutAction, type CutTable } from '../../../ports/ByteMover';
-import { buildCutTable, type CutStep } from './cutTables';
+import { packOutputBytes } from './cutTables';
 
 /** What a state does with one character. */
 export interface Move<State> {
@@ -17,14 +17,17 @@ export interface Machine<State> {
 
 const ANY_OTHER = '\x80';
 
+const ALL_BYTES = Array.from({ length: 256 }, (_, byte) => byte);
+
 /**
  * Tabulates, on first use, every state that can be reached from `start`. States
- * are plain values. Bytes outside `alphabet` must all be treated alike, which
- * keeps this quick without a JIT.
+ * are plain values. `move` is called once for each of `characterClasses`, and
+ * once for all other bytes, so it must treat the members of a class alike. That
+ * keeps this fast without a JIT.
  */
 export function machineOf<State>(
   start: State,
-  alphabet: string,
+  characterClasses: Iterable<string>,
   move: (state: State, char: string) => Move<State>,
 ): () => Machine<State> {
   const states: State[] = [];
@@ -39,34 +42,67 @@ export function machineOf<State>(
     return number;
   }
 
-  function stepOf(state: State, char: string): CutStep {
+  /** `output` is null when the input byte is copied. */
+  function getTransition(stateNumber: number, char: string) {
+    const state = states[stateNumber];
     const { next, write = char, endsRecord } = move(state, char);
 
     return {
-      next: numberOf(next),
+      next: next === state ? stateNumber : numberOf(next),
       action: endsRecord ? CutAction.End : CutAction.None,
-      write: write === char ? undefined : [...write].map(codeOf),
+      output:
+        write === char ? null : packOutputBytes(write.split('').map(codeOf)),
     };
   }
 
-  function tabulate(): Machine<State> {
-    const rows: CutStep[][] = [];
+  function buildRow(stateNumber: number) {
+    const fallback = getTransition(stateNumber, ANY_OTHER);
+    const row = {
+      next: fillRow(fallback.next),
+      action: fillRow(fallback.action),
+      output:
+        fallback.output === null ? ALL_BYTES.slice() : fillRow(fallback.output),
+    };
 
-    for (numberOf(start); rows.length < states.length;) {
-      const state = states[rows.length];
-      const row = new Array<CutStep>(256).fill(stepOf(state, ANY_OTHER));
+    for (const characters of characterClasses) {
+      const { next, action, output } = getTransition(
+        stateNumber,
+        characters[0],
+      );
 
-      for (const char of alphabet) {
-        row[codeOf(char)] = stepOf(state, char);
+      for (let index = 0; index < characters.length; index++) {
+        const byte = characters.charCodeAt(index);
+        row.next[byte] = next;
+        row.action[byte] = action;
+        row.output[byte] = output ?? byte;
       }
-      rows.push(row);
+    }
+    return row;
+  }
+
+  function tabulate(): Machine<State> {
+    const next: number[] = [];
+    const action: CutAction[] = [];
+    const output: number[] = [];
+
+    // Building a row appends the states that it reaches.
+    for (let index = numberOf(start); index < states.length; index++) {
+      const row = buildRow(index);
+      next.push(...row.next);
+      action.push(...row.action);
+      output.push(...row.output);
     }
 
-    const table = buildCutTable(rows.length, (at, byte) => rows[at][byte]);
+    const isCopy = output.every((byte, index) => byte === index % 256);
+    const table = { start: 0, next, action, output: isCopy ? null : output };
     return { table, states };
   }
 
   return () => (machine ??= tabulate());
+}
+
+function fillRow<T>(value: T): T[] {
+  return new Array<T>(256).fill(value);
 }
 
 function codeOf(char: string): number {

@@ -55,9 +55,23 @@ const KEPT: Record<string, RegExp | undefined> = {
   'c t': /[a-z]/,
 };
 
-const ALPHABET = `<>/!?-[]&:="' \t\r\n0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz`;
+/** These include the letters of the attribute names in KEPT. */
+const NAME_CHARACTERS = new Set(ELEMENTS.join(''));
 
-export const xmlMachine = machineOf<State>(content('markup'), ALPHABET, move);
+const CHARACTER_CLASSES = [
+  ...`<>/!?-[]&:="' \t\r\n`,
+  ...NAME_CHARACTERS,
+  '0123456789',
+  ...['ABCDEFGHIJKLMNOPQRSTUVWXYZ', 'abcdefghijklmnopqrstuvwxyz'].map(letters =>
+    [...letters].filter(letter => !NAME_CHARACTERS.has(letter)).join(''),
+  ),
+];
+
+export const xmlMachine = machineOf<State>(
+  content('markup'),
+  CHARACTER_CLASSES,
+  move,
+);
 
 /** Whether the machine has passed the end of the rows or strings. */
 export function hasFinished(state: number): boolean {
