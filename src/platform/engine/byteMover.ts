@@ -12,7 +12,12 @@ export function createNativeByteMover(
       const stream = await native.openStream(
         await openSource(uri),
         { ...stored, encoding, skip },
-        { ...table, output: table.output ?? [] },
+        {
+          start: table.start,
+          next: new Int32Array(table.next).buffer,
+          action: new Int32Array(table.action).buffer,
+          output: new Int32Array(table.output ?? []).buffer,
+        },
       );
 
       return {

@@ -1,5 +1,8 @@
 // The script that runs on JavaScriptCore. Node calls it through the bridge.
 import './globals';
+// The app's first screen loads these. Metro would defer them into a timed step.
+import '../../../src/core/common/format';
+import '../../../src/i18n';
 import { Bridge } from '../../../dev/bridge/Bridge';
 import { byteMoverContract } from '../../contracts/byteMover';
 import { engineContract } from '../../contracts/engine';
