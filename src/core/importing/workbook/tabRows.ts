@@ -63,18 +63,17 @@ export function rowNumbersSql({ path, cut, firstLine }: Lines): string {
 /** Where a cell has both a value and inline text, the text comes last and counts. */
 function savedCellsSql(
   { path, cut, firstLine }: Lines,
-  wantedLine: number,
+  minLine: number,
 ): string {
   return `
-    SELECT line, position, parts[1] AS label, CASE WHEN len(parts) > 1 THEN nullif(parts[-1], '') END AS value
+    SELECT line, parts[1] AS label, parts[greatest(len(parts), 2)] AS value
     FROM (
-      SELECT line, (generate_subscripts(cells, 1) - 2)::INTEGER AS position,
-        string_split(unnest(cells), ${sqlText(MARKS.value)}) AS parts
+      SELECT line, string_split(unnest(cells), ${sqlText(MARKS.value)}) AS parts
       FROM (
-        SELECT string_split(written, ${sqlText(MARKS.cell)}) AS cells,
+        SELECT string_split(written, ${sqlText(MARKS.cell)})[2:] AS cells,
           (${firstLine} + row_number() OVER () - 1)::INTEGER AS line
-        FROM ${readLinesSql(path, cut.bytes)} AS lines(written)))
-    WHERE position >= 0 AND line >= ${wantedLine}`;
+        FROM ${readLinesSql(path, cut.bytes)} AS lines(written))
+      WHERE line >= ${minLine})`;
 }
 
 /** Few labels differ, so they are read here and the query only looks them up. */
@@ -127,9 +126,13 @@ function placedCellsSql(table: string, labels: string[], { styles }: Workbook) {
   const letters = labels.map(label => label.replace(/[^A-Z]/g, ''));
 
   // A cell that names no column follows the cell before it.
-  const column = letters.includes('')
+  const hasUnnamedCells = letters.includes('');
+  const column = hasUnnamedCells
     ? 'position + coalesce(max(named - position) OVER (PARTITION BY line ORDER BY position), 0)'
     : 'named';
+  const cells = hasUnnamedCells
+    ? `(SELECT *, row_number() OVER (PARTITION BY line ORDER BY rowid)::INTEGER - 1 AS position FROM ${table})`
+    : table;
 
   const meanings = `SELECT unnest(${sqlTextList(labels)}::VARCHAR[]) AS label,
     unnest([${letters.map(name => (name ? fromCol(name) : 'NULL'))}]::INTEGER[]) AS named,
@@ -137,8 +140,8 @@ function placedCellsSql(table: string, labels: string[], { styles }: Workbook) {
 
   const placed = `
     SELECT *, CASE WHEN kind = 0 THEN TRY_CAST(value AS INTEGER) END AS id FROM (
-      SELECT line, ${column} AS col, kind, value FROM ${table} JOIN (${meanings}) USING (label))
-    WHERE value IS NOT NULL`;
+      SELECT line, ${column} AS col, kind, value FROM ${cells} JOIN (${meanings}) USING (label))
+    WHERE value <> ''`;
 
   return { placed, kinds };
 }

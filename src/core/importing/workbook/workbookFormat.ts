@@ -67,16 +67,21 @@ function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
 
 function cellsOf(tab: Tab, rows: TabRows): Cells {
   const { firstColumn, names } = tab;
-  const textOf = (column: number) => `texts[list_position(cols, ${column})]`;
+  const textOf = (column: number) => `c${column}`;
 
   const columns = new Set([
     ...names.map((_, at) => firstColumn + at),
     ...rows.columns,
   ]);
 
+  const cells = [...columns].map(
+    column => `texts[list_position(cols, ${column})] AS ${textOf(column)}`,
+  );
+
   return {
-    from: `(SELECT line, list(col) AS cols, list(text) AS texts FROM (${rows.cellsSql})
-      GROUP BY line HAVING count(text) > 0 ORDER BY line)`,
+    from: `(SELECT ${['line', ...cells].join(', ')} FROM (
+      SELECT line, list(col) AS cols, list(text) AS texts FROM (${rows.cellsSql})
+      GROUP BY line HAVING count(text) > 0) ORDER BY line)`,
 
     columns: [...columns].map(column => ({
       key: String(column),
