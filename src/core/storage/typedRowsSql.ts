@@ -1,4 +1,6 @@
+import { groups } from 'd3-array';
 import { rawMessage } from '../common/errors';
+import { sqlText } from '../engine/sql';
 import type { CellColumn, Cells } from './Cells';
 import type { Slot } from './layouts';
 import { FLAG, LINE, spellingOf, textOf, valueOf } from './rowColumns';
@@ -29,18 +31,26 @@ interface ColumnSql {
   typed: string[];
   stored: string[];
   surprise?: string;
+  /** A value outside its range is a surprise too. */
+  rangeCheck?: RangeCheck;
 }
+
+/** SQL literals for the inclusive bounds. */
+type ValueRange = { min: string; max: string };
+
+type RangeCheck = { value: string; range: ValueRange };
 
 const SURPRISE = 'a cell does not fit its column';
 
 const LARGEST_WHOLE = '9'.repeat(MAX_WHOLE_DIGITS);
+const DATE_RANGE = { min: `'0001-01-01'`, max: `'9999-12-31'` };
 
 /** Values outside these print back as written, yet no notation reads them. */
-const READABLE_RANGES: Record<string, string | undefined> = {
-  BIGINT: `-${LARGEST_WHOLE} AND ${LARGEST_WHOLE}`,
-  DOUBLE: '-1e308 AND 1e308',
-  DATE: `'0001-01-01' AND '9999-12-31'`,
-  TIMESTAMP: `'0001-01-01' AND '9999-12-31'`,
+const READABLE_RANGES: Record<string, ValueRange | undefined> = {
+  BIGINT: { min: `-${LARGEST_WHOLE}`, max: LARGEST_WHOLE },
+  DOUBLE: { min: '-1e308', max: '1e308' },
+  DATE: DATE_RANGE,
+  TIMESTAMP: DATE_RANGE,
 };
 
 export function isSurprise(error: unknown): boolean {
@@ -53,10 +63,9 @@ export function typedRowsSql(
   expected: readonly Expectation[],
 ): string {
   const columns = expected.map((slot, index) => columnSql(index, cells, slot));
-  const surprises = columns.flatMap(({ surprise }) => surprise ?? []);
 
   const selected = [
-    `CASE WHEN ${surprises.join(' OR ') || 'false'} THEN error('${SURPRISE}') ELSE ${FLAG} END AS ${FLAG}`,
+    `CASE WHEN ${buildSurpriseSql(columns)} THEN error('${SURPRISE}') ELSE ${FLAG} END AS ${FLAG}`,
     `CASE WHEN ${FLAG} IS NOT NULL THEN ${LINE} END AS ${LINE}`,
     ...columns.flatMap(({ stored }) => stored),
   ];
@@ -70,8 +79,8 @@ export function surprisesSql(
   expected: readonly Expectation[],
 ): string {
   const columns = expected.map((slot, index) => columnSql(index, cells, slot));
-  const tests = columns.map(({ surprise }) =>
-    surprise ? `bool_or(${surprise})` : 'false',
+  const tests = columns.map(column =>
+    column.surprise ? `bool_or(${buildSurpriseSql([column])})` : 'false',
   );
 
   return `SELECT ${tests.join(', ')}, count(*) FROM (${typedSql(
@@ -80,13 +89,43 @@ export function surprisesSql(
   )})`;
 }
 
+/** Columns of one type share a range check, which is faster to plan and to run. */
+function buildSurpriseSql(columns: ColumnSql[]): string {
+  const rangeChecks = columns.flatMap(({ rangeCheck }) => rangeCheck ?? []);
+  const conditions = [
+    ...columns.flatMap(({ surprise }) => surprise ?? []),
+    ...groups(rangeChecks, ({ range }) => range).map(([range, checks]) =>
+      buildOutOfRangeSql(
+        checks.map(({ value }) => value),
+        range,
+      ),
+    ),
+  ];
+
+  return conditions.join(' OR ') || 'false';
+}
+
+function buildOutOfRangeSql(
+  values: string[],
+  { min, max }: ValueRange,
+): string {
+  const operands = values.join(', ');
+  return `least(${operands}) < ${min} OR greatest(${operands}) > ${max}`;
+}
+
 function typedSql(
-  { from, flag = 'NULL', line = 'NULL' }: PlacedCells,
+  { from, flag = 'NULL', line = 'NULL', assertion }: PlacedCells,
   columns: ColumnSql[],
 ): string {
+  // In WHERE, the assertion would be pushed down and repeat the work of `from`.
+  const checkedFlag = assertion
+    ? `CASE WHEN (${assertion.condition}) IS NOT TRUE
+      THEN error(${sqlText(assertion.message)}) ELSE ${flag} END`
+    : flag;
+
   const typed = [FLAG, LINE, ...columns.flatMap(column => column.typed)];
   const read = [
-    `(${flag})::VARCHAR AS ${FLAG}`,
+    `(${checkedFlag})::VARCHAR AS ${FLAG}`,
     `(${line})::BIGINT AS ${LINE}`,
     ...columns.flatMap(column => column.read),
   ];
@@ -123,34 +162,76 @@ function columnSql(
     return { read, typed: [v, t], stored };
   }
 
-  const read = [`TRY_CAST(${text} AS ${sqlType}) AS ${v}`, `${text} AS ${t}`];
-  const { value, surprise } = parsedSql(v, t, slot);
-
-  return {
-    read,
-    typed: [`${cells.flag ? unlessAsideSql(value) : value} AS ${v}`, t],
-    stored,
-    surprise: isJudged ? surprise : undefined,
-  };
+  const { surprise, rangeCheck, ...levels } = buildParsedColumnSql(
+    index,
+    text,
+    slot,
+    cells.flag !== undefined,
+  );
+  return isJudged ? { ...levels, surprise, rangeCheck } : levels;
 }
 
 /** A cast is lenient and rounds, so it counts only when it prints back the same. */
-function parsedSql(cast: string, text: string, { reading, isSpelled }: Slot) {
-  const range = READABLE_RANGES[sqlTypeOf(reading)];
-  const isMiscast = `CAST(${cast} AS VARCHAR) IS DISTINCT FROM ${text}
-    ${range ? `OR ${cast} NOT BETWEEN ${range}` : ''}`;
+function buildParsedColumnSql(
+  index: number,
+  text: string,
+  { reading, isSpelled }: Slot,
+  hasFlags: boolean,
+): ColumnSql {
+  const [v, t, s] = [valueOf(index), textOf(index), spellingOf(index)];
+  const sqlType = sqlTypeOf(reading);
+  const range = READABLE_RANGES[sqlType];
+  const cast = `TRY_CAST(${text} AS ${sqlType})`;
+  const selectValue = (value: string) =>
+    `${hasFlags ? unlessAsideSql(value) : value} AS ${v}`;
 
   if (!isSpelled) {
-    return { value: cast, surprise: isMiscast };
+    return {
+      read: [`${cast} AS ${v}`, `${text} AS ${t}`],
+      typed: [selectValue(v), t],
+      stored: [v],
+      surprise: `CAST(${v} AS VARCHAR) IS DISTINCT FROM ${t}`,
+      rangeCheck: range && { value: v, range },
+    };
   }
 
+  const parsed = valueSql(t, reading);
+  const surprise = `CASE WHEN ${v} IS NULL THEN ${tellsTypeSql(t)} END`;
+
   // A cast that fails is slow, so it is left out where most would.
-  const parsed = valueSql(text, reading);
+  if (needsSpellings(reading)) {
+    return {
+      read: [`${text} AS ${t}`],
+      typed: [selectValue(parsed), t],
+      stored: [v, `${spellingSql(v, t)} AS ${s}`],
+      surprise,
+    };
+  }
+
+  const printed = `p${index}`;
+
+  // `1.5` prints as `1.50`. Accepting a prefix spares such cells the regex.
+  const isExactCast = sqlType.startsWith('DECIMAL')
+    ? `starts_with(${printed}, ${t}) AND NOT ends_with(${t}, '.')`
+    : `${printed} = ${t} AND NOT (${range ? buildOutOfRangeSql([v], range) : 'false'})`;
 
   return {
-    value: needsSpellings(reading)
-      ? parsed
-      : `CASE WHEN ${isMiscast} THEN ${parsed} ELSE ${cast} END`,
-    surprise: `CASE WHEN ${cast} IS NULL THEN ${tellsTypeSql(text)} END`,
+    read: [
+      `${cast} AS ${v}`,
+      `${text} AS ${t}`,
+      `CAST(${cast} AS VARCHAR) AS ${printed}`,
+    ],
+    typed: [
+      selectValue(
+        `CASE WHEN ${t} IS NULL OR (${isExactCast}) THEN ${v} ELSE ${parsed} END`,
+      ),
+      t,
+      printed,
+    ],
+    stored: [
+      v,
+      `CASE WHEN ${v} IS NOT NULL AND ${printed} = ${t} THEN NULL ELSE ${t} END AS ${s}`,
+    ],
+    surprise,
   };
 }

@@ -289,6 +289,38 @@ test('types and values never depend on the chunk size', async () => {
   );
 });
 
+test.each([
+  ['a bare decimal point', '1.50', '2.5', '5.'],
+  ['an underscore', '1.50', '2.5', '1_0.5'],
+  ['sixteen digits', '1', '2', '-4111111111111111'],
+  ['a five-digit year', '2024-01-05', '2024-01-06', '12024-01-07'],
+])(
+  'a late cell with %s, which a cast accepts, makes its column text',
+  async (_, ...cells) => {
+    const neighbour = ['a', cells[0], cells[1], cells[1]];
+    const { types } = await readBack(
+      await openCore(),
+      csvOf([neighbour, ['b', ...cells]]),
+      1,
+    );
+
+    expect(types[0]).not.toBe('text');
+    expect(types[1]).toBe('text');
+  },
+);
+
+test('decimals without their trailing zeros keep their value and text', async () => {
+  const cells = ['1.250', '1.25', '-0.5', '10', '0', '100.0'];
+  const { rows, texts } = await readBack(
+    await openCore(),
+    csvOf([['amount', ...cells]]),
+    1,
+  );
+
+  expect(rows.flat()).toEqual([1.25, 1.25, -0.5, 10, 0, 100]);
+  expect(texts.flat()).toEqual(cells);
+});
+
 test('money adds up exactly', async () => {
   const core = await openCore();
   const { sheet } = await readBack(core, `price\n${'0.10\n0.2\n'.repeat(500)}`);
