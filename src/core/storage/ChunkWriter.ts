@@ -30,7 +30,10 @@ export type ChunkFile = Pick<
   'fileName' | 'rowCount' | 'flaggedCount' | 'layout' | 'checksum'
 >;
 
-/** Sees a chunk stored as plain text, while its types are still being judged. */
+/**
+ * Sees a chunk stored as plain text, while its types are still being judged.
+ * For a wide table it is called twice, first with only the leading columns.
+ */
 export type DraftListener = (draft: ChunkFile) => Promise<void>;
 
 interface Deps {
@@ -41,6 +44,10 @@ interface Deps {
 }
 
 const COLUMNS_AT_ONCE = 2000;
+
+/** A statement's fixed cost grows with its columns, so a wide table shows a few first. */
+const WIDE_TABLE_COLUMN_COUNT = 128;
+const PREVIEW_COLUMN_COUNT = 48;
 
 const AS_TEXT: Expectation = {
   reading: 'text',
@@ -69,19 +76,28 @@ export class ChunkWriter {
     }
 
     const expected = this.judge.expectations();
-    const typed =
-      !this.judge.knowsNothing() &&
-      (await this.storeIfFitting(placed, expected));
+    const isUntyped = this.judge.knowsNothing();
+    const typed = !isUntyped && (await this.storeIfFitting(placed, expected));
     if (typed) {
       return this.finish(typed);
     }
 
-    const draft = await this.store(
-      placed,
-      expected.map(slot => (slot.isJudged ? AS_TEXT : slot)),
-    );
+    const textSlots = expected.map(slot => (slot.isJudged ? AS_TEXT : slot));
+    if (onDraft && isUntyped && expected.length > WIDE_TABLE_COLUMN_COUNT) {
+      const previewSlots = textSlots.slice(0, PREVIEW_COLUMN_COUNT);
+      await onDraft(await this.store(placed, previewSlots));
+    }
+
+    const draft = await this.store(placed, textSlots);
     await onDraft?.(draft);
-    await this.judgeSurprises(draft);
+
+    // With no type known, a query for the surprising columns would name them all.
+    await (isUntyped
+      ? this.judgeColumns(
+          draft,
+          [...expected.keys()].filter(index => expected[index].isJudged),
+        )
+      : this.judgeSurprises(draft));
 
     const file = await this.rewrite(draft);
     if (!onDraft) {
@@ -152,17 +168,22 @@ export class ChunkWriter {
     return { ...file, checksum };
   }
 
-  /** First the types give way, then spellings are kept, and last a column is text. */
   private async judgeSurprises(file: ChunkFile): Promise<void> {
-    const surprising = await this.findSurprises(
-      file,
-      this.judge.expectations(),
-    );
-    await this.examine(file, surprising);
+    const expected = this.judge.expectations();
+    await this.judgeColumns(file, await this.findSurprises(file, expected));
+  }
 
+  /** First the types give way, then spellings are kept, and last a column is text. */
+  private async judgeColumns(
+    file: ChunkFile,
+    columns: number[],
+  ): Promise<void> {
+    await this.examine(file, columns);
+
+    const columnSet = new Set(columns);
     const expected = this.judge
       .expectations()
-      .map((slot, index) => (surprising.includes(index) ? slot : AS_TEXT));
+      .map((slot, index) => (columnSet.has(index) ? slot : AS_TEXT));
 
     for (const index of await this.findSurprises(file, expected)) {
       this.judge.note(

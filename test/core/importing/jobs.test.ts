@@ -42,6 +42,20 @@ async function interrupted(ports, request) {
   await core.close();
 }
 
+test('a wide table shows its leading columns first, then all of them', async () => {
+  const buildRow = prefix =>
+    Array.from({ length: 130 }, (_, index) => `${prefix}${index}`);
+  const table = ['name', 'a', 'b'].map(buildRow);
+  const core = await openCore();
+
+  core.imports.start(await requestFor(table.join('\n'), 1));
+  const [{ id }] = (await firstRows(core)).sheets;
+
+  expect(await textsOf(core, id)).toEqual([table[1].slice(0, 48)]);
+  await settled(core);
+  expect(await textsOf(core, id)).toEqual(table.slice(1));
+});
+
 test('rows appear before the end, and files queue in the order picked', async () => {
   const core = await openCore();
   const requests = [

@@ -16,6 +16,7 @@ import {
 } from '../../storage/chunkFiles';
 import type { ChunkIndex } from '../../storage/ChunkIndex';
 import { ChunkWriter, type ChunkFile } from '../../storage/ChunkWriter';
+import { slotsOf } from '../../storage/layouts';
 import { FLAG, ROW } from '../../storage/rowColumns';
 import { settleChunks } from '../../storage/settleChunks';
 import { storedRowsSql, type SheetPart } from '../../storage/storedRowsSql';
@@ -131,7 +132,7 @@ export class SheetBuild {
   /** Shows a sheet's first rows before their types are known. */
   async preview(draft: ChunkFile, start: SourcePosition): Promise<void> {
     const { sheetId } = this.recipe;
-    const columns = this.writer.judge.columns();
+    const columns = this.writer.judge.columns().slice(0, slotsOf(draft).length);
 
     await this.deps.chunks.commit(sheetId, [this.nextChunk(draft, start)], {
       columns,
