@@ -9,6 +9,8 @@ export interface Cells {
   flag?: string;
   /** The row's source line. It is kept only for flagged rows. */
   line?: string;
+  /** Most cells are blank, so the chunk has far more cells than its size suggests. */
+  isSparse?: boolean;
   /** The query fails with `message` at a row where `condition` is not true. */
   assertion?: { condition: string; message: string };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { EngineValue } from '../../ports/Engine';
 import type { Files } from '../../ports/Files';
 import type { Chunk } from '../../ports/records/sheet';
@@ -43,7 +44,7 @@ interface Deps {
   signal: AbortSignal;
 }
 
-const COLUMNS_AT_ONCE = 2000;
+const MAX_CONCURRENT_COLUMNS = { dense: 2000, sparse: 600 };
 
 /** A statement's fixed cost grows with its columns, so a wide table shows a few first. */
 const WIDE_TABLE_COLUMN_COUNT = 128;
@@ -63,6 +64,9 @@ export class ChunkWriter {
   /** Every file begun, so that those left unused can be removed. */
   readonly fileNames: string[] = [];
 
+  private readonly limitQueries = pLimit(1);
+  private isSparse = false;
+
   constructor(
     readonly judge: ColumnJudge,
     private readonly deps: Deps,
@@ -70,6 +74,8 @@ export class ChunkWriter {
 
   /** New columns are admitted before this returns, so calls fix their order. */
   async write(cells: Cells, onDraft?: DraftListener): Promise<ChunkFile> {
+    this.isSparse ||= cells.isSparse === true;
+
     const placed: PlacedCells = { ...cells, columns: [] };
     for (const column of cells.columns) {
       placed.columns[this.judge.admit(column)] = column;
@@ -121,14 +127,19 @@ export class ChunkWriter {
     }
   }
 
-  /** The engine's memory for a chunk grows with its columns. */
   chunksAtOnce(cores: number): number {
-    const fitting = Math.floor(COLUMNS_AT_ONCE / this.judge.evidence.length);
-    return Math.max(1, Math.min(cores, fitting));
+    return Math.min(cores, this.getMaxConcurrency());
   }
 
   pathOf({ fileName }: { fileName: string }): string {
     return `${this.deps.folder}/${fileName}`;
+  }
+
+  /** The engine's memory for a chunk grows with its columns. */
+  private getMaxConcurrency(): number {
+    const maxColumns =
+      MAX_CONCURRENT_COLUMNS[this.isSparse ? 'sparse' : 'dense'];
+    return Math.max(1, Math.floor(maxColumns / this.judge.evidence.length));
   }
 
   private storeIfFitting(
@@ -266,6 +277,12 @@ export class ChunkWriter {
 
   private async row<Row extends EngineValue[]>(sql: string): Promise<Row> {
     const { database, signal } = this.deps;
-    return (await database.rows<Row>(sql, { lane: 'chunk', signal }))[0];
+
+    // Batches that have already started can still add columns.
+    this.limitQueries.concurrency = this.getMaxConcurrency();
+    const [row] = await this.limitQueries(() =>
+      database.rows<Row>(sql, { lane: 'chunk', signal }),
+    );
+    return row;
   }
 }

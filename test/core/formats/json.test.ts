@@ -47,6 +47,34 @@ test.each([
   expect(rows).toEqual(RECORDS.map(Object.values));
 });
 
+describe('records that hold few of the known keys', () => {
+  const FULL_RECORD = '{"a":1,"b":2,"a_key_longer_than_any_later_record":3}';
+  const openAfterFullRecord = text =>
+    open(`${FULL_RECORD}\n${text}\n`, 'data.jsonl', 1);
+
+  test('fill only their own columns', async () => {
+    const { rows } = await openAfterFullRecord('{"b":4}\n{"b":5,"a":6}\n{}');
+
+    expect(rows.slice(1)).toEqual([
+      [null, 4, null],
+      [6, 5, null],
+      [null, null, null],
+    ]);
+  });
+
+  test('can add a column', async () => {
+    const { rows } = await openAfterFullRecord('{"b":4,"c":5}');
+
+    expect(rows[1]).toEqual([null, 4, null, 5]);
+  });
+
+  test('keep the last value of a repeated key', async () => {
+    const { rows } = await openAfterFullRecord('{"b":4,"b":5}');
+
+    expect(rows[1]).toEqual([null, 5, null]);
+  });
+});
+
 test('flattens objects, and keeps arrays and look-alike strings as text', async () => {
   const records = [
     { a: { b: 1, 'c/~': { d: true } }, list: [1, { x: 2 }], raw: '{"b":1}' },

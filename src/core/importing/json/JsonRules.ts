@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import pLimit from 'p-limit';
 import type { CutTable } from '../../../ports/ByteMover';
 import { t } from '../../../i18n';
@@ -87,17 +88,19 @@ export class JsonRules implements SegmentRules<JsonSegment> {
       return false;
     }
 
+    const isSparse = this.isSparse(piece);
     const { from, columns, isCovered } = flattenSql(
       quickRecordsSql(piece),
       this.shape,
-      false,
+      { isSparse },
     );
 
     try {
       await write({
         from,
         columns: named(columns, piece.segment),
-        flag: `CASE WHEN (${isCovered}) IS NOT TRUE THEN error(${sqlText(NEW_KEY)}) END`,
+        isSparse,
+        assertion: { condition: isCovered, message: NEW_KEY },
       });
       return true;
     } catch (error) {
@@ -115,7 +118,7 @@ export class JsonRules implements SegmentRules<JsonSegment> {
     const { from, isCovered } = flattenSql(
       carefulRecordsSql(piece),
       this.shape,
-      false,
+      { isSparse: this.isSparse(piece) },
     );
     const uncovered = `SELECT number, CASE WHEN (${isCovered}) IS NOT TRUE THEN record END AS record FROM ${from}`;
 
@@ -135,18 +138,25 @@ export class JsonRules implements SegmentRules<JsonSegment> {
     piece: JsonPiece,
     write: WriteCells,
   ): Promise<void> {
-    const { from, columns } = flattenSql(
-      carefulRecordsSql(piece),
-      this.shape,
-      true,
-    );
+    const isSparse = this.isSparse(piece);
+    const { from, columns } = flattenSql(carefulRecordsSql(piece), this.shape, {
+      isSparse,
+      mayRepeatKeys: true,
+    });
 
     await write({
       from,
       columns: named(columns, piece.segment),
+      isSparse,
       flag: `CASE WHEN NOT is_valid THEN ${sqlText(t('formats.json.unreadFlag'))} END`,
       line: 'line',
     });
+  }
+
+  /** Whether the average record is shorter than the known keys' names alone. */
+  private isSparse({ cut }: JsonPiece): boolean {
+    const keysLength = sum(this.shape.root.members.keys(), key => key.length);
+    return cut.bytes < cut.records * keysLength;
   }
 }
 

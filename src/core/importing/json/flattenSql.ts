@@ -1,7 +1,9 @@
+import { buildNestedSelectSql } from '../../engine/buildNestedSelectSql';
 import { replaceAllSql } from '../../engine/replaceAllSql';
 import { sqlText, sqlTextList } from '../../engine/sql';
 import type { CellColumn } from '../../storage/Cells';
 import { MAX_COLUMNS } from '../limits';
+import { buildDenseLookup, buildSparseLookup } from './keyLookups';
 import { FLATTENED_LEVELS, type Field, type Shape } from './Shape';
 
 interface Flattened {
@@ -9,6 +11,13 @@ interface Flattened {
   columns: CellColumn[];
   /** Whether the shape has a place for everything in a record. */
   isCovered: string;
+}
+
+interface FlattenOptions {
+  /** The last value of a repeated key counts. */
+  mayRepeatKeys?: boolean;
+  /** Records hold few of the known keys. This affects only speed. */
+  isSparse: boolean;
 }
 
 /** What one part of a record adds to each level of the query. */
@@ -26,39 +35,49 @@ const POINTER_ESCAPES = [
 ];
 
 const cellOf = ({ id }: Field) => `c${id}`;
+const getTextAlias = ({ id }: Field) => `n${id}`;
 const textListSql = (texts: string[]) => `${sqlTextList(texts)}::VARCHAR[]`;
 
 /**
  * Takes apart the JSON objects in the `record` column of `records`. The work is
  * done on lists, since each expression for a single column costs memory. A record
- * that repeats a key is not covered; with `mayRepeatKeys`, its last value counts.
+ * that repeats a key is not covered.
  */
 export function flattenSql(
   records: string,
   shape: Shape,
-  mayRepeatKeys: boolean,
+  { mayRepeatKeys = false, isSparse }: FlattenOptions,
 ): Flattened {
+  const knownKeys = [...shape.root.members.keys()];
+  const lookup = isSparse
+    ? buildSparseLookup(knownKeys)
+    : buildDenseLookup(knownKeys);
+
   const members = [...shape.root.members.values()];
   const parts = members.map((field, at) =>
-    memberPart(field, `items[places[${at + 1}]]`),
+    memberPart(field, `items[${lookup.getPositionSql(at + 1)}]`),
   );
 
   const layers = [
     entriesSql(mayRepeatKeys),
-    [placesSql([...shape.root.members.keys()])],
+    ...lookup.projections.map(projection => [projection]),
     parts.flatMap(part => part.objects),
     parts.flatMap(part => part.lists),
     parts.flatMap(part => part.cells),
+    shape.columns.map(
+      field => `nullif(${cellOf(field)}, '') AS ${getTextAlias(field)}`,
+    ),
   ];
 
   return {
-    from: layers.reduce(
-      (from, layer) => `(SELECT ${['*', ...layer].join(', ')} FROM ${from})`,
+    from: buildNestedSelectSql(
       `(${records})`,
+      layers.filter(layer => layer.length > 0).map(layer => layer.join(', ')),
     ),
     columns: shape.columns.map(columnOf),
     isCovered: [
-      ...recordChecksSql(members),
+      `len(keys) = ${lookup.matchCountSql}`,
+      buildNoNewObjectSql(members),
       ...parts.flatMap(part => part.checks),
     ].join(' AND '),
   };
@@ -94,24 +113,14 @@ function entriesSql(mayRepeatKeys: boolean): string[] {
     : [`map_keys(${map}) AS keys`, `map_values(${map}) AS items`];
 }
 
-/** Where each known key is. Keys nearly always come in the same order, which saves the search. */
-function placesSql(known: string[]): string {
-  return `CASE WHEN keys = ${textListSql(known)} THEN [${known.map((_, at) => at + 1)}]
-    ELSE list_transform(${textListSql(known)}, lambda known: list_position(keys, known))
-    END AS places`;
-}
-
-function recordChecksSql(members: Field[]): string[] {
+function buildNoNewObjectSql(members: Field[]): string {
   const objectKeys = members.filter(isObject).map(({ path }) => path[0]);
   const isNewObject = `CASE
     WHEN starts_with(item, '{"') AND NOT list_contains(${textListSql(objectKeys)}, keys[place])
     THEN ${holdsObjectSql('keys[place]', 'item')} END`;
 
-  return [
-    'len(keys) = list_count(places)',
-    `CASE WHEN record LIKE '%{%{%'
-      THEN len(list_filter(items, lambda item, place: ${isNewObject})) = 0 ELSE true END`,
-  ];
+  return `CASE WHEN record LIKE '%{%{%'
+    THEN len(list_filter(items, lambda item, place: ${isNewObject})) = 0 ELSE true END`;
 }
 
 /** `content` is what the record holds under the member's key, as text. */
@@ -162,9 +171,13 @@ function innerPart(member: Field, object: string): Omit<Part, 'objects'> {
       ? `CASE WHEN len(${keysOf(field)}) = 0 THEN ${values}[${at + 1}] END`
       : `${values}[${at + 1}]`;
 
+  // `list_has_all` builds a hash set for each row, so equality is tested first.
+  const getKnownKeysSql = (field: Field) =>
+    textListSql([...field.members.keys()]);
   const checkSql = (field: Field) => `CASE
+    WHEN ${keysOf(field)} = ${getKnownKeysSql(field)} THEN true
     WHEN len(${keysOf(field)}) > 0
-    THEN list_has_all(${textListSql([...field.members.keys()])}, ${keysOf(field)})
+    THEN list_has_all(${getKnownKeysSql(field)}, ${keysOf(field)})
     WHEN len(${keysOf(field)}) = 0 AND ${!field.isColumn}
     THEN json_type(${object}, ${sqlText(pointerOf(field))}) IN ('NULL', 'OBJECT')
     ELSE true END`;
@@ -220,6 +233,6 @@ function columnOf(field: Field): CellColumn {
   return {
     key: JSON.stringify(field.path),
     name: field.path.join('.'),
-    text: `nullif(${cellOf(field)}, '')`,
+    text: getTextAlias(field),
   };
 }
