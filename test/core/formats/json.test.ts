@@ -219,6 +219,21 @@ describe.each([1, 1000])('in chunks of %i bytes, a refusal', chunkBytes => {
   );
 });
 
+describe('the nesting limit of JSON Lines', () => {
+  const buildLine = depth =>
+    `{"a":${'['.repeat(depth - 1)}"[{"${']'.repeat(depth - 1)}}`;
+
+  test('allows 64 levels', async () => {
+    const { rowCount } = await open(`{"a":1}\n${buildLine(64)}`, 'a.jsonl');
+    expect(rowCount).toBe(2);
+  });
+
+  test('refuses 65 levels and names the line', () =>
+    expect(open(`{"a":1}\n${buildLine(65)}`, 'a.jsonl')).rejects.toThrow(
+      'Line 2 is nested more than 64 levels',
+    ));
+});
+
 test('refuses records with more keys than a sheet has columns', async () => {
   const records = Array.from({ length: 5001 }, (_, at) => ({
     [`key${at}`]: 1,

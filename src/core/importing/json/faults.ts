@@ -5,6 +5,7 @@ import { formatCount } from '../../common/format';
 import { sqlText } from '../../engine/sql';
 import type { ImportTools } from '../Format';
 import type { Piece } from '../sources/Segment';
+import { isTooDeepSql } from './nestingSql';
 import { isComplete, LINE_MARK, RECORD_MACHINES } from './recordMachines';
 import { lineMarksSql, numberedTextsSql, type JsonSegment } from './recordsSql';
 import { MAX_NESTING } from './syntax';
@@ -27,34 +28,55 @@ export async function checkStructure(
 
   const lastLine = await lastLineOf(piece, tools);
   if (state === 'tooDeep') {
-    const line = formatCount(lastLine);
-    throw new UserError(
-      t('formats.json.tooDeep', { line, limit: MAX_NESTING }),
-    );
+    throw createJsonError('tooDeep', lastLine);
   }
 
   // A missing bracket also leaves the file unfinished, so look for an earlier cause.
   const line = (await firstFaultyLine(piece, tools)) ?? lastLine;
-  throw fault(
+  throw createJsonError(
     state === 'broken' || line < lastLine ? 'broken' : 'cutOff',
     line,
   );
 }
 
-/** Refuses a piece with an invalid record. A bad line of JSON Lines is flagged instead. */
+/**
+ * Refuses a piece with an invalid record. A bad line of JSON Lines is flagged
+ * instead, but its cut table tracks no depth, so that limit is checked here.
+ */
 export async function checkRecords(
   piece: Piece<JsonSegment>,
   tools: ImportTools,
 ): Promise<void> {
-  const line =
-    piece.segment.layout !== 'lines' && (await firstFaultyLine(piece, tools));
+  if (piece.segment.layout === 'lines') {
+    return checkNesting(piece, tools);
+  }
+
+  const line = await firstFaultyLine(piece, tools);
   if (line) {
-    throw fault('broken', line);
+    throw createJsonError('broken', line);
   }
 }
 
-function fault(kind: 'broken' | 'cutOff', line: number): UserError {
-  return new UserError(t(`formats.json.${kind}`, { line: formatCount(line) }));
+export function createJsonError(
+  kind: 'broken' | 'cutOff' | 'tooDeep',
+  line: number,
+): UserError {
+  return new UserError(
+    t(`formats.json.${kind}`, { line: formatCount(line), limit: MAX_NESTING }),
+  );
+}
+
+async function checkNesting(
+  piece: Piece<JsonSegment>,
+  { database, signal }: ImportTools,
+): Promise<void> {
+  const [[line]] = await database.rows<[number | null]>(
+    `SELECT min(line) FILTER (${isTooDeepSql('text')}) FROM (${numberedTextsSql(piece)})`,
+    { lane: 'chunk', signal },
+  );
+  if (line !== null) {
+    throw createJsonError('tooDeep', line);
+  }
 }
 
 async function lastLineOf(piece: Piece, { database, signal }: ImportTools) {

@@ -1,5 +1,6 @@
 import type { Format, TableReader } from '../Format';
 import { SegmentReader } from '../sources/SegmentReader';
+import { openFrame } from './frames/openFrame';
 import { JsonRules } from './JsonRules';
 import { RECORD_MACHINES } from './recordMachines';
 import { laterTables, surveyJson, type JsonSettings } from './surveyJson';
@@ -7,7 +8,8 @@ import { laterTables, surveyJson, type JsonSettings } from './surveyJson';
 const JSON_NAME = /\.(json|jsonl|ndjson|geojson|har)$/i;
 
 // Stricter than a bracket, which also starts many lines of a log.
-const RECORDS_START = /^\s*(\[\s*)?\{\s*"[^"\n]*"\s*:|^\s*\[\s*\[\s*"/;
+const RECORDS_START =
+  /^\s*(\[\s*)?\{\s*"[^"\n]*"\s*:|^\s*\[\s*\[\s*("|-?[\d.]+\s*,)/;
 
 export const jsonFormat: Format<JsonSettings> = {
   name: 'json',
@@ -19,7 +21,11 @@ export const jsonFormat: Format<JsonSettings> = {
   survey: surveyJson,
 
   async open(settings, tools, from): Promise<TableReader> {
-    const { segment } = settings;
+    const { segment, orientation } = settings;
+    if (orientation) {
+      return openFrame(segment, orientation, tools, from);
+    }
+
     const rules = new JsonRules(tools);
     const reader = new SegmentReader([segment], rules, tools, from);
 

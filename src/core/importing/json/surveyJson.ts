@@ -1,30 +1,37 @@
 import type { ReadOptions, TablePlan } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
-import { findHeader } from '../findHeader';
 import type { ImportTools, Input } from '../Format';
 import { utf8Text } from '../sources/encodings';
 import type { Segment } from '../sources/Segment';
+import { findArrayHeader, findDeclaredNames } from './arrayHeader';
 import { findLists, type List, type Outline } from './findLists';
-import { RECORD_MACHINES, type Layout } from './recordMachines';
+import type { Orientation } from './frames/guessOrientations';
+import { surveyFrame } from './frames/surveyFrame';
+import type { Layout } from './recordMachines';
 import type { JsonSegment } from './recordsSql';
 
 export interface JsonSettings {
   segment: JsonSegment;
   /** The object around the records, when it was not searched to its end. */
   unsearched?: Segment;
+  /** Set when the source is a frame, which is rewritten as the segment's layout. */
+  orientation?: Orientation;
 }
 
 type Plan = TablePlan<JsonSettings>;
+type PlanOptions = ReadOptions & { declaredNames?: string[] };
 
 const HEAD_BYTES = 64 * 1024;
-const HEADER_ROWS = 100;
 
 /** As much as can be searched without holding up the first rows. */
 const SEARCHED_BYTES = 16_000_000;
 
 /** Beside a list ten times its size, a smaller one is a detail, such as page links. */
 const SMALLEST_SIDE_TABLE_BYTES = 512;
+
+/** The keys under which a wrapper that declares column names has its rows. */
+const ROWS_KEYS = ['data', 'rows', 'values'];
 
 const LINES_NAME = /\.(jsonl|ndjson)$/i;
 const RECORD_PER_LINE = /^[{[].*[}\]][ \t]*[\r\n]\s*[{[]/;
@@ -38,7 +45,7 @@ export async function surveyJson(
 
   const layout = plainLayout(text, input.name);
   if (!layout) {
-    return surveyObject(whole, tools, options);
+    return surveyObject(whole, text, tools, options);
   }
 
   const bracket = layout === 'array' ? 1 : 0;
@@ -115,12 +122,20 @@ function plainLayout(text: string, name: string): Layout | null {
 
 async function surveyObject(
   whole: Segment,
+  headText: string,
   tools: ImportTools,
   options: ReadOptions,
 ): Promise<Plan[]> {
+  const frameSettings = await surveyFrame(whole, headText, tools);
+  if (frameSettings) {
+    const detected = { encoding: whole.encoding };
+    return [{ name: null, settings: frameSettings, detected }];
+  }
+
+  const declaredNames = findDeclaredNames(headText);
   const outline = await findLists(whole, SEARCHED_BYTES, tools);
   const isWrapper = outline.stop === 'end' || outline.stop === 'tooLong';
-  const tables = isWrapper ? tablesIn(outline) : [];
+  const tables = isWrapper ? tablesIn(outline, declaredNames.length > 0) : [];
 
   if (tables.length === 0) {
     return [
@@ -135,7 +150,8 @@ async function surveyObject(
       const { name, settings, detected } = await planForList(
         list,
         tools,
-        options,
+        // With several tables, nothing says which one the names belong to.
+        tables.length === 1 ? { ...options, declaredNames } : options,
       );
 
       return {
@@ -148,14 +164,16 @@ async function surveyObject(
 }
 
 /** None when the lists are only a small part of the object. */
-function tablesIn({ lists, bytes }: Outline): List[] {
+function tablesIn({ lists, bytes }: Outline, hasDeclaredNames = false): List[] {
   const largest = Math.max(...lists.map(list => list.bytes));
   const smallest = Math.min(largest / 10, SMALLEST_SIDE_TABLE_BYTES);
 
+  const holdsRecords = (list: List) =>
+    list.holdsObjects || (hasDeclaredNames && ROWS_KEYS.includes(list.key));
   const tables = lists.filter(
     list =>
       list.bytes >=
-      (list.holdsObjects ? smallest : Math.min(bytes, SEARCHED_BYTES) / 3),
+      (holdsRecords(list) ? smallest : Math.min(bytes, SEARCHED_BYTES) / 3),
   );
 
   // The same key again and again means that the lists are parts of records.
@@ -166,7 +184,7 @@ function tablesIn({ lists, bytes }: Outline): List[] {
 async function planForList(
   list: List,
   tools: ImportTools,
-  options: ReadOptions,
+  options: PlanOptions,
 ) {
   const segment = { ...list.segment, layout: 'wrapped' } as const;
   return {
@@ -179,17 +197,18 @@ async function planFor(
   segment: JsonSegment,
   holdsArrays: boolean,
   tools: ImportTools,
-  options: ReadOptions,
+  options: PlanOptions,
 ): Promise<Plan> {
   const { encoding } = segment;
   if (!holdsArrays) {
     return { name: null, settings: { segment }, detected: { encoding } };
   }
 
-  const rows = await firstRows(segment, tools);
-  const { headerRow, firstDataRow, names } = findHeader(
-    rows,
+  const { headerRow, firstDataRow, names } = await findArrayHeader(
+    segment,
+    options.declaredNames ?? [],
     options.headerRow,
+    tools,
   );
 
   return {
@@ -197,29 +216,4 @@ async function planFor(
     settings: { segment: { ...segment, header: { firstDataRow, names } } },
     detected: { encoding, headerRow },
   };
-}
-
-async function firstRows(segment: JsonSegment, { sources }: ImportTools) {
-  const { table } = RECORD_MACHINES[segment.layout]();
-  const head = await sources.readFirstCut(
-    { ...segment, table },
-    HEAD_BYTES,
-    4 * HEAD_BYTES,
-  );
-
-  return utf8Text(head)
-    .split('\n')
-    .filter(line => line.trim())
-    .slice(0, HEADER_ROWS)
-    .map(cellsOf);
-}
-
-/** No cells for a line that is broken or cut short: the import will say so. */
-function cellsOf(line: string): (string | null)[] {
-  try {
-    const cells: unknown[] = JSON.parse(line);
-    return cells.map(cell => (cell === null ? null : String(cell)));
-  } catch {
-    return [];
-  }
 }
