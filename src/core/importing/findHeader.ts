@@ -24,8 +24,8 @@ export interface Header {
 
 /** What the first rows tell about which rows to flag. */
 export interface TableTraits {
-  /** The first row only gives units, or another table above it was left out. */
-  firstRowFlag?: 'units' | 'tableAbove';
+  /** The first row only gives units, a table above it was left out, or row names were assumed. */
+  firstRowFlag?: 'units' | 'tableAbove' | 'rowNames';
   /** The first column has only figures, so a lone sentence in it is a note. */
   startsWithFigures: boolean;
 }

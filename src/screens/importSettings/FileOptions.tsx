@@ -28,6 +28,7 @@ const SEPARATORS = [
   ['semicolon', ';'],
   ['tab', '\t'],
   ['pipe', '|'],
+  ['space', ' '],
 ] as const;
 
 interface FileOptionsProps {

@@ -14,6 +14,7 @@ import { columnKey } from './delimitedCells';
 import { DelimitedRules } from './DelimitedRules';
 import { declaredSeparator, detectDialect } from './detectDialect';
 import type { Dialect } from './dialect';
+import { alignHeaderWithRowNames } from './rowNames';
 import { createSplitter } from './splitHead';
 
 interface Settings {
@@ -26,6 +27,8 @@ interface Settings {
 const HEAD_SIZES = [32_000, 256_000, 2_000_000];
 const ENOUGH_ROWS = 8;
 const SAMPLE_ROWS = 120;
+
+const QUOTE_BYTE = 0x22;
 
 /** Compressed and other binary data is about one tenth control characters. */
 const BINARY_SHARE = 0.04;
@@ -81,7 +84,7 @@ async function planTable(
   encoding: TextEncoding,
 ): Promise<TablePlan<Settings>[]> {
   const { range } = input;
-  const { dialect, rows, starts, isAll } = await sample(
+  const { bytes, dialect, rows, starts, isAll } = await sample(
     input,
     tools,
     options,
@@ -105,11 +108,16 @@ async function planTable(
     );
   }
 
-  const header = findHeader(rows, options.headerRow);
+  const writtenHeader = findHeader(rows, options.headerRow);
+  const dataStart = starts[writtenHeader.firstDataRow];
+  const header = alignHeaderWithRowNames(writtenHeader, rows, {
+    separator: dialect.separator,
+    isFirstCellQuoted: bytes[dataStart.skip] === QUOTE_BYTE,
+  });
   const names = header.names.length > 0 ? header.names : [''];
   checkColumnCount(names.length);
 
-  const segment = { range, encoding, ...starts[header.firstDataRow] };
+  const segment = { range, encoding, ...dataStart };
   const heading = { ...header.traits, names, firstDataLine: segment.firstLine };
 
   return [
@@ -123,7 +131,9 @@ async function planTable(
         encoding,
         headerRow: header.headerRow,
       },
-      decimalPoint: dialect.separator === ',' ? 'likely' : 'unknown',
+      decimalPoint: [',', ' '].includes(dialect.separator)
+        ? 'likely'
+        : 'unknown',
     },
   ];
 }
@@ -154,7 +164,7 @@ async function sample(
     if (isEnough || head.isWhole || attempt === HEAD_SIZES.length - 1) {
       const isAll =
         head.isWhole && starts[starts.length - 1].skip === bytes.length;
-      return { dialect, rows, starts, isAll };
+      return { bytes, dialect, rows, starts, isAll };
     }
   }
 }

@@ -16,6 +16,11 @@ const UNSPLIT_PENALTY = 0.6;
 
 const PADDED_SHARE = 0.8;
 
+/** The default of R's `write.table`: a header of quoted names with spaces between them. */
+const SPACE_SEPARATED_START =
+  /^\ufeff?"[^"\n]+"(( "[^"\n]+")+( "|[\r\n])|\r?\n"1" \S)/;
+const START_BYTES = 256;
+
 interface Trial {
   separator: string;
   rows: string[][];
@@ -29,7 +34,7 @@ interface Trial {
 /** The separator that a first line of `sep=;` names, as Excel reads it. */
 export function declaredSeparator({ bytes }: Head): string | undefined {
   return /^\ufeff?"?sep=([\t !#-~])"?[\t,;|]*[\r\n]/i.exec(
-    utf8Text(bytes.subarray(0, 256)),
+    utf8Text(bytes.subarray(0, START_BYTES)),
   )?.[1];
 }
 
@@ -85,6 +90,12 @@ function quotingOf(
 }
 
 function bestTrial(head: Head, splitBy: Splitter): Trial {
+  if (
+    SPACE_SEPARATED_START.test(utf8Text(head.bytes.subarray(0, START_BYTES)))
+  ) {
+    return trial(head, splitBy, ' ');
+  }
+
   const trials = SEPARATORS.map(separator => trial(head, splitBy, separator));
   const best = trials.reduce((a, b) => (b.score > a.score ? b : a));
   const unused = trials.filter(({ score }) => score === 0);
