@@ -17,6 +17,7 @@ export const TYPE_CHOICES = [
   'comma',
   'dmy',
   'mdy',
+  'ymd',
   'bool',
 ] as const;
 
@@ -29,7 +30,7 @@ export function choiceOf(reading: Reading): TypeChoice {
     case 'number':
       return parts.notation === 'comma' ? 'comma' : 'point';
     case 'date':
-      return parts.notation === 'mdy' ? 'mdy' : 'dmy';
+      return parts.notation === 'iso' ? 'dmy' : parts.notation;
     default:
       return parts.kind === 'bool' ? 'bool' : 'text';
   }

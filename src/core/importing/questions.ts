@@ -1,4 +1,6 @@
+import { groups } from 'd3-array';
 import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import type { Column, ColumnQuestion } from '../../ports/records/sheet';
 import { t } from '../../i18n';
 import { partsOf } from '../storage/typing/readings';
@@ -11,46 +13,85 @@ export interface OpenQuestion {
   answers: { choice: TypeChoice; label: string }[];
 }
 
-/** At most one about dates and one about numbers. */
-export function openQuestions(columns: readonly Column[]): OpenQuestion[] {
-  return (['date', 'number'] as const).flatMap(kind => {
-    const asked = columns.filter(
-      ({ question }) => question && partsOf(question.readings[0]).kind === kind,
-    );
-    const { name, question } = asked[0] ?? {};
-    if (!question) {
-      return [];
-    }
+type Topic = 'date' | 'number' | 'units';
 
+/** date-fns puts a two-digit year within 50 years of this date. */
+const REFERENCE_DATE = new Date(2000, 0);
+
+/** One question for each group of columns that have the same possible answers. */
+export function openQuestions(columns: readonly Column[]): OpenQuestion[] {
+  const ambiguousColumns = columns.flatMap(({ index, name, question }) =>
+    question ? { index, name, question } : [],
+  );
+  const columnGroups = groups(ambiguousColumns, ({ question }) =>
+    getChoices(question).join(),
+  );
+
+  return columnGroups.map(([, group]) => {
+    const [{ name, question }] = group;
     const where = t('importing.question.columns', {
       name,
-      count: asked.length - 1,
+      count: group.length - 1,
     });
+
     return {
-      columns: asked.map(({ index }) => index),
-      wording: t(`importing.question.${kind}`, {
+      columns: group.map(({ index }) => index),
+      wording: t(`importing.question.${getTopic(question)}`, {
         example: question.example.trim(),
         where,
       }),
-      answers: question.readings
-        .map(choiceOf)
-        .map(choice => ({ choice, label: meaningOf(question, choice) })),
+      answers: getChoices(question).map(choice => ({
+        choice,
+        label: getAnswerLabel(question, choice),
+      })),
     };
   });
 }
 
-function meaningOf({ example }: ColumnQuestion, choice: TypeChoice): string {
-  const [first, second] = example.match(/\d+/g) ?? [];
+function getChoices({ readings }: ColumnQuestion): TypeChoice[] {
+  return readings.map(choiceOf);
+}
 
-  if (choice === 'dmy' || choice === 'mdy') {
-    const [day, month] = choice === 'dmy' ? [first, second] : [second, first];
-    return format(new Date(2000, Number(month) - 1, Number(day)), 'd MMMM');
+function getTopic({ readings }: ColumnQuestion): Topic {
+  const { kind } = partsOf(readings[0]);
+  return kind === 'date' || kind === 'number' ? kind : 'units';
+}
+
+function getAnswerLabel(question: ColumnQuestion, choice: TypeChoice): string {
+  switch (getTopic(question)) {
+    case 'date':
+      return getDateLabel(question, choice);
+    case 'number':
+      return getDecimalMarkLabel(question, choice);
+    case 'units':
+      return choice === 'text'
+        ? t('importing.question.keepText')
+        : t('importing.question.ignoreUnits');
   }
+}
 
-  const isDecimal = example.includes(
-    `${first}${choice === 'comma' ? ',' : '.'}`,
+/** The example as `choice` reads it. It has a year only if that is in question. */
+function getDateLabel(question: ColumnQuestion, choice: TypeChoice): string {
+  const fields = question.example.match(/\d+/g) ?? [];
+  const [day, month, year] = ['d', 'm', 'y'].map(
+    letter => fields[choice.indexOf(letter)],
   );
-  return t(
-    isDecimal ? 'importing.question.decimals' : 'importing.question.thousands',
-  );
+
+  return getChoices(question).includes('ymd')
+    ? format(
+        parse(`${day} ${month} ${year}`, 'd M yy', REFERENCE_DATE),
+        'd MMM yyyy',
+      )
+    : format(parse(`${day} ${month}`, 'd M', REFERENCE_DATE), 'd MMMM');
+}
+
+function getDecimalMarkLabel(
+  { example }: ColumnQuestion,
+  choice: TypeChoice,
+): string {
+  const decimalMark = choice === 'comma' ? /\d,/ : /\d\./;
+
+  return decimalMark.test(example)
+    ? t('importing.question.decimals')
+    : t('importing.question.thousands');
 }

@@ -33,17 +33,21 @@ export type Reading =
 /** `1234.5`, `$1,234.50`, `1.234,50 €` and, only when asked for, `001234`. */
 export type NumberNotation = 'plain' | 'point' | 'comma' | 'padded';
 
-/** The last two take every spelling, and differ only on `01/02/2024`. */
-export type DateNotation = 'iso' | 'dmy' | 'mdy';
+/**
+ * `dmy` and `mdy` accept every spelling, and differ only on `01/02/2024`. `ymd`
+ * accepts the numeric spellings that start with the year, such as `24-02-01`.
+ */
+export type DateNotation = 'iso' | 'dmy' | 'mdy' | 'ymd';
 
 export type DatePrecision = 'date' | 'time' | 'zoned';
 
 export type Notation = 'bool' | NumberNotation | DateNotation;
 
 export interface ColumnQuestion {
-  /** A cell that the two readings disagree on. */
+  /** A cell that the readings disagree on, or the units that the column mixes. */
   example: string;
-  readings: [Reading, Reading];
+  /** The first is `text` when the column mixes units. */
+  readings: Reading[];
 }
 
 export type SqlType =
@@ -190,6 +194,10 @@ export interface ColumnEvidence {
   isSpelled?: boolean;
   /** A cell that two notations would read differently. */
   doubt?: string;
+  /** A date whose two-digit year may be its first field or its last. */
+  ambiguousYearDate?: string;
+  /** The units of the column's numbers, such as `$` and `€`, if it has several. */
+  mixedUnits?: string[];
 }
 
 export interface NotationFit {

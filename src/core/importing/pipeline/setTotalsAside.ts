@@ -2,6 +2,8 @@ import type { Column } from '../../../ports/records/sheet';
 import { t } from '../../../i18n';
 import { sqlText } from '../../engine/sql';
 import { FLAG, LINE, ROW, textOf, valueOf } from '../../storage/rowColumns';
+import { findUnlabelledTotals } from './findUnlabelledTotals';
+import { markAmbiguousColumns } from './markAmbiguousColumns';
 import type { SheetBuild } from './SheetBuild';
 
 /** Notes may follow a table's totals. */
@@ -10,53 +12,81 @@ const LAST_ROWS = 20;
 /** Totals are often worked out before their rows are rounded. */
 const TOLERANCE = 1e-4;
 
-type FoundRow = [row: number, line: number | null, ...texts: (string | null)[]];
+type StoredRow = [line: number | null, ...texts: (string | null)[]];
 
 /**
  * Keeps a closing row of totals from counting twice. Its label is not enough,
  * since `Total` is also a name: it must add up the rows above it.
  */
 export async function setTotalsAside(build: SheetBuild): Promise<void> {
+  // An ambiguous column is text, so it has no sum to compare with.
+  await markAmbiguousColumns(build);
+
   const { judge } = build.writer;
   const columns = judge.columns();
+  const firstRow = build.rowCount - LAST_ROWS;
 
-  const found = await findTotals(build, columns);
-  if (!found) {
+  const labelledRow = await findLabelledTotals(build, firstRow);
+  if (labelledRow !== null) {
+    if (await addsUp(build, labelledRow, columns)) {
+      await flagRow(build, labelledRow, t('importing.flags.totalsAside'));
+    }
     return;
   }
 
-  const [row, line, ...texts] = found;
-  if (await addsUp(build, row, columns)) {
-    await build.replaceRow(row, {
-      from: 'range(1)',
-      flag: sqlText(t('importing.flags.totalsAside')),
-      line: String(line),
-      columns: texts.map((text, index) => ({
-        key: judge.evidence[index].key,
-        name: '',
-        text: text === null ? 'NULL::VARCHAR' : sqlText(text),
-      })),
-    });
+  // Formats with types of their own, such as logs and Parquet, hold only records.
+  if (judge.evidence.some(({ given }) => given)) {
+    return;
+  }
+
+  const totals = await findUnlabelledTotals(build, columns, firstRow);
+  if (totals) {
+    const flag = totals.isCertain ? 'totalsAside' : 'totals';
+    await flagRow(build, totals.row, t(`importing.flags.${flag}`));
   }
 }
 
-async function findTotals(build: SheetBuild, columns: Column[]) {
-  const rows = { start: build.rowCount - LAST_ROWS, end: build.rowCount };
+async function findLabelledTotals(
+  build: SheetBuild,
+  firstRow: number,
+): Promise<number | null> {
   const endsFlagged = build.chunks.some(
-    ({ flaggedCount, firstRow, rowCount }) =>
-      flaggedCount > 0 && firstRow + rowCount > rows.start,
+    chunk =>
+      chunk.flaggedCount > 0 && chunk.firstRow + chunk.rowCount > firstRow,
   );
   if (!endsFlagged) {
-    return undefined;
+    return null;
   }
 
-  const texts = columns.map(({ index }) => textOf(index));
-  const [found] = await build.query<FoundRow>(
-    stored => `SELECT ${[ROW, LINE, ...texts].join(', ')} FROM (${stored})
-      WHERE ${isTotalsSql()} ORDER BY ${ROW} DESC LIMIT 1`,
-    { rows },
+  const [[row]] = await build.query<[number | null]>(
+    stored => `SELECT max(${ROW}) FROM (${stored}) WHERE ${isTotalsSql()}`,
+    { rows: { start: firstRow, end: build.rowCount }, columns: [] },
   );
-  return found;
+  return row;
+}
+
+async function flagRow(
+  build: SheetBuild,
+  row: number,
+  flag: string,
+): Promise<void> {
+  const { evidence } = build.writer.judge;
+  const selected = [LINE, ...evidence.map((_, index) => textOf(index))];
+
+  const [[line, ...texts]] = await build.query<StoredRow>(
+    stored => `SELECT ${selected.join(', ')} FROM (${stored})`,
+    { rows: [row] },
+  );
+  await build.replaceRow(row, {
+    from: 'range(1)',
+    flag: sqlText(flag),
+    line: String(line),
+    columns: texts.map((text, index) => ({
+      key: evidence[index].key,
+      name: '',
+      text: text === null ? 'NULL::VARCHAR' : sqlText(text),
+    })),
+  });
 }
 
 /** Subtotals among the rows above do not count. */

@@ -8,6 +8,9 @@ const WEEKDAY = raw`(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(
 const MONTH_NAME = raw`(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\.?`;
 const DAY = raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
 
+/** Unpadded, these would be version numbers or scores. */
+const PADDED_SHORT_DAY = raw`(\d\d)[-.](\d\d)[-.](\d\d)`;
+
 const OFFSET = raw`[-+]\d\d(?::?\d\d)?`;
 
 /** A zone's name counts only after its offset, since `CST` names several zones. */
@@ -28,19 +31,35 @@ const CLOCKS = [
  */
 type Spelling = [pattern: string, fields: string, groups: string];
 
-function spellings(notation: DateNotation, precision: DatePrecision) {
+/** Patterns for a day with no time, each with the fields that its groups capture. */
+function getDayPatterns(notation: DateNotation): string[][] {
+  const longYearFirst = [
+    raw`(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?`,
+    '%Y %m %d',
+  ];
+  if (notation === 'ymd') {
+    return [
+      [raw`(\d\d)/(\d\d?)/(\d\d?)`, '%y %m %d'],
+      [PADDED_SHORT_DAY, '%y %m %d'],
+      longYearFirst,
+    ];
+  }
+
   const order = notation === 'mdy' ? '%m %d' : '%d %m';
-  const days = [
+  return [
     [raw`(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4})\.?`, `${order} %Y`],
-    [raw`(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?`, '%Y %m %d'],
+    longYearFirst,
     [raw`(\d\d?)/(\d\d?)/(\d\d)`, `${order} %y`],
-    // Unpadded, these would be version numbers or scores.
-    [raw`(\d\d)[-.](\d\d)[-.](\d\d)`, `${order} %y`],
+    [PADDED_SHORT_DAY, `${order} %y`],
     [raw`${DAY}[-/ ]?${MONTH_NAME},?[-/ ]?(\d{4})`, '%d %b %Y'],
     [raw`${DAY}[-/ ]${MONTH_NAME}[-/ ](\d\d)`, '%d %b %y'],
     [raw`${MONTH_NAME}[-/ ]+${DAY},?[-/ ](\d{4})`, '%b %d %Y'],
     [raw`(\d{4})[-/ ]${MONTH_NAME}[-/ ](\d\d?)`, '%Y %b %d'],
   ];
+}
+
+function spellings(notation: DateNotation, precision: DatePrecision) {
+  const days = getDayPatterns(notation);
   if (precision === 'date') {
     return days.map(([day, fields]): Spelling => [day, fields, '1 2 3;']);
   }
@@ -58,7 +77,7 @@ function spellings(notation: DateNotation, precision: DatePrecision) {
       fields,
       '1 2 3;456',
     ]),
-    yearLast,
+    ...(notation === 'ymd' ? [] : [yearLast]),
   ];
 }
 
@@ -137,7 +156,7 @@ function spelledBranch(
   const pattern = raw`(?i)^\s*${WEEKDAY}${moment}\s*$`;
   const references = groups.replace(/\d/g, '\\$&');
   const tidied = `regexp_replace(${text}, ${sqlText(pattern)}, '${references}')`;
-  const whole = fields.endsWith('%y') ? withCenturySql(tidied) : tidied;
+  const whole = fields.includes('%y') ? addCenturySql(tidied, fields) : tidied;
 
   const formats = [...(precision === 'date' ? [] : CLOCKS), ''].map(
     clock => `${fields.replace('%y', '%Y')};${clock}`,
@@ -148,9 +167,10 @@ function spelledBranch(
 }
 
 /** From 1950 to 2049. The engine's `%y` would put a birthday in 2065. */
-function withCenturySql(tidied: string): string {
+function addCenturySql(tidied: string, fields: string): string {
+  const [before, after] = fields.startsWith('%y') ? ['^', ' '] : [' ', ';'];
   const prefixed = (text: string, tens: string, century: number) =>
-    `regexp_replace(${text}, ' (${tens}.;)', ' ${century}\\1')`;
+    `regexp_replace(${text}, '(${before})(${tens}.${after})', '\\1${century}\\2')`;
 
   return prefixed(prefixed(tidied, '[0-4]', 20), '[5-9]', 19);
 }

@@ -5,9 +5,9 @@ import { MAX_WHOLE_DIGITS, numberType, type Places } from './readings';
 const { raw } = String;
 
 const WHOLE = raw`(?:0|[1-9]\d{0,${MAX_WHOLE_DIGITS - 1}})`;
-const SPACES = raw` \t\x{a0}\x{202f}\x{2009}`;
+export const SPACES = raw` \t\x{a0}\x{202f}\x{2009}`;
 const GAP = `[${SPACES}]*`;
-const CURRENCY = anyOf(
+export const CURRENCY = anyOf(
   '[$£¥฿₠-₿]',
   raw`[A-Z]{1,2}\$`,
   'USD|EUR|GBP|CHF|JPY|CNY|INR|CAD|AUD|NZD|SEK|NOK|DKK|PLN|CZK|BRL|MXN|ZAR',

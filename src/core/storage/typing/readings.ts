@@ -28,7 +28,12 @@ type ReadingParts =
   | { kind: 'given'; sqlType: SqlType };
 
 export function isDateNotation(notation: string): notation is DateNotation {
-  return notation === 'iso' || notation === 'dmy' || notation === 'mdy';
+  return ['iso', 'dmy', 'mdy', 'ymd'].includes(notation);
+}
+
+/** Whether `reading` takes the last field of `15/03/24` as the year. */
+export function isYearLast(reading: Reading): boolean {
+  return /^(dmy|mdy):/.test(reading);
 }
 
 export function partsOf(reading: Reading): ReadingParts {
@@ -119,7 +124,7 @@ export function columnTypeOf(sqlType: SqlType): ColumnType {
 
 /** Whether cells in this notation are seldom written as their values print. */
 export function needsSpellings(reading: Reading): boolean {
-  return /^(point|comma|padded|dmy|mdy|iso:zoned)/.test(reading);
+  return /^(point|comma|padded|dmy|mdy|ymd|iso:zoned)/.test(reading);
 }
 
 /** Whether every cell that `narrow` reads has the same value under `wide`. */

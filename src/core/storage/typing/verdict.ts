@@ -8,7 +8,7 @@ import type {
 } from '../../../ports/records/sheet';
 import { sqlText } from '../../engine/sql';
 import type { Census } from './census';
-import { readingFor } from './readings';
+import { isYearLast, partsOf, readingFor } from './readings';
 
 /**
  * A column takes the first of these that reads all of its cells. Notations are
@@ -22,6 +22,7 @@ const NOTATIONS: readonly Notation[] = [
   'iso',
   'dmy',
   'mdy',
+  'ymd',
 ];
 
 const RIVALS: Partial<Record<Notation, Notation>> = {
@@ -119,12 +120,39 @@ function verdictOn(
   evidence: ColumnEvidence,
   fileMark: DecimalMark | null,
 ): Verdict {
-  const { chosen, given, doubt } = evidence;
+  const { chosen, given, fits, mixedUnits, ambiguousYearDate } = evidence;
   const fixed = chosen ?? given;
+  if (fixed) {
+    return { reading: fixed };
+  }
+
+  const verdict = resolveRivals(evidence, fileMark);
+  const { reading, question } = verdict;
+
+  if (mixedUnits && partsOf(reading).kind === 'number') {
+    // Offering `reading` would also settle an ambiguous decimal mark, unasked.
+    const readings: Reading[] = question ? ['text'] : ['text', reading];
+    return { reading, question: { example: mixedUnits.join(', '), readings } };
+  }
+  if (ambiguousYearDate && fits?.ymd && isYearLast(reading)) {
+    const readings = [
+      ...(question?.readings ?? [reading]),
+      readingFor('ymd', fits.ymd),
+    ];
+    return { reading, question: { example: ambiguousYearDate, readings } };
+  }
+  return verdict;
+}
+
+function resolveRivals(
+  evidence: ColumnEvidence,
+  fileMark: DecimalMark | null,
+): Verdict {
+  const { doubt } = evidence;
   const [reading, rival] = candidates(evidence);
 
-  if (fixed || !rival || doubt === undefined) {
-    return { reading: fixed ?? reading };
+  if (!rival || doubt === undefined) {
+    return { reading };
   }
   if (fileMark && rival.startsWith('comma')) {
     return { reading: fileMark === 'comma' ? rival : reading };
