@@ -30,8 +30,9 @@ export type Reading =
   | `${DateNotation}:${DatePrecision}`
   | `given:${SqlType}`;
 
-/** `1234.5`, `$1,234.50`, `1.234,50 €` and, only when asked for, `001234`. */
-export type NumberNotation = 'plain' | 'point' | 'comma' | 'padded';
+/** `1234.5`, `$1,234.50`, `1234,5`, `1.234,50 €` and, only when asked for, `001234`. */
+export type NumberNotation =
+  'plain' | 'point' | 'commaPlain' | 'comma' | 'padded';
 
 /**
  * `dmy` and `mdy` accept every spelling, and differ only on `01/02/2024`. `ymd`

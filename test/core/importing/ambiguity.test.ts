@@ -66,6 +66,7 @@ describe.each([undefined, 1])('in chunks of %s bytes', chunkBytes => {
   test.each([
     [['$5', 'N/A', '€7'], '($, €)'],
     [['1,50 €', '2,25 CHF'], '(CHF, €)'],
+    [['1,5', '2,5', '3 €', '4 kr'], '(kr, €)'],
     [['$5 CAD', '$7 USD'], '($ CAD, $ USD)'],
     [['$5', '10%'], '($, %)'],
   ])('keeps %j as text and names its units', async (cells, expectedUnits) => {
@@ -82,6 +83,11 @@ test('reads the year first once that is chosen', async () => {
     '2024-03-15',
     '2024-04-02',
   ]);
+});
+
+test('keeps version numbers as text', async () => {
+  const { values } = await importColumn(['12.1.3', '14.10.2']);
+  expect(values).toEqual(['12.1.3', '14.10.2']);
 });
 
 test('finds a second currency in the last chunk', async () => {

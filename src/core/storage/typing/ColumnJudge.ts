@@ -12,6 +12,7 @@ import {
   givenReading,
   needsSpellings,
   sqlTypeOf,
+  toColumnReading,
 } from './readings';
 import { verdictsOn, withCensus, type Verdict } from './verdict';
 
@@ -88,7 +89,7 @@ export class ColumnJudge {
 
     return this.verdicts().map(({ question, ...verdict }, index) => {
       const { isFileColumn = false, isUtc } = this.evidence[index];
-      const reading = question ? 'text' : verdict.reading;
+      const reading = question ? 'text' : toColumnReading(verdict.reading);
       const sqlType = sqlTypeOf(reading);
       const type = columnTypeOf(sqlType);
       const isZoned = type === 'date' && (isUtc || reading.endsWith(':zoned'));

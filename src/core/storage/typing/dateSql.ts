@@ -8,8 +8,8 @@ const WEEKDAY = raw`(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(
 const MONTH_NAME = raw`(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\.?`;
 const DAY = raw`(\d\d?)(?:st|nd|rd|th|\.)?`;
 
-/** Unpadded, these would be version numbers or scores. */
-const PADDED_SHORT_DAY = raw`(\d\d)[-.](\d\d)[-.](\d\d)`;
+/** Such as `12.1.3`, which is not read as a date with the year first. */
+const VERSION_NUMBER = raw`\s*\d\d[-.](?:\d[-.]\d\d?|\d\d[-.]\d)\s*`;
 
 const OFFSET = raw`[-+]\d\d(?::?\d\d)?`;
 
@@ -33,24 +33,18 @@ type Spelling = [pattern: string, fields: string, groups: string];
 
 /** Patterns for a day with no time, each with the fields that its groups capture. */
 function getDayPatterns(notation: DateNotation): string[][] {
-  const longYearFirst = [
-    raw`(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?`,
-    '%Y %m %d',
-  ];
+  // One pattern, since every import plans it. A four-digit year keeps its century.
   if (notation === 'ymd') {
-    return [
-      [raw`(\d\d)/(\d\d?)/(\d\d?)`, '%y %m %d'],
-      [PADDED_SHORT_DAY, '%y %m %d'],
-      longYearFirst,
-    ];
+    return [[raw`(\d\d|\d{4})[-/.](\d\d?)[-/.](\d\d?)`, '%y %m %d']];
   }
 
   const order = notation === 'mdy' ? '%m %d' : '%d %m';
   return [
     [raw`(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4})\.?`, `${order} %Y`],
-    longYearFirst,
+    [raw`(\d{4})[-/.年년] ?(\d\d?)[-/.月월] ?(\d\d?)[.日일]?`, '%Y %m %d'],
     [raw`(\d\d?)/(\d\d?)/(\d\d)`, `${order} %y`],
-    [PADDED_SHORT_DAY, `${order} %y`],
+    // Unpadded, these would be version numbers or scores.
+    [raw`(\d\d)[-.](\d\d)[-.](\d\d)`, `${order} %y`],
     [raw`${DAY}[-/ ]?${MONTH_NAME},?[-/ ]?(\d{4})`, '%d %b %Y'],
     [raw`${DAY}[-/ ]${MONTH_NAME}[-/ ](\d\d)`, '%d %b %y'],
     [raw`${MONTH_NAME}[-/ ]+${DAY},?[-/ ](\d{4})`, '%b %d %Y'],
@@ -95,7 +89,11 @@ export function dateSql(
     );
     const toUtc = precision === 'zoned' ? `+ ${zoneShiftSql(text)}` : '';
 
-    branches.unshift(shortcut(text, notation, precision));
+    branches.unshift(
+      notation === 'ymd'
+        ? `WHEN ${matchesSql(text, VERSION_NUMBER)} THEN NULL`
+        : shortcut(text, notation, precision),
+    );
     branches.push(`ELSE CASE ${spelled.join(' ')} END ${toUtc}`);
   }
 
@@ -145,7 +143,13 @@ function shortcut(
     WHEN ${text} LIKE '%:%:%' THEN ${parsed(' %H:%M:%S')}
     ELSE ${parsed(' %H:%M')} END`;
 
-  return precision === 'date' ? dayAlone : `${withTime} ${dayAlone}`;
+  // The engine's `%y` agrees with `addCenturySql` on these years.
+  const shortYear = `WHEN ${matchesSql(text, raw`(?:\d\d?/\d\d?/|\d\d\.\d\d\.)[0-4]\d`)}
+    THEN try_strptime(replace(${text}, '.', '/'), '${day.replace('%Y', '%y')}')`;
+
+  return precision === 'date'
+    ? `${dayAlone} ${shortYear}`
+    : `${withTime} ${dayAlone}`;
 }
 
 function spelledBranch(

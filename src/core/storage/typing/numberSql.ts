@@ -29,11 +29,11 @@ export function numberSql(
   const cast = (digits: string) =>
     `TRY_CAST(${digits} AS ${numberType(places)})`;
   const withPoint = (digits: string) =>
-    notation === 'comma' ? `replace(${digits}, ',', '.')` : digits;
+    markOf(notation) === ',' ? `replace(${digits}, ',', '.')` : digits;
 
   const bare = `WHEN ${matchesSql(text, barePattern(notation, places))}
     THEN ${cast(withPoint(text))}`;
-  if (notation === 'plain' || notation === 'padded') {
+  if (notation !== 'point' && notation !== 'comma') {
     return `CASE ${bare} END`;
   }
 
@@ -42,7 +42,14 @@ export function numberSql(
   const scaling = `CASE WHEN contains(${text}, '%') THEN 'e-2' ELSE '' END`;
   const narrowed = `translate(${text}, '０１２３４５６７８９．－', '0123456789.-')`;
 
-  return `CASE ${bare}
+  // The census reads few cells, as floats, so a fast path would only slow its planning.
+  const fastPath =
+    places === 'float'
+      ? ''
+      : `WHEN ${matchesSql(text, buildCommonMoneyPattern(notation, places))}
+        THEN ${cast(withPoint(stripCommonMoneySql(text, notation)))}`;
+
+  return `CASE ${bare} ${fastPath}
     WHEN ${matchesSql(text, dressedPattern(notation, places))}
       AND NOT ${matchesSql(text, PHONE_OR_ADDRESS)}
     THEN ${cast(`concat(${sign}, ${withPoint(digits)}, ${scaling})`)}
@@ -65,7 +72,7 @@ export function numberSizeSql(text: string, notation: NumberNotation) {
 }
 
 function markOf(notation: NumberNotation): string {
-  return notation === 'comma' ? ',' : '.';
+  return notation.startsWith('comma') ? ',' : '.';
 }
 
 function fractionPattern(notation: NumberNotation, places: Places) {
@@ -87,6 +94,26 @@ function barePattern(notation: NumberNotation, places: Places): string {
   );
 
   return notation === 'padded' ? ` *[-+]?${amount} *` : ` *-?${amount} *`;
+}
+
+/** `$1,234.50` or `1.234,50 €`, with too few groups to be an IP address. */
+function buildCommonMoneyPattern(
+  notation: 'point' | 'comma',
+  places: number,
+): string {
+  const separator = notation === 'comma' ? '[.]' : ',';
+  const whole = anyOf(WHOLE, raw`[1-9]\d{0,2}(?:${separator}\d{3}){1,2}`);
+  const amount = `${whole}${anyOf(fractionPattern(notation, places))}?`;
+
+  return notation === 'comma' ? `-?${amount}(?: €)?` : `-?[$]?${amount}`;
+}
+
+function stripCommonMoneySql(
+  text: string,
+  notation: 'point' | 'comma',
+): string {
+  const [separator, symbol] = notation === 'comma' ? ['.', ' €'] : [',', '$'];
+  return `replace(replace(${text}, '${separator}', ''), '${symbol}', '')`;
 }
 
 /** As people write them: grouped, in brackets, with a currency or percent sign. */

@@ -70,6 +70,14 @@ export function readingFor(
   return `${notation}:${isExact ? precision : 'float'}`;
 }
 
+/**
+ * A column's reading, given that of its chunks. `commaPlain` only records that
+ * no stored cell has a unit, so the column still accepts `1.234,50 €` as input.
+ */
+export function toColumnReading(chunkReading: Reading): Reading {
+  return chunkReading.replace('commaPlain', 'comma') as Reading;
+}
+
 export function givenReading(sqlType: SqlType): Reading {
   return sqlType === 'VARCHAR' ? 'text' : `given:${sqlType}`;
 }
@@ -136,7 +144,8 @@ export function widensTo(narrow: Reading, wide: Reading): boolean {
     const keepsNotation =
       from.notation === to.notation ||
       narrow === 'plain:0' ||
-      (from.notation === 'plain' && to.notation === 'point');
+      (from.notation === 'plain' && to.notation === 'point') ||
+      (from.notation === 'commaPlain' && to.notation === 'comma');
 
     return keepsNotation && holdsPlaces(to.places, from.places);
   }

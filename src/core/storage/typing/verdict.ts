@@ -18,6 +18,7 @@ const NOTATIONS: readonly Notation[] = [
   'bool',
   'plain',
   'point',
+  'commaPlain',
   'comma',
   'iso',
   'dmy',
@@ -72,7 +73,8 @@ export function remainingNotations({
 }: ColumnEvidence): Notation[] {
   return NOTATIONS.filter(
     notation =>
-      (!fits || fits[notation]) && !(hasDecimalPoint && notation === 'comma'),
+      (!fits || fits[notation]) &&
+      !(hasDecimalPoint && notation.startsWith('comma')),
   );
 }
 
