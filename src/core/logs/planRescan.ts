@@ -3,13 +3,13 @@ import { t } from '../../i18n';
 import { UserError } from '../common/errors';
 import { sqlText } from '../engine/sql';
 import type { Addition } from '../importing/append';
-import type { ImportTools, SkippedFile } from '../importing/Format';
+import type { ImportTools, Input, SkippedFile } from '../importing/Format';
 import { FORMATS } from '../importing/formats';
 import { listFolder, openedAmong, totalSize } from '../importing/jobs/admit';
 import { logFormat } from '../importing/logs/logFormat';
 import { LogCells } from '../importing/logs/rows/LogCells';
 import { unchangedPaths } from '../importing/logs/scan/checkNotRotated';
-import { foundLogs } from '../importing/logs/scan/FoundLog';
+import { findLogs } from '../importing/logs/scan/FoundLog';
 import { planScan, type Update } from '../importing/logs/scan/planScan';
 import { inspectFiles } from '../importing/sources/inspect';
 import type { StoredSheet } from '../storage/ChunkIndex';
@@ -20,6 +20,9 @@ export interface RescanPlan extends Addition {
   updates: Update[];
   passedOver: SkippedFile[];
 }
+
+/** gzip's header and trailer, with the longest file name in the header. */
+const MAX_EMPTY_GZIP_BYTES = 276;
 
 /** Null, without opening any file, when the folder is as it was. */
 export async function planRescan(
@@ -40,13 +43,14 @@ export async function planRescan(
   }
 
   const inspection = await inspectFiles(changed, tools);
-  const { inputs, skipped } = inspection;
+  const inputs = inspection.inputs.filter(input => !isEmptyGzip(input));
   const others = inputs.filter(
     input => FORMATS.find(format => format.recognises(input)) !== logFormat,
   );
-  const found = foundLogs(
+  const { found, skipped } = await findLogs(
     inputs.filter(input => !others.includes(input)),
     files,
+    tools,
   );
 
   const known = logs.map(log => ({
@@ -56,6 +60,7 @@ export async function planRescan(
   const { settings, updates } = await planScan(
     {
       found,
+      skipped,
       known,
       unchangedPaths: unchanged,
       container: { uri, files: openedAmong(files, inspection) },
@@ -75,11 +80,16 @@ export async function planRescan(
     byteSize: totalSize(files.filter(({ name }) => logPaths.has(name))),
     replacements: await replacementsFor(updates, { stored, cells, tools }),
     passedOver: [
-      ...skipped,
+      ...inspection.skipped,
       ...others.map(({ name }) => ({ name, reason: t('logs.notALog') })),
       ...settings.passedOver,
     ],
   };
+}
+
+/** Rotation compresses a log to which nothing was written, too. */
+function isEmptyGzip({ headBytes, size }: Input): boolean {
+  return headBytes.length === 0 && size <= MAX_EMPTY_GZIP_BYTES;
 }
 
 /** An entry that has been completed takes the place of its half-written row. */

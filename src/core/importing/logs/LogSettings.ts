@@ -7,8 +7,8 @@ import type { LogColumn } from './logColumns';
 export interface LogSettings {
   /** Every log of the sheet. Each is read on from its `end`. */
   logs: KnownLog[];
-  /** Oldest first. `log` is a place in `logs`. */
-  reads: { log: number; range: SourceRange }[];
+  /** Oldest first. `log` is an index into `logs`. */
+  reads: { log: number; range: SourceRange; paddingBytes?: number }[];
   /** Those that are known before any row is read, in order. */
   columns: LogColumn[];
   passedOver: SkippedFile[];

@@ -4,6 +4,7 @@ import { DEFINITIONS } from './definitions';
 import { ALL_LEVELS } from './definitions/levels';
 import type { Captures } from './definitions/LogDefinition';
 import { capture } from './patterns';
+import { hasNulPadding } from './scan/nulPadding';
 
 /** What the first lines of a log show. */
 export interface LogHead {
@@ -23,6 +24,9 @@ const LONGEST_BANNER = 5;
 
 const LOG_NAME = /(^|[^a-z]|sys)log[^a-z]*$/i;
 
+/** Redirected output, such as `catalina.out`. */
+const OUTPUT_NAME = /(\.|std)(out|err)[^a-z]*$/i;
+
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** In a table, a separator follows the time, or its `PM` or zone. */
@@ -37,6 +41,14 @@ export function detectLog(input: Input): LogHead | null {
     heads.set(input, detect(input));
   }
   return heads.get(input) ?? null;
+}
+
+/** NUL padding can fill the whole head, which leaves only the name to judge by. */
+export function mayBePaddedLog(input: Input): boolean {
+  const { name } = input;
+  return (
+    hasNulPadding(input) && (LOG_NAME.test(name) || OUTPUT_NAME.test(name))
+  );
 }
 
 export function filledLines(text: string): string[] {

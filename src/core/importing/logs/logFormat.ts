@@ -1,26 +1,34 @@
-import type { Format } from '../Format';
-import { detectLog } from './detectLog';
+import { t } from '../../../i18n';
+import { UserError } from '../../common/errors';
+import type { Container, Format, ImportTools, Input } from '../Format';
+import { detectLog, mayBePaddedLog } from './detectLog';
 import { LogReader } from './LogReader';
 import type { LogSettings } from './LogSettings';
-import { foundLogs } from './scan/FoundLog';
+import { findLogs } from './scan/FoundLog';
 import { planScan } from './scan/planScan';
 
 export const logFormat: Format<LogSettings> = {
   name: 'log',
-
-  recognises: input => detectLog(input) !== null,
-
-  async survey(input, tools) {
-    const { settings } = await planScan({ found: foundLogs([input]) }, tools);
-    return [{ name: null, settings }];
-  },
-
-  async surveyTogether(inputs, tools, container) {
-    const found = foundLogs(inputs, container.files ?? []);
-    const { settings } = await planScan({ found, container }, tools);
-
-    return { name: null, settings };
-  },
-
+  recognises: input => detectLog(input) !== null || mayBePaddedLog(input),
+  survey: async (input, tools) => [await surveyLogs([input], tools)],
+  surveyTogether: surveyLogs,
   open: async (settings, tools, from) => new LogReader(settings, tools, from),
 };
+
+async function surveyLogs(
+  inputs: Input[],
+  tools: ImportTools,
+  container?: Container,
+) {
+  const { found, skipped } = await findLogs(
+    inputs,
+    container?.files ?? [],
+    tools,
+  );
+  if (found.length === 0) {
+    throw new UserError(t('importing.binary'));
+  }
+
+  const { settings } = await planScan({ found, skipped, container }, tools);
+  return { name: null, settings };
+}

@@ -1,9 +1,11 @@
 import type { SourceFile } from '../../../../ports/Files';
 import type { KnownLog } from '../../../../ports/records/log';
+import { t } from '../../../../i18n';
 import { hasSignature } from '../../archives/signatures';
-import type { Input } from '../../Format';
+import type { ImportTools, Input, SkippedFile } from '../../Format';
 import { detectLog, type LogHead } from '../detectLog';
 import { fingerprintOf } from './fingerprint';
+import { skipNulPadding } from './nulPadding';
 
 /** A log as it lies on disk now. */
 export interface FoundLog {
@@ -15,24 +17,35 @@ export interface FoundLog {
   head: LogHead;
   /** Decoded bytes before the first line. */
   start: number;
+  /** NUL bytes before the head that `input` holds. */
+  paddingBytes: number;
 }
 
 const BYTE_ORDER_MARKS = ['\xef\xbb\xbf', '\xff\xfe', '\xfe\xff'];
 const DECODED_MARK_BYTES = 3;
 
 /** `files` are those of the folder that the inputs came from, if they did. */
-export function foundLogs(
+export async function findLogs(
   inputs: Input[],
-  files: SourceFile[] = [],
-): FoundLog[] {
+  files: SourceFile[],
+  tools: ImportTools,
+): Promise<{ found: FoundLog[]; skipped: SkippedFile[] }> {
   const paths = new Map(files.map(({ uri, name }) => [uri, name]));
+  const found: FoundLog[] = [];
+  const skipped: SkippedFile[] = [];
 
-  return inputs.flatMap(input => {
+  for (const rawInput of inputs) {
+    const { input, paddingBytes } = await skipNulPadding(rawInput, tools);
     const { range, size, headBytes } = input;
-    const head = detectLog(input);
     const path = paths.get(range.uri);
-
     const name = nameOf(input, path);
+
+    const head = detectLog(input);
+    if (!head) {
+      skipped.push({ name, reason: t('logs.notALog') });
+      continue;
+    }
+
     const identity = {
       path: path ?? name,
       name,
@@ -40,12 +53,15 @@ export function foundLogs(
       isCompressed: range.compression !== 'none',
       fingerprint: fingerprintOf(headBytes),
     };
-    const start = BYTE_ORDER_MARKS.some(mark => hasSignature(headBytes, mark))
-      ? DECODED_MARK_BYTES
-      : 0;
+    const hasMark = BYTE_ORDER_MARKS.some(mark =>
+      hasSignature(headBytes, mark),
+    );
+    const start = paddingBytes + (hasMark ? DECODED_MARK_BYTES : 0);
 
-    return head ? { identity, input, head, start } : [];
-  });
+    found.push({ identity, input, head, start, paddingBytes });
+  }
+
+  return { found, skipped };
 }
 
 /** An input's own name has lost its `.gz`, and does not name its archive. */

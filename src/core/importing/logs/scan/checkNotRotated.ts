@@ -5,6 +5,7 @@ import { UserError } from '../../../common/errors';
 import type { ImportTools } from '../../Format';
 import type { LogSettings } from '../LogSettings';
 import { beginsWith } from './fingerprint';
+import { readLogHead } from './nulPadding';
 
 /** A rotation during a scan would put one log's lines down to another. */
 export async function checkNotRotated(
@@ -14,11 +15,11 @@ export async function checkNotRotated(
 ): Promise<void> {
   const same = unchangedPaths(await files.listTree(folderUri), knownFiles);
 
-  for (const { log, range } of reads) {
+  for (const { log, range, paddingBytes = 0 } of reads) {
     const { path, name, fingerprint } = logs[log];
     const isStillThere =
       same.has(path) ||
-      (await sources.rereadHead(range, fingerprint.length).then(
+      (await readLogHead(range, paddingBytes, sources).then(
         head => beginsWith(head, fingerprint),
         () => false,
       ));

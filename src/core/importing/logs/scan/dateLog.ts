@@ -55,7 +55,7 @@ function lacksYear({ time = '', year }: Captures): boolean {
 
 /** The end of a compressed file cannot be reached quickly. */
 async function lastEntries(
-  { input: { range, headBytes }, head }: FoundLog,
+  { input: { range, headBytes }, head, paddingBytes }: FoundLog,
   { sources }: ImportTools,
 ): Promise<Captures[]> {
   if (range.compression !== 'none') {
@@ -63,7 +63,7 @@ async function lastEntries(
   }
 
   const tail =
-    range.length > headBytes.length
+    range.length > paddingBytes + headBytes.length
       ? await sources.readBytes(range, range.length - TAIL_BYTES, TAIL_BYTES)
       : headBytes;
   return entriesIn(filledLines(utf8Text(tail)).slice(1), head.format);

@@ -75,9 +75,15 @@ async function w3cHeader(logs: FoundLog[], { sources }: ImportTools) {
     return [];
   }
 
-  const { range, encoding } = logs[logs.length - 1].input;
+  const {
+    input: { range, encoding },
+    paddingBytes,
+  } = logs[logs.length - 1];
   const canSeek = range.compression === 'none' && encoding === 'utf-8';
-  const skip = canSeek ? Math.max(0, range.length - SEARCHED_BYTES) : 0;
+  const skip = Math.max(
+    paddingBytes,
+    canSeek ? range.length - SEARCHED_BYTES : 0,
+  );
   const latest = await sources.readFirstCut(
     { range, encoding, skip, table: DIRECTIVES_ONLY },
     SEARCHED_BYTES,

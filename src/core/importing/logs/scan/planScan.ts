@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { KnownLog } from '../../../../ports/records/log';
 import { t } from '../../../../i18n';
-import type { Container, ImportTools } from '../../Format';
+import type { Container, ImportTools, SkippedFile } from '../../Format';
 import type { LogSettings } from '../LogSettings';
 import { dateLog } from './dateLog';
 import { findSeam, type Seam } from './findSeam';
@@ -12,6 +12,8 @@ import { planColumns } from './planColumns';
 export interface Scan {
   /** The logs in files that are new or have changed. */
   found: FoundLog[];
+  /** The files among those that proved to hold no log. */
+  skipped: SkippedFile[];
   container?: Container;
   known?: KnownLog[];
   unchangedPaths?: Set<string>;
@@ -32,7 +34,7 @@ const byName = new Intl.Collator('en', { numeric: true }).compare;
 
 /** What to read so that each line is in the sheet once. A first import knows nothing. */
 export async function planScan(
-  { found, container, known = [], unchangedPaths }: Scan,
+  { found, skipped, container, known = [], unchangedPaths }: Scan,
   tools: ImportTools,
 ): Promise<{ settings: LogSettings; updates: Update[] }> {
   const settled = new Set(known.filter(log => unchangedPaths?.has(log.path)));
@@ -49,8 +51,11 @@ export async function planScan(
     .filter(log => !continued.has(log))
     .map(log => (settled.has(log) ? log : { ...log, path: '' }));
   const updates = seen.filter(({ hasMore }) => hasMore);
-  const reads = seen.flatMap(({ hasMore, found: { input } }, at) =>
-    hasMore ? { log: untouched.length + at, range: input.range } : [],
+  const reads = seen.flatMap(
+    ({ hasMore, found: { input, paddingBytes } }, index) =>
+      hasMore
+        ? { log: untouched.length + index, range: input.range, paddingBytes }
+        : [],
   );
 
   // A copy stays unknown, since it may be all that is left at the next scan.
@@ -66,10 +71,13 @@ export async function planScan(
       updates.map(update => update.found),
       tools,
     ),
-    passedOver: copies.map(({ copy, original }) => ({
-      name: copy.identity.name,
-      reason: t('logs.copyOf', { name: original }),
-    })),
+    passedOver: [
+      ...skipped,
+      ...copies.map(({ copy, original }) => ({
+        name: copy.identity.name,
+        reason: t('logs.copyOf', { name: original }),
+      })),
+    ],
     keepsDamaged: container !== undefined,
     ...(container?.files && {
       folder: { folderUri: container.uri, knownFiles },
