@@ -1,5 +1,6 @@
+import type { Change } from '../../ports/SheetStore';
 import type { Cells } from '../storage/Cells';
-import type { ImportTools } from './Format';
+import type { ImportTools, TableReader } from './Format';
 import type { ImportDeps } from './jobs/fillSheets';
 import { formatOf } from './pipeline/formatOf';
 import { readTable } from './pipeline/readTable';
@@ -12,6 +13,8 @@ export interface Addition {
   byteSize: number;
   /** Single rows that take the place of stored ones. */
   replacements?: { row: number; cells: Cells }[];
+  /** Records to store in the same transaction, given the final column count. */
+  getChanges?(columnCount: number): Promise<Change[]>;
 }
 
 export interface Appending {
@@ -40,10 +43,18 @@ export function append(
         await build.replaceRow(row, cells);
       }
 
+      const format = formatOf(build.recipe);
+      const getChanges = async () =>
+        addition.getChanges?.(build.writer.judge.columns().length) ?? [];
+
       await readTable(
         build,
         {
-          open: from => formatOf(build.recipe).open(settings, tools, from),
+          open: async from =>
+            extendBookkeeping(
+              await format.open(settings, tools, from),
+              getChanges,
+            ),
           finish: async () => ({ byteSize }),
           isLive: false,
           onProgress,
@@ -53,4 +64,18 @@ export function append(
       return build.rowCount - rowsBefore;
     }),
   );
+}
+
+function extendBookkeeping(
+  reader: TableReader,
+  getChanges: () => Promise<Change[]>,
+): TableReader {
+  return {
+    next: targetBytes => reader.next(targetBytes),
+    close: () => reader.close(),
+    bookkeeping: async sheetId => [
+      ...((await reader.bookkeeping?.(sheetId)) ?? []),
+      ...(await getChanges()),
+    ],
+  };
 }

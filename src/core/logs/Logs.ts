@@ -1,5 +1,6 @@
 import type { LogSource } from '../../ports/records/log';
 import type { Sheet } from '../../ports/records/sheet';
+import type { Change } from '../../ports/SheetStore';
 import { Cancelled, userMessage } from '../common/errors';
 import { Watched } from '../common/Watched';
 import type { Foundation } from '../Foundation';
@@ -88,8 +89,7 @@ export class Logs {
     sheetId: string,
     signal: AbortSignal,
   ): Promise<RescanOutcome> {
-    const { chunks, imports, library, plans } = this.deps;
-    const before = library.sheet(sheetId);
+    const { chunks, imports, plans } = this.deps;
     const found: { plan?: RescanPlan | null; isOverPlan?: boolean } = {};
 
     const planWithinLimit = async (tools: ImportTools) => {
@@ -101,7 +101,14 @@ export class Logs {
         !!plan?.updates.length &&
         !plans.allows({ bytes: plan.byteSize, name: stored.sheet.name });
 
-      return found.isOverPlan ? null : plan;
+      if (!plan || found.isOverPlan) {
+        return null;
+      }
+      return {
+        ...plan,
+        getChanges: (columnCount: number) =>
+          this.getViewChanges(stored.sheet, columnCount),
+      };
     };
 
     const addedRows = await imports.append(sheetId, planWithinLimit, {
@@ -109,21 +116,25 @@ export class Logs {
       onProgress: progress =>
         this.show(sheetId, { status: 'running', progress }),
     });
-    await this.keepView(before);
 
     return found.plan && found.isOverPlan
       ? { status: 'overPlan', bytes: found.plan.byteSize }
       : this.report(sheetId, addedRows, found.plan);
   }
 
-  private async keepView({ id, columns }: Sheet): Promise<void> {
-    const { library, sheets } = this.deps;
-    const added = library.sheet(id).columns.length - columns.length;
-
-    if (added > 0) {
-      const saved = await sheets.savedView(id);
-      await sheets.saveView(shiftView(saved, columns.length, added));
+  private async getViewChanges(
+    { id: sheetId, columns }: Sheet,
+    newColumnCount: number,
+  ): Promise<Change[]> {
+    if (newColumnCount === columns.length) {
+      return [];
     }
+
+    const views = await this.deps.ports.store.list('savedViews', { sheetId });
+    return views.map(saved => ({
+      put: 'savedViews',
+      record: shiftView(saved, columns.length, newColumnCount),
+    }));
   }
 
   private async report(

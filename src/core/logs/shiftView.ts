@@ -1,35 +1,39 @@
-import type { Filter, SavedView } from '../../ports/records/view';
+import type { SavedView } from '../../ports/records/view';
+import { movedView } from '../sheets/viewSql';
 
-/** Formula columns come last, so `added` imported ones push them along from `first`. */
-export function shiftView(
+/** `move` returns a column's new index, or null for a column that was removed. */
+export function moveViewColumns(
   saved: SavedView,
-  first: number,
-  added: number,
+  move: (column: number) => number | null,
 ): SavedView {
-  const moved = (column: number) => (column < first ? column : column + added);
-
-  function movedFilter(filter: Filter): Filter {
-    if ('columns' in filter) {
-      return { ...filter, columns: filter.columns.map(moved) };
-    }
-    return 'column' in filter
-      ? { ...filter, column: moved(filter.column) }
-      : filter;
-  }
-
-  const widths = Object.entries(saved.widths).map(([column, width]) => [
-    moved(Number(column)),
-    width,
-  ]);
+  const widths = Object.entries(saved.widths)
+    .map(([column, width]) => [move(Number(column)), width])
+    .filter(([column]) => column !== null);
 
   return {
     ...saved,
-    view: {
-      sort: saved.view.sort.map(key => ({ ...key, column: moved(key.column) })),
-      filters: saved.view.filters.map(movedFilter),
-    },
+    view: movedView(saved.view, move),
     widths: Object.fromEntries(widths),
-    hiddenColumns: saved.hiddenColumns.map(moved),
-    frozenColumns: saved.frozenColumns.map(moved),
+    hiddenColumns: saved.hiddenColumns.flatMap(column => move(column) ?? []),
+    frozenColumns: saved.frozenColumns.flatMap(column => move(column) ?? []),
   };
+}
+
+/**
+ * Formula columns follow the imported ones, so their indexes shift when the
+ * imported column count changes from `oldCount` to `newCount`.
+ */
+export function shiftView(
+  saved: SavedView,
+  oldCount: number,
+  newCount: number,
+): SavedView {
+  const shifted = moveViewColumns(saved, column =>
+    column < oldCount ? column : column + newCount - oldCount,
+  );
+
+  // A new `view` object would reopen the grid at its first row.
+  const isViewUnchanged =
+    JSON.stringify(shifted.view) === JSON.stringify(saved.view);
+  return isViewUnchanged ? { ...shifted, view: saved.view } : shifted;
 }

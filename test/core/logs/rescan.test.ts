@@ -164,6 +164,40 @@ test('edits, formula columns and views survive a rescan that adds columns', asyn
   expect(columns[key.column].name).toBe('bits');
 });
 
+test('a shifted view is stored in the transaction that adds the columns', async () => {
+  const { core, folder, sheet, rescan } = await openFolder({
+    'a.log': accessLine(1),
+  });
+  await core.editor.columns.save(sheet.id, { name: 'bits', formula: '=F1*8' });
+  await core.sheets.saveView({
+    ...(await core.sheets.savedView(sheet.id)),
+    hiddenColumns: [sheet.columns.length],
+  });
+  const commit = jest.spyOn(core.ports.store, 'commit');
+
+  folder.write('error.log', '2025/03/14 09:00:06 [error] upstream failed\n');
+  await rescan();
+
+  const hiddenColumns = [core.library.sheet(sheet.id).columns.length];
+  expect(commit).toHaveBeenCalledWith(
+    expect.arrayContaining([
+      expect.objectContaining({ put: 'chunks' }),
+      { put: 'savedViews', record: expect.objectContaining({ hiddenColumns }) },
+    ]),
+  );
+});
+
+test('an empty log that rotation compressed is not reported', async () => {
+  const { folder, rescan } = await openFolder({
+    'a.log': accessLine(1),
+    'error.log.1': '',
+  });
+
+  folder.writeGzipOf('error.log.1');
+
+  expect(await rescan()).toMatchObject({ status: 'done', passedOver: [] });
+});
+
 test('a kill at any write of a rescan leaves each line to appear once', async () => {
   const dataFolder = scratchFolder();
   const ports = createHeadlessPorts(dataFolder);

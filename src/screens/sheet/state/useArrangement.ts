@@ -3,9 +3,10 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useToast } from '../../../components';
 import type { ScrollPosition } from '../../../components/grid/types';
 import { useServices } from '../../../context/ServicesContext';
-import { movedView } from '../../../core/sheets/viewSql';
+import { moveViewColumns, shiftView } from '../../../core/logs/shiftView';
 import type { Column } from '../../../ports/records/sheet';
 import type { SavedView, View } from '../../../ports/records/view';
+import { useAppSelector } from '../../../redux/store';
 
 const SAVE_AFTER_MS = 400;
 
@@ -31,6 +32,24 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
     },
     [save],
   );
+
+  // A rescan can add imported columns while the sheet is open.
+  const columnCount = useAppSelector(
+    ({ library }) =>
+      library.sheets.find(({ id }) => id === initial.sheetId)?.columns.length ??
+      0,
+  );
+  const knownColumnCount = useRef(columnCount);
+  useEffect(() => {
+    const oldCount = knownColumnCount.current;
+    knownColumnCount.current = columnCount;
+
+    if (columnCount > oldCount) {
+      latest.current = shiftView(latest.current, oldCount, columnCount);
+      setShown(latest.current);
+      void save();
+    }
+  }, [columnCount, save]);
 
   const actions = useMemo(() => {
     function remember(changes: Partial<SavedView>) {
@@ -60,17 +79,7 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
 
       /** `move` gives a column's new index, or null when it is gone. */
       moveColumns(move: (column: number) => number | null) {
-        const { view, widths, hiddenColumns, frozenColumns } = latest.current;
-        const kept = Object.entries(widths)
-          .map(([column, width]) => [move(Number(column)), width])
-          .filter(([column]) => column !== null);
-
-        change({
-          view: movedView(view, move),
-          widths: Object.fromEntries(kept),
-          hiddenColumns: hiddenColumns.flatMap(column => move(column) ?? []),
-          frozenColumns: frozenColumns.flatMap(column => move(column) ?? []),
-        });
+        change(moveViewColumns(latest.current, move));
       },
 
       /** Null fits the column to its content again. */
