@@ -90,3 +90,15 @@ test('a file of only NUL bytes is reported as passed over', async () => {
     passedOver: [{ name: 'b.log' }],
   });
 });
+
+test('NUL bytes that a crash left between entries are skipped', async () => {
+  const folder = logFolder({
+    syslog: 'Mar 14 09:00:00 larch app[1]: Running\n\0\0\0',
+  });
+  const sheet = await importLogs(core, folder.path);
+
+  folder.append('syslog', 'Mar 14 09:05:00 larch kernel: Booting\n');
+  await core.logs.rescan(sheet.id);
+
+  expect(await cellsOf(core, sheet, 'message')).toEqual(['Running', 'Booting']);
+});

@@ -8,6 +8,10 @@ const BREAK = '\x1e\x1d\x1e';
 /** More than the lines of any text. */
 const AFTER_STRAYS = 100_000_000;
 
+/** A crash leaves NUL bytes for the lines that were never flushed to disk. */
+const CONTENT_WITHOUT_NUL_RUNS = String.raw`CASE WHEN contains(content, chr(0))
+  THEN regexp_replace(content, '(?m)^\x00+', '', 'g') ELSE content END`;
+
 /**
  * A table of the texts' entries, in order: `entry`, `piece` (which text, from
  * 1), `place` (rising within a text), `line`, `file` and `year_start`. With no
@@ -24,7 +28,7 @@ export function entriesSql(texts: LogText[], leads?: string[]): string {
     epoch_ms(${own(text => text.log.yearStart)}::BIGINT) AS year_start,
     CASE WHEN contains(content, chr(13))
       THEN replace(content || chr(10), chr(13) || chr(10), chr(10)) ELSE content END AS body
-    FROM read_text(${paths}))`;
+    FROM (SELECT filename, ${CONTENT_WITHOUT_NUL_RUNS} AS content FROM read_text(${paths})))`;
 
   const entries = leads
     ? joinedEntriesSql(bodies, leads)

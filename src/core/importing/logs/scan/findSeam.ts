@@ -100,7 +100,9 @@ function lastEntry({ format }: KnownLog, window: Window) {
 }
 
 function lineStarts(text: string, opening = ''): number[] {
-  const lineFeeds = `\n${text}`.matchAll(new RegExp(`\n(?=${opening})`, 'g'));
+  const lineFeeds = `\n${text}`.matchAll(
+    new RegExp(`\n(?=\0*${opening})`, 'g'),
+  );
   return [...lineFeeds].map(({ index }) => index);
 }
 
@@ -110,5 +112,7 @@ function overcount({ encoding }: LogEnd, read: string): number {
 }
 
 function madeRow({ format }: KnownLog, entry: string): boolean {
-  return /[^ \t\r\n\f]/.test(entry) && !(format === 'w3c' && entry[0] === '#');
+  return (
+    /[^\0 \t\r\n\f]/.test(entry) && !(format === 'w3c' && entry[0] === '#')
+  );
 }
