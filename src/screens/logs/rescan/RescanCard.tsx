@@ -38,6 +38,7 @@ export function RescanCard({ sheet }: { sheet: Sheet }) {
   }, [logs, sheet.id]);
 
   const status = state?.status ?? 'running';
+  const isOverPlan = status === 'overPlan';
   const progress = state?.status === 'running' ? state.progress : null;
   const skipped = state?.status === 'done' ? state.passedOver : [];
 
@@ -79,8 +80,10 @@ export function RescanCard({ sheet }: { sheet: Sheet }) {
           variant="soft"
           {...(progress === null
             ? {
-                icon: 'refresh',
-                label: t('logs.rescan.action'),
+                icon: isOverPlan ? 'crown-outline' : 'refresh',
+                label: t(
+                  isOverPlan ? 'logs.rescan.seePlans' : 'logs.rescan.action',
+                ),
                 onPress: rescan,
                 loading: status === 'running',
               }

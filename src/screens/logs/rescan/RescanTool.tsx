@@ -1,34 +1,20 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
-import { useRouteParams } from '../../../navigation/hooks';
 import type { Sheet } from '../../../ports/records/sheet';
 import { LogTool } from '../LogTool';
-import { describeRescan, hasChanges } from './describeRescan';
+import { describeRescan, isOutOfDate } from './describeRescan';
 import { useRescan } from './useRescan';
+import { useRescanOnOpen } from './useRescanOnOpen';
 
-/** On the Sheet screen. It rescans as the sheet opens, quietly if nothing is new. */
+/** On the Sheet screen. It shows a warning while the sheet is behind its folder. */
 export function RescanTool({ sheet }: { sheet: Sheet }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { logs } = useServices();
   const { state, rescan } = useRescan(sheet);
 
-  // The rows behind a figure that was tapped must still add up to it.
-  const isDrillDown = useRouteParams<'Sheet'>().filters !== undefined;
+  useRescanOnOpen(sheet.id);
 
-  useEffect(() => {
-    if (!isDrillDown) {
-      void logs
-        .rescan(sheet.id)
-        .then(
-          outcome => hasChanges(outcome) && toast.show(describeRescan(outcome)),
-        );
-    }
-  }, [logs, sheet.id, isDrillDown, toast]);
-
-  async function rescanAndTell() {
+  async function rescanAndReport() {
     const outcome = await rescan();
     const isDone = outcome.status === 'done';
     const [skipped, ...more] = isDone ? outcome.passedOver : [];
@@ -37,16 +23,17 @@ export function RescanTool({ sheet }: { sheet: Sheet }) {
       skipped &&
       t('logs.rescan.passedOver', { name: skipped.name, count: more.length });
     toast.show([describeRescan(outcome), note].join(' ').trim(), {
-      tone: isDone ? 'success' : 'danger',
+      tone: isDone ? 'success' : 'warning',
     });
   }
 
   return (
     <LogTool
-      icon="refresh"
+      icon={isOutOfDate(state) ? 'sync-alert' : 'refresh'}
+      tone={isOutOfDate(state) ? 'warning' : 'primary'}
       label={t('logs.rescan.action')}
       isBusy={state?.status === 'running'}
-      onPress={rescanAndTell}
+      onPress={rescanAndReport}
     />
   );
 }

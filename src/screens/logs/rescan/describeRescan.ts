@@ -23,6 +23,10 @@ export function hasChanges(state: RescanState | undefined): boolean {
   return state?.status === 'done' && state.addedRows + state.completedRows > 0;
 }
 
+export function isOutOfDate(state: RescanState | undefined): boolean {
+  return state?.status === 'failed' || state?.status === 'overPlan';
+}
+
 function describeChanges(report: RescanReport): string {
   const { addedRows, completedRows } = report;
 
