@@ -3,12 +3,12 @@ import type { Sheet } from '../../ports/records/sheet';
 import type { Change } from '../../ports/SheetStore';
 import { Cancelled, userMessage } from '../common/errors';
 import { Watched } from '../common/Watched';
+import type { Overlays } from '../editing/Overlays';
 import type { Foundation } from '../Foundation';
 import type { ImportTools, SkippedFile } from '../importing/Format';
 import type { Importer } from '../importing/Importer';
 import { damagedFiles } from '../importing/logs/LogReader';
 import type { Plans } from '../plans/Plans';
-import type { Sheets } from '../sheets/Sheets';
 import type { ChunkIndex } from '../storage/ChunkIndex';
 import { planRescan, type RescanPlan } from './planRescan';
 import { shiftView } from './shiftView';
@@ -36,8 +36,8 @@ export type RescanState =
 type Deps = Foundation & {
   chunks: ChunkIndex;
   imports: Importer;
+  overlays: Overlays;
   plans: Plans;
-  sheets: Sheets;
 };
 
 interface Run {
@@ -89,7 +89,7 @@ export class Logs {
     sheetId: string,
     signal: AbortSignal,
   ): Promise<RescanOutcome> {
-    const { chunks, imports, plans } = this.deps;
+    const { chunks, imports, library, overlays, plans } = this.deps;
     const found: { plan?: RescanPlan | null; isOverPlan?: boolean } = {};
 
     const planWithinLimit = async (tools: ImportTools) => {
@@ -116,6 +116,11 @@ export class Logs {
       onProgress: progress =>
         this.show(sheetId, { status: 'running', progress }),
     });
+
+    // The rows are stored by now, and the Sheet screen reports a failed formula.
+    if (found.plan && library.sheet(sheetId).edited) {
+      await overlays.settled(signal, [sheetId]).catch(() => {});
+    }
 
     return found.plan && found.isOverPlan
       ? { status: 'overPlan', bytes: found.plan.byteSize }

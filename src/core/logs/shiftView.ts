@@ -1,4 +1,4 @@
-import type { SavedView } from '../../ports/records/view';
+import type { SavedView, View } from '../../ports/records/view';
 import { movedView } from '../sheets/viewSql';
 
 /** `move` returns a column's new index, or null for a column that was removed. */
@@ -33,7 +33,17 @@ export function shiftView(
   );
 
   // A new `view` object would reopen the grid at its first row.
-  const isViewUnchanged =
-    JSON.stringify(shifted.view) === JSON.stringify(saved.view);
-  return isViewUnchanged ? { ...shifted, view: saved.view } : shifted;
+  return readsFormulaColumn(saved.view, oldCount)
+    ? shifted
+    : { ...shifted, view: saved.view };
+}
+
+export function readsFormulaColumn(
+  view: View,
+  importedColumnCount: number,
+): boolean {
+  const { sort, filters } = movedView(view, column =>
+    column < importedColumnCount ? column : null,
+  );
+  return sort.length < view.sort.length || filters.length < view.filters.length;
 }

@@ -3,10 +3,10 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useToast } from '../../../components';
 import type { ScrollPosition } from '../../../components/grid/types';
 import { useServices } from '../../../context/ServicesContext';
-import { moveViewColumns, shiftView } from '../../../core/logs/shiftView';
+import { moveViewColumns } from '../../../core/logs/shiftView';
 import type { Column } from '../../../ports/records/sheet';
 import type { SavedView, View } from '../../../ports/records/view';
-import { useAppSelector } from '../../../redux/store';
+import { useViewAcrossRescans } from '../../logs/rescan/useViewAcrossRescans';
 
 const SAVE_AFTER_MS = 400;
 
@@ -33,24 +33,6 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
     [save],
   );
 
-  // A rescan can add imported columns while the sheet is open.
-  const columnCount = useAppSelector(
-    ({ library }) =>
-      library.sheets.find(({ id }) => id === initial.sheetId)?.columns.length ??
-      0,
-  );
-  const knownColumnCount = useRef(columnCount);
-  useEffect(() => {
-    const oldCount = knownColumnCount.current;
-    knownColumnCount.current = columnCount;
-
-    if (columnCount > oldCount) {
-      latest.current = shiftView(latest.current, oldCount, columnCount);
-      setShown(latest.current);
-      void save();
-    }
-  }, [columnCount, save]);
-
   const actions = useMemo(() => {
     function remember(changes: Partial<SavedView>) {
       latest.current = { ...latest.current, ...changes };
@@ -71,6 +53,8 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
 
     return {
       setView: (view: View) => change({ view }),
+      update: (update: (saved: SavedView) => SavedView) =>
+        change(update(latest.current)),
       setHidden: listing('hiddenColumns'),
       setFrozen: listing('frozenColumns'),
       showAll: () => change({ hiddenColumns: [] }),
@@ -92,6 +76,8 @@ export function useArrangement(initial: SavedView, isKept: boolean) {
       },
     };
   }, [save]);
+
+  useViewAcrossRescans(initial.sheetId, actions.update);
 
   return useMemo(() => {
     const { view, widths, hiddenColumns, frozenColumns } = shown;
