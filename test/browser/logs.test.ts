@@ -158,6 +158,6 @@ test('the Server logs sample opens as a log, and its overview leads to the outag
   await see(page, 'Top URLs');
   await expectAccessible(page);
 
-  await press(page, 'Peak of errors');
+  await press(page, /^Errors surged/);
   await seeCells(page, 'url', ['/api/checkout']);
 });

@@ -32,3 +32,8 @@ export function logRoles(columns: Column[]): LogRoles {
 
   return Object.fromEntries(roles);
 }
+
+/** True when requests share the sheet with messages, so each row fills few columns. */
+export function hasMixedFormats({ url, level, program }: LogRoles): boolean {
+  return Boolean(url && (level || program));
+}

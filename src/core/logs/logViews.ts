@@ -26,10 +26,18 @@ export function followView(
   column: number,
   value: string,
 ): View {
+  return {
+    ...buildTimelineView(columns),
+    filters: onlyValue([], column, value),
+  };
+}
+
+/** The rows of every file, merged by time. */
+export function buildTimelineView(columns: Column[]): View {
   const { time } = logRoles(columns);
 
   return {
-    filters: onlyValue([], column, value),
+    filters: [],
     sort: time ? [{ column: time.index, descending: false }] : [],
   };
 }

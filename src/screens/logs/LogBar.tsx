@@ -1,18 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { BottomSheet } from '../../components';
-import { isLogSheet } from '../../core/logs/logRoles';
+import {
+  hasMixedFormats,
+  isLogSheet,
+  logRoles,
+} from '../../core/logs/logRoles';
 import { canRescan } from '../../core/logs/Logs';
 import { useAppNavigation } from '../../navigation/hooks';
 import { sizes, spacing } from '../../theme';
 import { ActionRows } from '../sheet/panels/ActionRows';
 import { useOpenSheet } from '../sheet/SheetContext';
-import { ErrorSummary } from './ErrorSummary';
+import { EntrySummary, EntrySummaryPlaceholder } from './EntrySummary';
 import { LogTool } from './LogTool';
 import { RescanTool } from './rescan/RescanTool';
 import { useNextError } from './useNextError';
 import { usePivotActions } from './usePivotActions';
+
+/** A shorter window has no room for a permanent summary. */
+const MIN_SUMMARY_WINDOW_HEIGHT = 600;
 
 /** Above the grid of a log sheet. Other sheets have none. */
 export function LogBar() {
@@ -62,7 +69,7 @@ export function LogBar() {
         {canRescan(sheet) && <RescanTool sheet={sheet} />}
       </ScrollView>
 
-      {errorRow !== null && <ErrorSummary row={errorRow} />}
+      <SelectedEntry errorRow={errorRow} />
 
       <BottomSheet
         visible={showsPivots}
@@ -75,6 +82,28 @@ export function LogBar() {
         <ActionRows actions={pivots} onClose={closePivots} />
       </BottomSheet>
     </>
+  );
+}
+
+/** Always shown for mixed formats, where a row's text is often off screen. */
+function SelectedEntry({ errorRow }: { errorRow: number | null }) {
+  const { table, rowCount, selection } = useOpenSheet();
+  const { height } = useWindowDimensions();
+
+  if (errorRow !== null) {
+    return <EntrySummary row={errorRow} isError />;
+  }
+  if (
+    height < MIN_SUMMARY_WINDOW_HEIGHT ||
+    !hasMixedFormats(logRoles(table.columns))
+  ) {
+    return null;
+  }
+
+  return selection && selection.anchor.row < rowCount ? (
+    <EntrySummary row={selection.anchor.row} isError={false} />
+  ) : (
+    <EntrySummaryPlaceholder />
   );
 }
 

@@ -1,7 +1,10 @@
 import { logPivots } from '../../../src/core/logs/logPivots';
-import { followView } from '../../../src/core/logs/logViews';
+import { buildTimelineView, followView } from '../../../src/core/logs/logViews';
 import { nextError } from '../../../src/core/logs/nextError';
-import { loadOverview } from '../../../src/core/logs/overview/loadOverview';
+import {
+  getRankingFilter,
+  loadOverview,
+} from '../../../src/core/logs/overview/loadOverview';
 import { periodFilter } from '../../../src/core/logs/overview/periods';
 import { worstPeriod } from '../../../src/core/logs/overview/traffic';
 import { PLAIN_VIEW } from '../../../src/core/sheets/viewSql';
@@ -60,6 +63,7 @@ test('the overview counts by class and ranks URLs and clients', async () => {
     [
       [3, { value: '/pay', count: 3, failures: 3 }],
       [2, { value: '192.0.2.1', count: 4, failures: 3 }],
+      [2, { value: 'no disk', count: 1, failures: 0 }],
     ],
   );
 });
@@ -178,4 +182,38 @@ describe('variant search', () => {
     expect(await search.total()).toBe(forms.length);
     expect(highlighted).toEqual(forms);
   });
+});
+
+test('the overview of mixed formats also ranks messages', async () => {
+  const { rankings } = await loadOverview(
+    core,
+    await core.sheets.snapshot(sheet.id),
+    [],
+  );
+
+  expect(rankings.map(({ role }) => role)).toEqual(['url', 'ip', 'message']);
+});
+
+test('the timeline view merges the rows of every file by time', async () => {
+  expect(await sourceRows(buildTimelineView(sheet.columns))).toEqual([
+    0, 5, 1, 6, 7, 2, 3, 4,
+  ]);
+});
+
+test('nginx messages are ranked without their connection id and request', async () => {
+  const lines = ['timed out', 'no live upstreams', 'timed out'].map(
+    (text, id) =>
+      `2025/03/14 09:00:00 [error] 54#0: *${id} ${text}, client: 192.0.2.${id}, server: shop\n`,
+  );
+  const { id } = await importLogs(
+    core,
+    scratchFile('error.log', lines.join('')),
+  );
+  const snapshot = await core.sheets.snapshot(id);
+
+  const [ranking] = (await loadOverview(core, snapshot, [])).rankings;
+  const filter = getRankingFilter(ranking, ranking.values[0].value);
+
+  expect(ranking.values.map(({ count }) => count)).toEqual([2, 1]);
+  expect((await loadOverview(core, snapshot, [filter])).rowCount).toBe(2);
 });

@@ -97,11 +97,17 @@ export async function measureTraffic(
   return { period, starts, classes };
 }
 
-/** The period with the most errors, of the class that has the most. One is no peak. */
-export function worstPeriod({ starts, classes }: Traffic) {
-  const [errors] = classes
+/** Of 5xx statuses and error levels, the class with more rows. */
+export function getMainErrorClass({ classes }: Traffic): RowClass | undefined {
+  return classes
     .filter(({ name }) => name === 'failed' || name === 'error')
-    .sort((a, b) => b.total - a.total);
+    .sort((a, b) => b.total - a.total)[0];
+}
+
+/** The period with the most errors of the main class. One is no peak. */
+export function worstPeriod(traffic: Traffic) {
+  const { starts } = traffic;
+  const errors = getMainErrorClass(traffic);
   const count = Math.max(0, ...(errors?.counts ?? []));
 
   return errors?.filter && count > 1

@@ -12,6 +12,9 @@ const TROUBLES = [
   { name: 'warning', tone: 'warning' },
 ] as const;
 
+/** More would not fit on one line. */
+const MAX_DISTINCT_COUNTS = 2;
+
 const percent = new Intl.NumberFormat('en-US', {
   style: 'percent',
   maximumSignificantDigits: 2,
@@ -22,9 +25,11 @@ export function Figures({ overview, showRows }: OverviewProps) {
   const { t } = useTranslation();
   const { rowCount, roles, traffic, rankings } = overview;
 
-  const spread = rankings.map(({ role, distinct }) =>
-    t(`logs.overview.distinct.${role}`, { count: distinct }),
-  );
+  const spread = rankings
+    .slice(0, MAX_DISTINCT_COUNTS)
+    .map(({ role, distinct }) =>
+      t(`logs.overview.distinct.${role}`, { count: distinct }),
+    );
   const troubles = TROUBLES.flatMap(trouble => {
     const { total, filter } =
       traffic.classes.find(({ name }) => name === trouble.name) ?? {};

@@ -10,30 +10,33 @@ import {
 } from '../../../components';
 import { oneLine } from '../../../components/grid/drawing/cellText';
 import { formatCount } from '../../../core/common/format';
-import { oneOf } from '../../../core/logs/logViews';
-import type { Ranking } from '../../../core/logs/overview/loadOverview';
+import {
+  getRankingFilter,
+  getRankingLabel,
+  type Ranking,
+} from '../../../core/logs/overview/loadOverview';
 import { radii, sizes, spacing } from '../../../theme';
 import type { OverviewProps } from './OverviewProps';
 
 export function RankingCard({
-  ranking: { role, column, values },
+  ranking,
   showRows,
 }: Pick<OverviewProps, 'showRows'> & { ranking: Ranking }) {
   const { t } = useTranslation();
+  const { role, values } = ranking;
 
   return (
     <RowGroup title={t(`logs.overview.top.${role}`)}>
       {values.map(({ value, count, failures }) => (
         <Touchable
           key={value}
-
-          onPress={() => showRows(oneOf(column, [value]))}
+          onPress={() => showRows(getRankingFilter(ranking, value))}
           style={styles.row}
         >
           <Stack row gap="sm">
             <Stack grow>
               <Text variant="mono" numberOfLines={2}>
-                {oneLine(value)}
+                {oneLine(getRankingLabel(value))}
               </Text>
             </Stack>
             {failures > 0 && (

@@ -1,3 +1,7 @@
+import { UTCDate } from '@date-fns/utc';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +39,7 @@ export function TrafficCard({
 }: OverviewProps & { time: Column }) {
   const { t } = useTranslation();
   const { chart } = useTheme();
-  const { traffic, roles } = overview;
+  const { traffic, roles, surge } = overview;
   const { period, starts, classes } = traffic;
 
   const isUnclassed = classes.every(({ name }) => name === 'other');
@@ -74,7 +78,24 @@ export function TrafficCard({
         />
       </View>
 
-      {worst && (
+      {surge && (
+        <Row
+          icon="clock-alert-outline"
+          tone="danger"
+          label={t('logs.overview.surge', {
+            time: format(new UTCDate(surge.start), 'MMM d, HH:mm'),
+          })}
+          description={t('logs.overview.surgeHint', {
+            count: surge.errorCount,
+            duration: formatDistanceStrict(
+              surge.start,
+              surge.end + millisecondsInSecond,
+            ),
+          })}
+          onPress={() => showRows(...surge.filters)}
+        />
+      )}
+      {!surge && worst && (
         <Row
           icon="chart-bell-curve"
           tone="danger"

@@ -23,6 +23,15 @@ const LEVEL_PLACES = [
   raw`(?<message>(?:[!-~]+ +){0,4}?[!-~]*?\b${LOUD_LEVEL}\b)`,
 ];
 
+// The client's address stays in the message. Only Apache 2.4, which also logs
+// a pid, may append a port to it.
+const IP = raw`(?<ip>[\da-f.:]+)`;
+const CLIENT_PATTERNS = [
+  raw`(?<message>\d+#\d+: \*\d+ .*?, client: ${IP},)`,
+  raw`(?<message>\] \[pid [^\]]*\] .*?\[client (?:${IP}:\d+|${IP})\])`,
+  raw`(?<message>\[client ${IP}\])`,
+];
+
 function withEitherInitial(word: string): string {
   return `[${word[0]}${word[0].toUpperCase()}]${word.slice(1)}`;
 }
@@ -31,11 +40,11 @@ function withEitherInitial(word: string): string {
 export const plain: PatternDefinition = {
   name: 'plain',
   leads: LEADS,
-  pattern: raw`(?:${LEADS.join('|')})${ANY_STAMP}[\]"]?${GAP}(?:${LEVEL_PLACES.join('|')})?`,
+  pattern: raw`(?:${LEADS.join('|')})${ANY_STAMP}[\]"]?${GAP}(?:${LEVEL_PLACES.join('|')})?(?:${CLIENT_PATTERNS.join('|')})?`,
   stamps: DATED_STAMPS,
   rest: 'message',
-  columns: ['time', 'level', 'message'],
-  optional: ['level'],
+  columns: ['time', 'level', 'message', 'ip'],
+  optional: ['level', 'ip'],
   samples: [
     {
       text: '2025-03-14 09:26:53,672 ERROR Invoice failed\n\tat Rates.find(Rates.java:41)',
@@ -56,6 +65,24 @@ export const plain: PatternDefinition = {
         level: 'error',
         message: '[core:error] [pid 35] No such file',
       },
+    },
+    {
+      text: '2025/03/14 09:26:53 [error] 54#0: *1 timed out, client: 2001:db8::7, server: shop',
+      cells: {
+        ip: '2001:db8::7',
+        message: '54#0: *1 timed out, client: 2001:db8::7, server: shop',
+      },
+    },
+    {
+      text: '[Thu Feb 29 09:26:53.103522 2024] [core:error] [pid 35] [client 192.0.2.7:4410] Denied',
+      cells: {
+        ip: '192.0.2.7',
+        message: '[core:error] [pid 35] [client 192.0.2.7:4410] Denied',
+      },
+    },
+    {
+      text: '[Thu Feb 29 09:26:53 2024] [error] [client 192.0.2.7] Denied',
+      cells: { ip: '192.0.2.7', message: '[client 192.0.2.7] Denied' },
     },
     {
       text: '2025-03-14T09:26:53+05:30 [main] WARN pool is full',

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon, Stack, Text, Touchable } from '../../components';
 import { oneLine } from '../../components/grid/drawing/cellText';
 import { logRoles, type LogRole } from '../../core/logs/logRoles';
@@ -11,10 +12,16 @@ const LINES: LogRole[][] = [
   ['url', 'message'],
 ];
 
-/** The gist of the error that was stepped to, since a phone shows few of its cells. */
-export function ErrorSummary({ row }: { row: number }) {
+interface EntrySummaryProps {
+  row: number;
+  isError: boolean;
+}
+
+/** The main fields of one row, since a phone shows few of its cells at once. */
+export function EntrySummary({ row, isError }: EntrySummaryProps) {
   const styles = useStyles();
   const { table, readCell, openPanel } = useOpenSheet();
+  const tone = isError ? 'danger' : 'primary';
 
   const { data: [facts, detail] = [] } = useQuery(
     useCallback(
@@ -40,22 +47,39 @@ export function ErrorSummary({ row }: { row: number }) {
     <Touchable
       aria-live="polite"
       onPress={() => openPanel({ kind: 'row', row })}
-      style={styles.summary}
+      style={[styles.summary, isError ? styles.error : styles.entry]}
     >
       <Stack grow>
-        <Text variant="captionStrong" tone="danger" numberOfLines={1}>
+        <Text variant="captionStrong" tone={tone} numberOfLines={1}>
           {facts}
         </Text>
         <Text variant="mono" numberOfLines={1}>
           {detail}
         </Text>
       </Stack>
-      <Icon name="chevron-right" tone="danger" />
+      <Icon name="chevron-right" tone={tone} />
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ radii, spacing, tones }) => ({
+/** As tall as a summary, so that selecting a row does not move the grid. */
+export function EntrySummaryPlaceholder() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Stack row gap="sm" style={[styles.summary, styles.placeholder]}>
+      <Icon name="gesture-tap" />
+      <Stack grow>
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
+          {t('logs.summaryHint')}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radii, spacing, tones }) => ({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,6 +89,8 @@ const useStyles = makeStyles(({ radii, spacing, tones }) => ({
     paddingLeft: spacing.gap,
     paddingRight: spacing.xs,
     borderRadius: radii.card,
-    backgroundColor: tones.danger.soft,
   },
+  error: { backgroundColor: tones.danger.soft },
+  entry: { backgroundColor: tones.primary.soft },
+  placeholder: { borderWidth: 1, borderColor: colors.border },
 }));
