@@ -62,6 +62,7 @@ test('Acceptance check 11: five wrong codes from a peer lock the code', async ()
   await peer.goto(await shownAddress(page));
   await enterCode(peer, await shownCode(page));
   await button(page, 'Revoke Assistant').waitFor();
+  await see(page, 'Paired devices see nothing until');
 });
 
 test('an assistant set up from the pairing page queries until it is revoked', async () => {
@@ -90,6 +91,7 @@ test('an assistant set up from the pairing page queries until it is revoked', as
   await see(page, 'Asked by Laptop');
   await button(page, 'Run').click();
   expect((await answer).rows).toEqual([[14]]);
+  await see(page, 'Answer sent to “Laptop”');
 
   await button(page, 'Revoke Laptop').click();
   await see(page, 'No devices yet');
@@ -114,4 +116,39 @@ test('Connect to another device imports a sheet once its owner approves', async 
   await see(page, 'Waiting for its owner');
 
   await approving(owner, seeCells(page, 'amount', ['10.50', '4.25', '1.00']));
+});
+
+async function connectTo(owner, code) {
+  const { page } = await openApp();
+
+  await openSharing(page);
+  await button(page, 'Connect to another device').click();
+  await page.getByRole('textbox', { name: 'Address' }).fill(urlOf(owner));
+  await page.getByLabel('Pairing code').fill(code);
+  await button(page, 'Connect').click();
+  return page;
+}
+
+test('a second tap on Connect does not resubmit a refused code', async () => {
+  const owner = await openOwner();
+  const page = await connectTo(owner, wrongCode(sessionOf(owner).pairingCode));
+  await see(page, '4 attempts are left');
+
+  await button(page, 'Connect').click();
+  await see(page, 'Enter the code’s six digits.');
+
+  expect(sessionOf(owner).wrongAttempts).toBe(1);
+});
+
+test('a revoked device is offered to pair again at the same address', async () => {
+  const owner = await openOwner();
+  const page = await connectTo(owner, sessionOf(owner).pairingCode);
+  await button(page, 'sales').waitFor();
+
+  await owner.sharing.session.revoke(sessionOf(owner).peers[0]);
+  await button(page, 'sales').click();
+  await button(page, 'Pair again').click();
+
+  const address = page.getByRole('textbox', { name: 'Address' });
+  expect(await address.inputValue()).toBe(new URL(urlOf(owner)).host);
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LockedState, Screen, SkeletonList } from '../../components';
 import { useServices } from '../../context/ServicesContext';
@@ -14,6 +15,7 @@ export function ConnectDeviceScreen() {
 
   const { loading } = useQuery(otherDevice.recall);
   const link = useWatched(otherDevice.link);
+  const [initialAddress, setInitialAddress] = useState('');
 
   if (loading || !isAllowed) {
     return (
@@ -23,5 +25,9 @@ export function ConnectDeviceScreen() {
     );
   }
 
-  return link ? <DeviceSheets link={link} /> : <DeviceForm />;
+  return link ? (
+    <DeviceSheets link={link} onPairAgain={setInitialAddress} />
+  ) : (
+    <DeviceForm initialAddress={initialAddress} />
+  );
 }

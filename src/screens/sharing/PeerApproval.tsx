@@ -12,6 +12,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { PeerRequest } from '../../core/sharing/access/Approvals';
 import { useWatched } from '../../hooks/useWatched';
 import { SheetSummary } from './components/SheetSummary';
+import { useOutcomeNotice } from './useOutcomeNotice';
 import { usePairingNotice } from './usePairingNotice';
 
 // A request appears unasked, so a tap meant for what was there must not approve it.
@@ -24,6 +25,7 @@ export function PeerApproval() {
   const [request, ...later] = useWatched(approvals.state);
 
   usePairingNotice();
+  useOutcomeNotice();
 
   if (!request) {
     return null;

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { openImported, whenOpenable } from '../importing/openImported';
 
 /** Asks for another device's sheet, imports it, and opens it if the user is still here. */
-export function useSheetCopy(sheet: SharedSheet) {
+export function useSheetCopy(sheet: SharedSheet, onError: () => void) {
   const services = useServices();
   const navigation = useAppNavigation();
   const toast = useToast();
@@ -34,10 +34,16 @@ export function useSheetCopy(sheet: SharedSheet) {
     await started?.finished;
   }
 
+  function reportError(error: unknown) {
+    if (!(error instanceof Cancelled)) {
+      toast.error(error);
+      onError();
+    }
+  }
+
   return {
     isWaiting: request !== null,
     cancel: () => request?.abort(),
-    start: () =>
-      copy().catch(error => error instanceof Cancelled || toast.error(error)),
+    start: () => copy().catch(reportError),
   };
 }

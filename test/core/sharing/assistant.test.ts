@@ -338,3 +338,31 @@ describe('a long answer', () => {
     expect(readdirSync(owner.paths.scratch).join()).not.toContain('.parquet');
   });
 });
+
+test('an empty listing says how to share a sheet', async () => {
+  const owner = await openOwner();
+  await share(owner, owner.sales, false);
+  const assistant = await pairAssistant(owner);
+
+  expect(await assistant.call('list_sheets')).toEqual({
+    sheets: [],
+    note: expect.stringContaining('choose sheets or folders'),
+  });
+});
+
+test('the owner is told when an approved query fails', async () => {
+  const owner = await openOwner();
+  const assistant = await pairAssistant(owner);
+
+  const sql = 'SELECT city::INT FROM sales';
+  const { error } = await approving(
+    owner,
+    assistant.call('run_query', { sql }),
+  );
+
+  expect(owner.sharing.approvals.latestOutcome.get()).toEqual({
+    kind: 'query',
+    peerName: 'Laptop',
+    errorMessage: error,
+  });
+});

@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { createStandInBilling } from '../../../dev/standIns/billing';
+import { isLogSheet } from '../../../src/core/logs/logRoles';
 import { connectSchema } from '../../../src/core/sharing/copies/connectForm';
 import { Unpaired } from '../../../src/core/sharing/copies/OtherDevice';
 import { textOf, valueOf } from '../../../src/core/storage/rowColumns';
 import { importText, openCore, testPorts, until } from '../../support/core';
 import { halted } from '../../support/downloads';
+import { accessLine } from '../logs/support';
 import {
   approving,
   openOwner,
@@ -224,4 +226,19 @@ test.each([
 ])('the typed address "%s" is read as %s', (address, origin) => {
   const { data } = connectSchema.safeParse({ address, code: '123456' });
   expect(data?.address).toBe(origin);
+});
+
+test('the copy of a log sheet is a log sheet', async () => {
+  const owner = await openOwner();
+  await share(owner, await importText(owner, accessLine(1), 'access.log'));
+  const guest = await connectGuest(owner);
+  const [, log] = await guest.device.list();
+
+  const offer = await approving(owner, guest.device.askFor(log));
+  await (
+    await guest.device.import(offer)
+  )?.finished;
+
+  const [copy] = guest.library.state.get().sheets;
+  expect(isLogSheet(copy.columns)).toBe(true);
 });

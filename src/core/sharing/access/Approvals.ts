@@ -2,7 +2,7 @@ import { t } from '../../../i18n';
 import type { QueryOutline } from '../../../ports/records/ask';
 import type { Peer } from '../../../ports/records/share';
 import type { Sheet } from '../../../ports/records/sheet';
-import { UserError } from '../../common/errors';
+import { Cancelled, UserError, userMessage } from '../../common/errors';
 import { newId } from '../../common/ids';
 import { Watched } from '../../common/Watched';
 import { runWithTimeout } from '../../common/runWithTimeout';
@@ -21,6 +21,19 @@ export type PeerRequest = Subject & {
   isApproved: boolean;
 };
 
+/** How an approved request ended. `errorMessage` is null on success. */
+interface RequestOutcome {
+  kind: Subject['kind'];
+  peerName: string;
+  errorMessage: string | null;
+}
+
+class Declined extends UserError {
+  constructor() {
+    super(t('sharing.refusal.declined'));
+  }
+}
+
 /** Shows the subject to the owner, and resolves only if they approve it. */
 type AskOwner = (subject: Subject, signal: AbortSignal) => Promise<void>;
 
@@ -33,6 +46,7 @@ interface Entry {
 /** Peers' requests that need the owner's word, oldest first. */
 export class Approvals {
   readonly state = new Watched<PeerRequest[]>([]);
+  readonly latestOutcome = new Watched<RequestOutcome | null>(null);
 
   private readonly entries = new Map<string, Entry>();
 
@@ -51,12 +65,20 @@ export class Approvals {
 
     const id = newId();
     try {
-      return await stoppable(outer, (signal, stop) => {
+      const result = await stoppable(outer, (signal, stop) => {
         const entry = { peer, stop };
         this.entries.set(id, entry);
 
         return work(this.askerFor(id, entry), signal);
       });
+
+      this.publishOutcome(id, null);
+      return result;
+    } catch (error) {
+      if (!(error instanceof Declined || error instanceof Cancelled)) {
+        this.publishOutcome(id, userMessage(error));
+      }
+      throw error;
     } finally {
       this.entries.delete(id);
       this.state.set(this.state.get().filter(request => request.id !== id));
@@ -76,7 +98,16 @@ export class Approvals {
 
   /** Also stops one that is already running. */
   decline(id: string): void {
-    this.entries.get(id)?.stop(new UserError(t('sharing.refusal.declined')));
+    this.entries.get(id)?.stop(new Declined());
+  }
+
+  private publishOutcome(id: string, errorMessage: string | null): void {
+    const request = this.state.get().find(shown => shown.id === id);
+
+    if (request?.isApproved) {
+      const { kind, peer } = request;
+      this.latestOutcome.set({ kind, peerName: peer.name, errorMessage });
+    }
   }
 
   private askerFor(id: string, entry: Entry): AskOwner {

@@ -14,6 +14,7 @@ import type { ImportOutcome } from '../../importing/Importer';
 import type { StartedImport } from '../../remote/Remote';
 import type { SharingDeps } from '../SharingDeps';
 import type { ConnectForm } from './connectForm';
+import { markFileColumn } from './markFileColumn';
 import {
   listingShape,
   offerShape,
@@ -115,20 +116,32 @@ export class OtherDevice {
       started && {
         ...started,
         finished: started.finished.then(outcome =>
-          this.addMargin(outcome, offer),
+          this.completeCopy(outcome, offer),
         ),
       }
     );
   }
 
-  private async addMargin(outcome: ImportOutcome, { margin }: Offer) {
+  /** Adds the parts of the offer that its Parquet file does not hold. */
+  private async completeCopy(
+    outcome: ImportOutcome,
+    { margin, fileColumn }: Offer,
+  ) {
+    if (outcome.status !== 'done') {
+      return outcome;
+    }
+
+    const [sheetId] = outcome.sheetIds;
+    if (fileColumn !== undefined) {
+      await markFileColumn(this.deps, sheetId, fileColumn);
+    }
+
     const cells = margin.map(({ text, ...cell }) => ({
       ...cell,
       input: inputForText(text),
     }));
-
-    if (outcome.status === 'done' && cells.length > 0) {
-      await this.deps.editor.setCells(outcome.sheetIds[0], cells);
+    if (cells.length > 0) {
+      await this.deps.editor.setCells(sheetId, cells);
     }
     return outcome;
   }

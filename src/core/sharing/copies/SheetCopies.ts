@@ -92,6 +92,7 @@ export class SheetCopies {
       id: handouts.keep({ ...claim, parquetPath, rowCount: sheet.rowCount }),
       name: sheet.name,
       size: await this.sizeOf(parquetPath),
+      fileColumn: sheet.columns.find(column => column.isFileColumn)?.index,
       margin: margin.map(({ row, col, text }) => ({ row, col, text })),
     };
   }

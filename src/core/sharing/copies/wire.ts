@@ -27,6 +27,8 @@ export const offerShape = z.object({
   id: wordSchema,
   name: z.string(),
   size: countSchema,
+  /** The index of a log sheet's `file` column. */
+  fileColumn: countSchema.optional(),
   /** Totals and notes outside the data, which the file does not hold. */
   margin: z.array(
     z.object({ row: countSchema, col: countSchema, text: z.string() }),

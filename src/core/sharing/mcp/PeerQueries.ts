@@ -18,7 +18,10 @@ export class PeerQueries {
 
   async list() {
     const { tables } = await this.scope();
-    return { sheets: tables.map(summaryOf) };
+    return {
+      sheets: tables.map(summaryOf),
+      ...(tables.length === 0 && { note: t('sharing.refusal.nothingShared') }),
+    };
   }
 
   /** Names and types only: no cell leaves without approval. */

@@ -1,18 +1,20 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OtpInput } from 'react-native-otp-entry';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { Stack, Text } from '../../../components';
 import { CODE_LENGTH } from '../../../core/sharing/pairing/rules';
 import { useTheme } from '../../../theme';
 import { useDigitStyles } from './digitStyles';
 
 interface CodeFieldProps {
+  ref: Ref<OtpInputRef>;
   error?: string;
   onChange(code: string): void;
   onSubmit(): void;
 }
 
-export function CodeField({ error, onChange, onSubmit }: CodeFieldProps) {
+export function CodeField({ ref, error, onChange, onSubmit }: CodeFieldProps) {
   const { t } = useTranslation();
   const styles = useDigitStyles();
   const { dark } = useTheme();
@@ -25,6 +27,7 @@ export function CodeField({ error, onChange, onSubmit }: CodeFieldProps) {
       </Text>
 
       <OtpInput
+        ref={ref}
         hideStick
         type="numeric"
         autoFocus={false}
@@ -39,7 +42,11 @@ export function CodeField({ error, onChange, onSubmit }: CodeFieldProps) {
         }}
         theme={{
           containerStyle: styles.row,
-          pinCodeContainerStyle: StyleSheet.flatten([styles.box, styles.typed]),
+          pinCodeContainerStyle: StyleSheet.flatten([
+            styles.box,
+            styles.typed,
+            !!error && styles.invalid,
+          ]),
           focusedPinCodeContainerStyle: styles.focused,
           pinCodeTextStyle: styles.digit,
         }}

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { OtpInputRef } from 'react-native-otp-entry';
 import { Button, FormField, Screen, Stack, Text } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { userMessage } from '../../../core/common/errors';
@@ -11,26 +13,35 @@ import { USUAL_PORT } from '../../../core/sharing/http/Endpoint';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { CodeField } from './CodeField';
 
-export function DeviceForm() {
+export function DeviceForm({ initialAddress }: { initialAddress: string }) {
   const { t } = useTranslation();
   const { otherDevice } = useServices().sharing;
 
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(connectSchema),
-    defaultValues: { address: '', code: '' },
+    defaultValues: { address: initialAddress, code: '' },
   });
   const code = useController({ control, name: 'code' });
+  const codeInput = useRef<OtpInputRef>(null);
 
   useDiscardGuard(formState.isDirty);
 
+  function showError(error: unknown) {
+    const isCodeRefused = error instanceof Refused;
+
+    // Submitting the same code again would spend another of the five attempts.
+    if (isCodeRefused) {
+      codeInput.current?.clear();
+      setValue('code', '');
+    }
+    setError(isCodeRefused ? 'code' : 'address', {
+      message: userMessage(error),
+    });
+  }
+
   const submit = handleSubmit(form => {
     Keyboard.dismiss();
-
-    return otherDevice.connect(form).catch(error =>
-      setError(error instanceof Refused ? 'code' : 'address', {
-        message: userMessage(error),
-      }),
-    );
+    return otherDevice.connect(form).catch(showError);
   });
 
   return (
@@ -66,6 +77,7 @@ export function DeviceForm() {
       />
 
       <CodeField
+        ref={codeInput}
         error={code.fieldState.error?.message}
         onChange={code.field.onChange}
         onSubmit={() => submit()}

@@ -26,14 +26,25 @@ import { RecentActivity } from '../../importing/RecentActivity';
 import { useSheetCopy } from '../useSheetCopy';
 import { SheetSummary } from './SheetSummary';
 
+interface DeviceSheetsProps {
+  link: DeviceLink;
+  onPairAgain(address: string): void;
+}
+
 /** What the paired Longsheet shares. */
-export function DeviceSheets({ link }: { link: DeviceLink }) {
+export function DeviceSheets({ link, onPairAgain }: DeviceSheetsProps) {
   const { t } = useTranslation();
   const { otherDevice } = useServices().sharing;
   const toast = useToast();
 
   const sheets = useQuery(otherDevice.list);
   const disconnect = () => otherDevice.disconnect().catch(toast.error);
+  const { host } = new URL(link.address);
+
+  function pairAgain() {
+    onPairAgain(host);
+    void disconnect();
+  }
 
   return (
     <Screen
@@ -52,7 +63,7 @@ export function DeviceSheets({ link }: { link: DeviceLink }) {
           icon="cellphone-link"
           tone={sheets.error ? 'neutral' : 'success'}
           label={link.deviceName}
-          description={new URL(link.address).host}
+          description={host}
           trailing={
             <Button
               compact
@@ -65,7 +76,7 @@ export function DeviceSheets({ link }: { link: DeviceLink }) {
       </RowGroup>
 
       <RecentActivity />
-      <Listing sheets={sheets} onPairAgain={disconnect} />
+      <Listing sheets={sheets} onPairAgain={pairAgain} />
     </Screen>
   );
 }
@@ -113,7 +124,7 @@ function Listing({
     <Stack gap="sm">
       <SectionTitle>{t('sharing.connect.sheets')}</SectionTitle>
       {data.map(sheet => (
-        <OfferedSheet key={sheet.id} sheet={sheet} />
+        <OfferedSheet key={sheet.id} sheet={sheet} onError={retry} />
       ))}
       <Text variant="caption" tone="secondary" align="center">
         {t('sharing.connect.sheetsHint')}
@@ -122,9 +133,15 @@ function Listing({
   );
 }
 
-function OfferedSheet({ sheet }: { sheet: SharedSheet }) {
+interface OfferedSheetProps {
+  sheet: SharedSheet;
+  /** A failed request may mean that the pairing or the listing is stale. */
+  onError(): void;
+}
+
+function OfferedSheet({ sheet, onError }: OfferedSheetProps) {
   const { t } = useTranslation();
-  const { isWaiting, start, cancel } = useSheetCopy(sheet);
+  const { isWaiting, start, cancel } = useSheetCopy(sheet, onError);
 
   if (!isWaiting) {
     const icon = <Icon name="tray-arrow-down" tone="primary" />;

@@ -1,18 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, RowGroup } from '../../../components';
+import { Banner, IconButton, Row, RowGroup } from '../../../components';
 import { useShareables } from '../useShareables';
+import { useShareSession } from '../useShareSession';
 import { SharedPicker } from './SharedPicker';
 
 export function SharedItems() {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
 
+  const { peers } = useShareSession();
   const items = useShareables();
   const shared = items.filter(item => item.isChosen && !item.isIncluded);
 
   return (
     <>
+      {peers.length > 0 && shared.length === 0 && (
+        <Banner tone="warning" message={t('sharing.shared.noneForPeers')} />
+      )}
+
       <RowGroup
         title={t('sharing.shared.title')}
         footnote={t('sharing.shared.footnote')}
