@@ -3,9 +3,10 @@ import { t } from '../../i18n';
 import { UserError } from '../common/errors';
 import { sqlText } from '../engine/sql';
 import type { Addition } from '../importing/append';
-import type { ImportTools, Input, SkippedFile } from '../importing/Format';
+import type { ImportTools, SkippedFile } from '../importing/Format';
 import { FORMATS } from '../importing/formats';
 import { listFolder, openedAmong, totalSize } from '../importing/jobs/admit';
+import { isEmptyRotatedLog } from '../importing/logs/detectLog';
 import { logFormat } from '../importing/logs/logFormat';
 import { LogCells } from '../importing/logs/rows/LogCells';
 import { unchangedPaths } from '../importing/logs/scan/checkNotRotated';
@@ -20,9 +21,6 @@ export interface RescanPlan extends Addition {
   updates: Update[];
   passedOver: SkippedFile[];
 }
-
-/** gzip's header and trailer, with the longest file name in the header. */
-const MAX_EMPTY_GZIP_BYTES = 276;
 
 /** Null, without opening any file, when the folder is as it was. */
 export async function planRescan(
@@ -43,7 +41,7 @@ export async function planRescan(
   }
 
   const inspection = await inspectFiles(changed, tools);
-  const inputs = inspection.inputs.filter(input => !isEmptyGzip(input));
+  const inputs = inspection.inputs.filter(input => !isEmptyRotatedLog(input));
   const others = inputs.filter(
     input => FORMATS.find(format => format.recognises(input)) !== logFormat,
   );
@@ -85,11 +83,6 @@ export async function planRescan(
       ...settings.passedOver,
     ],
   };
-}
-
-/** Rotation compresses a log to which nothing was written, too. */
-function isEmptyGzip({ headBytes, size }: Input): boolean {
-  return headBytes.length === 0 && size <= MAX_EMPTY_GZIP_BYTES;
 }
 
 /** An entry that has been completed takes the place of its half-written row. */

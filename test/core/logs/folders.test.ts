@@ -73,6 +73,17 @@ test('so is a ZIP of logs', async () => {
   expect(await records(core, sheet)).toMatchObject(SERVER_ROWS);
 });
 
+test('an empty rotated log in a ZIP is passed over, not offered as a table', async () => {
+  const core = await openCore();
+  const zip = await zipOf({ ...SERVER, 'error.log.2.gz': gzipSync('') });
+
+  await importLogs(core, scratchFile('web.zip', zip));
+
+  expect(skippedOf(core)).toEqual([
+    { name: 'error.log.2.gz', reason: 'This file is empty.' },
+  ]);
+});
+
 test('many small files keep their order, and files that are alike all count', async () => {
   const core = await openCore();
   const files = numbers(1, 300).map(id => [

@@ -27,6 +27,9 @@ const LOG_NAME = /(^|[^a-z]|sys)log[^a-z]*$/i;
 /** Redirected output, such as `catalina.out`. */
 const OUTPUT_NAME = /(\.|std)(out|err)[^a-z]*$/i;
 
+/** gzip's header and trailer, with the longest file name in the header. */
+const MAX_EMPTY_GZIP_BYTES = 276;
+
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** In a table, a separator follows the time, or its `PM` or zone. */
@@ -48,6 +51,15 @@ export function mayBePaddedLog(input: Input): boolean {
   const { name } = input;
   return (
     hasNulPadding(input) && (LOG_NAME.test(name) || OUTPUT_NAME.test(name))
+  );
+}
+
+/** Rotation also compresses a log to which nothing was written. */
+export function isEmptyRotatedLog({ name, headBytes, size }: Input): boolean {
+  return (
+    headBytes.length === 0 &&
+    size <= MAX_EMPTY_GZIP_BYTES &&
+    LOG_NAME.test(name)
   );
 }
 

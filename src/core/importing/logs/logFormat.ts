@@ -1,7 +1,6 @@
-import { t } from '../../../i18n';
 import { UserError } from '../../common/errors';
 import type { Container, Format, ImportTools, Input } from '../Format';
-import { detectLog, mayBePaddedLog } from './detectLog';
+import { detectLog, isEmptyRotatedLog, mayBePaddedLog } from './detectLog';
 import { LogReader } from './LogReader';
 import type { LogSettings } from './LogSettings';
 import { findLogs } from './scan/FoundLog';
@@ -9,7 +8,10 @@ import { planScan } from './scan/planScan';
 
 export const logFormat: Format<LogSettings> = {
   name: 'log',
-  recognises: input => detectLog(input) !== null || mayBePaddedLog(input),
+  recognises: input =>
+    detectLog(input) !== null ||
+    mayBePaddedLog(input) ||
+    isEmptyRotatedLog(input),
   survey: async (input, tools) => [await surveyLogs([input], tools)],
   surveyTogether: surveyLogs,
   open: async (settings, tools, from) => new LogReader(settings, tools, from),
@@ -26,7 +28,7 @@ async function surveyLogs(
     tools,
   );
   if (found.length === 0) {
-    throw new UserError(t('importing.binary'));
+    throw new UserError(skipped[0].reason);
   }
 
   const { settings } = await planScan({ found, skipped, container }, tools);

@@ -1,6 +1,7 @@
 import type { SourceFile } from '../../../../ports/Files';
 import type { KnownLog } from '../../../../ports/records/log';
 import { t } from '../../../../i18n';
+import { userMessage } from '../../../common/errors';
 import { hasSignature } from '../../archives/signatures';
 import type { ImportTools, Input, SkippedFile } from '../../Format';
 import { detectLog, type LogHead } from '../detectLog';
@@ -42,7 +43,7 @@ export async function findLogs(
 
     const head = detectLog(input);
     if (!head) {
-      skipped.push({ name, reason: t('logs.notALog') });
+      skipped.push({ name, reason: await getSkipReason(rawInput, tools) });
       continue;
     }
 
@@ -62,6 +63,18 @@ export async function findLogs(
   }
 
   return { found, skipped };
+}
+
+async function getSkipReason(
+  { headBytes, range }: Input,
+  { sources }: ImportTools,
+): Promise<string> {
+  if (headBytes.length > 0) {
+    return t('logs.notALog');
+  }
+
+  // Inflating it tells an empty gzip file from a damaged one.
+  return sources.localPath(range).then(() => t('importing.empty'), userMessage);
 }
 
 /** An input's own name has lost its `.gz`, and does not name its archive. */
