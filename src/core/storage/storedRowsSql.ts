@@ -1,5 +1,7 @@
+import { sum } from 'd3-array';
 import type { Chunk, Column } from '../../ports/records/sheet';
-import { readFilesSql, ROWS_PER_GROUP } from './chunkFiles';
+import { sqlTextList } from '../engine/sql';
+import { ROWS_PER_GROUP } from './chunkFiles';
 import { layoutOf, slotsOf } from './layouts';
 import { FLAG, LINE, ROW } from './rowColumns';
 import { storedCellSql } from './storedCellSql';
@@ -162,11 +164,20 @@ function scanSql(
     LINE,
     ...columns.map(column => storedCellSql(column, slots[column.index])),
   ];
-  const files = readFilesSql(
-    chunks.map(chunk => `${folder}/${chunk.fileName}`),
-  );
+  const files = buildReadSql(chunks, folder);
 
   return `SELECT ${selected.join(', ')} FROM ${files}${where ? ` WHERE ${where}` : ''}`;
+}
+
+/**
+ * The optimizer would extrapolate the row count from the first chunk, which is
+ * the smallest, and then build a join's hash table on the larger side.
+ */
+function buildReadSql(chunks: readonly ChunkFile[], directory: string): string {
+  const paths = chunks.map(chunk => `${directory}/${chunk.fileName}`);
+  const rowCount = sum(chunks, chunk => chunk.rowCount);
+
+  return `read_parquet(${sqlTextList(paths)}, hive_partitioning = false, explicit_cardinality = ${rowCount})`;
 }
 
 function noRowsSql(columns: readonly Column[]): string {
