@@ -1,5 +1,5 @@
-import { spellingOf } from '../storage/rowColumns';
-import { mayHaveStrays, straySql, type CheckedColumn } from './cellSql';
+import { spellingOf, valueOf } from '../storage/rowColumns';
+import { mayHaveStrays, type CheckedColumn } from './cellSql';
 import type { Rows } from './SheetSnapshot';
 import type { Workspace } from './Workspace';
 
@@ -20,18 +20,13 @@ export async function checkStrays(
   for (const index of indexes) {
     const column = rows.columns[index];
 
-    const hasAny = async (cell: string) => {
-      const [[count]] = await work.rows<[number]>(
-        `SELECT count(${cell}) FROM (${rows.sql({ columns: [index] })})`,
-      );
-      return count > 0;
-    };
-
     if (column && mayHaveStrays(column) && !known.has(index)) {
-      // Most columns have no spellings at all, which is much quicker to see.
-      const hasStrays =
-        (await hasAny(spellingOf(index))) && (await hasAny(straySql(column)));
-      known.set(index, { ...column, hasStrays });
+      // The optimizer removes the scan of files that store no spellings.
+      const [[strayCount]] = await work.rows<[number]>(
+        `SELECT count(*) FROM (${rows.sql({ columns: [index] })})
+        WHERE ${spellingOf(index)} IS NOT NULL AND ${valueOf(index)} IS NULL`,
+      );
+      known.set(index, { ...column, hasStrays: strayCount > 0 });
     }
   }
 
