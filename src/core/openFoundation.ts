@@ -5,7 +5,7 @@ import type { Foundation } from './Foundation';
 import { Library } from './library/Library';
 import { Checksums } from './storage/Checksums';
 
-const ENGINE_MEMORY_MB = 300;
+const ENGINE_MEMORY_MB = 256;
 
 /** Opens the store and the engine, with an empty scratch folder. */
 export async function openFoundation(

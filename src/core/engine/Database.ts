@@ -7,7 +7,8 @@ import type {
   QueryResult,
 } from '../../ports/Engine';
 import { onAbort, throwIfCancelled } from '../common/cancellation';
-import { Cancelled, rawMessage } from '../common/errors';
+import { Cancelled } from '../common/errors';
+import { isOutOfMemory } from './isOutOfMemory';
 import { MemoryAllowance } from './MemoryAllowance';
 
 /**
@@ -24,6 +25,8 @@ export type Lane = 'page' | 'query' | 'background' | 'chunk';
 export interface QueryOptions {
   lane?: Lane;
   signal?: AbortSignal;
+  /** Whether the statement sorts a whole sheet's rows, and so may spill. */
+  isLargeSort?: boolean;
 }
 
 export interface DatabaseLimits {
@@ -39,6 +42,10 @@ const RETURN_FREED_MEMORY = `
   SET GLOBAL allocator_background_threads = true;
   SET GLOBAL allocator_bulk_deallocation_flush_threshold = '8MB';
   SET GLOBAL allocator_flush_threshold = '8MB'`;
+
+// It turns a LIMIT into a self-join, which opens every one of a sheet's files.
+const DISABLE_LATE_MATERIALIZATION =
+  "SET GLOBAL disabled_optimizers = 'late_materialization'";
 
 // An interrupt that lands just before its query starts is lost, so it repeats.
 const INTERRUPT_EVERY_MS = 15;
@@ -56,7 +63,7 @@ export class Database {
     private readonly instance: EngineInstance,
     { threads, memoryMB, chunksAtOnce = threads }: DatabaseLimits,
   ) {
-    this.allowance = new MemoryAllowance(memoryMB);
+    this.allowance = new MemoryAllowance(instance, memoryMB);
     this.lanes = {
       page: pLimit(2),
       query: pLimit(2),
@@ -104,31 +111,30 @@ export class Database {
     ]);
 
     await database.query(RETURN_FREED_MEMORY);
+    await database.query(DISABLE_LATE_MATERIALIZATION);
     await chunkDatabase.query('SET GLOBAL parquet_metadata_cache = false');
     database.chunkDatabase = chunkDatabase;
     return database;
   }
 
   /** Rejects with Cancelled on abort, once the engine has let go of the work. */
-  async query(
-    sql: string,
-    { lane = 'query', signal }: QueryOptions = {},
-  ): Promise<QueryResult> {
+  async query(sql: string, options: QueryOptions = {}): Promise<QueryResult> {
+    const { lane, signal } = options;
     if (lane === 'chunk' && this.chunkDatabase) {
-      return this.chunkDatabase.query(sql, { lane, signal });
+      return this.chunkDatabase.query(sql, options);
     }
 
     try {
-      return await this.enqueue(sql, lane, signal);
+      return await this.enqueue(sql, options);
     } catch (error) {
       // A large scan can hold all of the memory for a moment.
       const isSmall = lane === 'page' || lane === 'chunk';
-      if (!isSmall || !rawMessage(error).startsWith('Out of Memory Error')) {
+      if (!isSmall || !isOutOfMemory(error)) {
         throw error;
       }
 
       await this.othersSettled(signal);
-      return this.enqueue(sql, lane, signal);
+      return this.enqueue(sql, options);
     }
   }
 
@@ -152,17 +158,15 @@ export class Database {
     await this.instance.close();
   }
 
-  private enqueue(
-    sql: string,
-    lane: Lane,
-    signal: AbortSignal | undefined,
-  ): Promise<QueryResult> {
+  private enqueue(sql: string, options: QueryOptions): Promise<QueryResult> {
+    const { lane = 'query', signal } = options;
+
     return new Promise((resolve, reject) => {
       const stopWaiting = onAbort(signal, () => reject(new Cancelled()));
 
       this.lanes[lane](() => {
         stopWaiting();
-        return this.start(sql, signal);
+        return this.start(sql, options);
       }).then(resolve, reject);
     });
   }
@@ -178,7 +182,7 @@ export class Database {
 
   private async start(
     sql: string,
-    signal: AbortSignal | undefined,
+    { signal, isLargeSort = false }: QueryOptions,
   ): Promise<QueryResult> {
     if (this.closed || signal?.aborted) {
       throw new Cancelled();
@@ -187,7 +191,7 @@ export class Database {
     const controller = new AbortController();
     const stop = () => controller.abort();
     const unlink = onAbort(signal, stop);
-    const result = this.run(sql, controller.signal);
+    const result = this.run(sql, controller.signal, isLargeSort);
 
     this.running.set(result, stop);
     try {
@@ -198,7 +202,11 @@ export class Database {
     }
   }
 
-  private async run(sql: string, signal: AbortSignal): Promise<QueryResult> {
+  private async run(
+    sql: string,
+    signal: AbortSignal,
+    isLargeSort: boolean,
+  ): Promise<QueryResult> {
     const connection = this.idle.pop() ?? (await this.instance.connect());
 
     let repeat: ReturnType<typeof setInterval> | undefined;
@@ -209,7 +217,9 @@ export class Database {
 
     try {
       throwIfCancelled(signal);
-      return await this.allowance.query(connection, sql);
+      return isLargeSort
+        ? await this.allowance.runLargeSort(connection, sql)
+        : await this.allowance.query(connection, sql);
     } catch (error) {
       throwIfCancelled(signal);
       throw error;

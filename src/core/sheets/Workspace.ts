@@ -53,15 +53,17 @@ export class Workspace {
 
   async rows<Row extends EngineValue[]>(
     sql: string,
-    { lane, signal }: QueryOptions = {},
+    { signal, ...options }: QueryOptions = {},
   ): Promise<Row[]> {
     const either = new AbortController();
     const unlinks = [signal, this.closing.signal].map(source =>
       onAbort(source, () => either.abort()),
     );
 
-    const options = { lane, signal: either.signal };
-    const result = this.deps.database.rows<Row>(sql, options);
+    const result = this.deps.database.rows<Row>(sql, {
+      ...options,
+      signal: either.signal,
+    });
 
     this.running.add(result);
     try {

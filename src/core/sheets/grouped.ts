@@ -1,4 +1,4 @@
-import { rawMessage } from '../common/errors';
+import { isOutOfMemory } from '../engine/isOutOfMemory';
 import { sqlTextList } from '../engine/sql';
 import type { ScratchFile, Workspace } from './Workspace';
 
@@ -98,7 +98,9 @@ async function hashedRows(work: Workspace, grouping: Grouping) {
 
   const sorted =
     rowCount > MANY_ROWS
-      ? await unlessOutOfMemory(work.write(`${select} ORDER BY key_hash`))
+      ? await unlessOutOfMemory(
+          work.write(`${select} ORDER BY key_hash`, { isLargeSort: true }),
+        )
       : null;
 
   return sorted ?? { sql: `(${select})`, rowCount };
@@ -108,7 +110,7 @@ async function unlessOutOfMemory<T>(query: Promise<T>): Promise<T | null> {
   try {
     return await query;
   } catch (error) {
-    if (rawMessage(error).includes('Out of Memory Error')) {
+    if (isOutOfMemory(error)) {
       return null;
     }
     throw error;

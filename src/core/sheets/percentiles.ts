@@ -18,6 +18,7 @@ export async function writePercentiles(
 
   const sorted = await work.write(
     `SELECT ${leading} value FROM (${rows}) WHERE value IS NOT NULL ORDER BY ALL`,
+    { isLargeSort: true },
   );
 
   const places = await writeGroups(work, {

@@ -59,7 +59,9 @@ export class ViewOrder implements RowOrder {
     const sorted = view.sort.map(({ column }) => column);
     const rows = await checkStrays(work, snapshot, sorted);
 
-    const file = await work.write(viewOrderSql(rows, view));
+    const file = await work.write(viewOrderSql(rows, view), {
+      isLargeSort: sorted.length > 0,
+    });
     return `SELECT ${ROW}, file_row_number AS ${POSITION} FROM ${file.sql}`;
   });
 
