@@ -2,12 +2,13 @@ import type { Column } from '../../ports/records/sheet';
 import type { View } from '../../ports/records/view';
 import type { MarginCell } from '../editing/Overlay';
 import type { SheetSnapshot } from '../sheets/SheetSnapshot';
-import { filteredSql, viewSql } from '../sheets/viewSql';
+import { filteredSql } from '../sheets/viewSql';
 import type { Workspace } from '../sheets/Workspace';
 
 /** What goes into a file. Its queries have the `rowColumns` of `columns`. */
 export interface ExportedTable {
   snapshot: SheetSnapshot;
+  view: View;
   columns: Column[];
   /** With `col` counted among the file's columns. */
   margin: MarginCell[];
@@ -16,7 +17,6 @@ export interface ExportedTable {
   /** Whether every row stands at its own number. */
   isFileOrder: boolean;
   isSorted: boolean;
-  rowsSql: string;
   /** A few rows from all over the sheet. */
   sampleSql: string;
   sampleCount: number;
@@ -42,12 +42,12 @@ export async function exportedTable(
 
   return {
     snapshot,
+    view,
     columns: indexes.map(index => snapshot.columns[index]),
     margin: marginBeside(snapshot, indexes),
     rowCount,
     isFileOrder: filters.length === 0 && sort.length === 0,
     isSorted: sort.length > 0,
-    rowsSql: viewSql(snapshot, view, indexes),
     sampleCount: sample.length,
     sampleSql: snapshot.sql({
       columns: indexes,

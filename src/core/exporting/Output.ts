@@ -3,6 +3,7 @@ import { UserError } from '../common/errors';
 import { formatSize } from '../common/format';
 import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
+import { partitionView } from '../sheets/partitionView';
 import type { Workspace } from '../sheets/Workspace';
 import { ROWS_PER_GROUP } from '../storage/chunkFiles';
 import { ROW } from '../storage/rowColumns';
@@ -25,6 +26,9 @@ const MEASURE_EVERY_MS = 150;
 const LARGEST_BATCH_BYTES = 40_000_000;
 const BYTES_PER_HELD_CELL = 16;
 
+/** Merging pins a block of every spilled run, so a larger sort runs out of memory. */
+const MAX_SORT_BYTES = 1_500_000_000;
+
 /** The size is only estimated, so the bar stops short of its end. */
 const LAST_FRACTION = 0.99;
 
@@ -37,6 +41,7 @@ export class Output {
   private expectedBytes = 1;
   private finishedBytes = 0;
   private isStreamed = false;
+  private sortBytes = 0;
 
   private constructor(private readonly deps: Deps) {
     this.folder = deps.paths.newScratch();
@@ -59,6 +64,10 @@ export class Output {
     const rowBytes = bytes / (table.sampleCount || 1);
     this.expectedBytes = Math.max(table.rowCount * rowBytes, 1);
 
+    this.sortBytes = table.isSorted
+      ? table.rowCount * estimateRowMemory(table, rowBytes)
+      : 0;
+
     // A large sort leaves the engine no memory for batches.
     this.isStreamed =
       table.isSorted || batchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
@@ -68,6 +77,21 @@ export class Output {
         t('export.noRoom', { size: formatSize(this.expectedBytes) }),
       );
     }
+  }
+
+  /** SELECTs that return the table's rows when concatenated. Call `expect` first. */
+  partitionRows({
+    snapshot,
+    view,
+    columns,
+    rowCount,
+  }: ExportedTable): Promise<string[]> {
+    return partitionView(this.work, snapshot, {
+      view,
+      columns: columns.map(({ index }) => index),
+      rowCount,
+      partitionCount: Math.max(Math.ceil(this.sortBytes / MAX_SORT_BYTES), 1),
+    });
   }
 
   /** `options` are those of the engine's CSV writer. */
@@ -85,6 +109,7 @@ export class Output {
     try {
       await this.work.rows(
         `COPY (${this.isStreamed ? streamed(select) : select}) TO ${sqlText(path)} (FORMAT csv, HEADER false, ${options})`,
+        { isLargeSort: this.sortBytes > 0 },
       );
     } finally {
       isWriting = false;
@@ -142,17 +167,21 @@ export class Output {
 }
 
 /** To write in order on every core, the engine holds a batch of rows on each. */
-function batchBytes(
-  { columns, snapshot }: ExportedTable,
-  rowBytes: number,
-): number {
-  const chunkRows = snapshot.chunks.reduce(
+function batchBytes(table: ExportedTable, rowBytes: number): number {
+  const chunkRows = table.snapshot.chunks.reduce(
     (most, chunk) => Math.max(most, chunk.rowCount),
     0,
   );
   const rows = Math.min(chunkRows, ROWS_PER_GROUP);
 
-  return rows * (rowBytes + columns.length * BYTES_PER_HELD_CELL);
+  return rows * estimateRowMemory(table, rowBytes);
+}
+
+function estimateRowMemory(
+  { columns }: ExportedTable,
+  rowBytes: number,
+): number {
+  return rowBytes + columns.length * BYTES_PER_HELD_CELL;
 }
 
 /**

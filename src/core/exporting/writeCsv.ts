@@ -45,13 +45,21 @@ export async function writeCsv(
     ),
   ]);
 
+  const [firstPartition, ...laterPartitions] = (
+    await output.partitionRows(table)
+  ).map(rows => `SELECT ${named(rowCells)} FROM (${rows})`);
+
   // Excel misreads accents without a byte-order mark, and some tools trip on one.
   const prefix = `${needsMark ? '\uFEFF' : ''}${header}${table.rowCount > 0 ? '\n' : ''}`;
   await output.write(
-    `SELECT ${named(rowCells)} FROM (${table.rowsSql})`,
+    firstPartition,
     path,
     `${QUOTING}, PREFIX ${sqlText(prefix)}, SUFFIX e'\\n'`,
   );
+
+  for (const partition of laterPartitions) {
+    await output.append(partition, path, QUOTING);
+  }
 
   if (rowsBelow > 0) {
     const first = table.snapshot.sheet.rowCount;

@@ -16,16 +16,17 @@ import type { Rows } from './SheetSnapshot';
 
 export const PLAIN_VIEW: View = { sort: [], filters: [] };
 
-/** The rows that a view shows, in its order, with the `rowColumns`. */
+/** The rows of a view that meet `condition`, in its order, with the `rowColumns`. */
 export function viewSql(
   rows: Rows,
   view: View,
   columns: readonly number[] = [...rows.columns.keys()],
+  condition = 'true',
 ): string {
   const usable = usableView(view, rows.columns);
 
   return `SELECT ${rowColumnsSql(columns)} ${fromSql(rows, usable, columns)}
-    ${orderSql(usable, rows.columns, ROW)}`;
+    AND ${condition} ${orderSql(usable, rows.columns, ROW)}`;
 }
 
 /** Just the ROW of `viewSql`, as a narrow number, which sorts faster. */
@@ -34,6 +35,14 @@ export function viewOrderSql(rows: Rows, view: View): string {
 
   return `SELECT ${ROW}::UINTEGER AS ${ROW} ${fromSql(rows, usable, [])}
     ${orderSql(usable, rows.columns, '1')}`;
+}
+
+/** A BLOB that is unique to each row, and ascends in the view's order. */
+export function buildSortKeySql(view: View, columns: Column[]): string {
+  const terms = listSortTerms(usableView(view, columns).sort, columns, ROW).map(
+    ({ value, modifiers }) => `${value}, '${modifiers}'`,
+  );
+  return `create_sort_key(${terms.join(', ')})`;
 }
 
 /** The rows that pass the filters, in no given order. */
@@ -117,7 +126,6 @@ function fromSql(
   return `FROM (${rows.sql({ columns })}) WHERE ${filtersSql(filters, rows.columns)}`;
 }
 
-/** Values first, then cells of another type, then blanks. Ties keep file order. */
 function orderSql(
   { sort, filters }: View,
   columns: Column[],
@@ -127,12 +135,21 @@ function orderSql(
     return '';
   }
 
-  const keys = sort.flatMap(({ column, descending }) =>
-    sortValues(columns[column]).map(
-      value => `${value} ${descending ? 'DESC' : 'ASC'} NULLS LAST`,
-    ),
+  const terms = listSortTerms(sort, columns, row).map(
+    ({ value, modifiers }) => `${value} ${modifiers}`,
   );
-  return `ORDER BY ${[...keys, row].join(', ')}`;
+  return `ORDER BY ${terms.join(', ')}`;
+}
+
+/** Values first, then cells of another type, then blanks. Ties keep file order. */
+function listSortTerms(sort: SortKey[], columns: Column[], row: string) {
+  const terms = sort.flatMap(({ column, descending }) =>
+    sortValues(columns[column]).map(value => ({
+      value,
+      modifiers: `${descending ? 'DESC' : 'ASC'} NULLS LAST`,
+    })),
+  );
+  return [...terms, { value: row, modifiers: 'ASC NULLS LAST' }];
 }
 
 function sortValues(column: Column): string[] {

@@ -1,4 +1,7 @@
 import fc from 'fast-check';
+import { partitionView } from '../../../src/core/sheets/partitionView';
+import { Workspace } from '../../../src/core/sheets/Workspace';
+import { ROW } from '../../../src/core/storage/rowColumns';
 import { openCore } from '../../support/core';
 import {
   ALL_COLUMNS,
@@ -49,6 +52,41 @@ test('a view equals a plain filter and a stable sort', () =>
       expected.slice(start, range.end),
     );
   }));
+
+/** Returns the source rows of each of a view's partitions. */
+async function readPartitions(view, partitionCount) {
+  const snapshot = await services.sheets.snapshot(sheet.id);
+  const rowCount = viewRows(rows, view).length;
+  const request = { view, columns: [SIZE], rowCount, partitionCount };
+
+  return Workspace.during(services, undefined, async work => {
+    const partitions = await partitionView(work, snapshot, request);
+    const results = await Promise.all(
+      partitions.map(sql => work.rows(`SELECT ${ROW} FROM (${sql})`)),
+    );
+    return results.map(result => result.flat());
+  });
+}
+
+test("a view's partitions concatenate to its rows in order", () =>
+  fc.assert(
+    fc.asyncProperty(
+      anyView(rows),
+      fc.integer({ min: 1, max: 5 }),
+      async (view, partitionCount) => {
+        const partitions = await readPartitions(view, partitionCount);
+        expect(partitions.flat()).toEqual(viewRows(rows, view));
+      },
+    ),
+    { seed: 2, numRuns: 40 },
+  ));
+
+test("a view's partitions are of similar size", async () => {
+  const view = { sort: [{ column: SIZE, descending: true }], filters: [] };
+  const sizes = (await readPartitions(view, 10)).map(({ length }) => length);
+
+  expect(Math.max(...sizes)).toBeLessThan((ROWS / 10) * 1.5);
+});
 
 test('a source row is found at its position, or not at all', () =>
   forViews(fc.nat(ROWS + 5), 25, async (table, expected, row) => {

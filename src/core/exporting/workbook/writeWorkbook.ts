@@ -95,7 +95,7 @@ async function gather(table: ExportedTable, output: Output): Promise<Contents> {
     margin,
     header: await headerXml(table, work),
     widths: await columnWidths(table, work),
-    rowsAt: await positioned(table, work),
+    rowsAt: await positioned(table, output),
   };
 }
 
@@ -138,7 +138,7 @@ async function writeTab(
 
 async function positioned(
   table: ExportedTable,
-  work: Workspace,
+  output: Output,
 ): Promise<Contents['rowsAt']> {
   if (table.isFileOrder) {
     const columns = table.columns.map(({ index }) => index);
@@ -146,18 +146,34 @@ async function positioned(
       `SELECT *, ${ROW} AS ${POSITION} FROM (${table.snapshot.sql({ columns, rows })})`;
   }
 
-  if (table.rowCount <= ROWS_PER_TAB) {
+  const partitions = await output.partitionRows(table);
+  if (partitions.length === 1 && table.rowCount <= ROWS_PER_TAB) {
     return ({ start }) =>
-      `SELECT *, row_number() OVER () - 1 AS ${POSITION} FROM (${table.rowsSql}) WHERE ${start === 0}`;
+      `SELECT *, row_number() OVER () - 1 AS ${POSITION} FROM (${partitions[0]}) WHERE ${start === 0}`;
   }
 
   // The view is written out once, so that each tab can take its part.
-  const file = await work.write(streamed(table.rowsSql));
-  return ({
-    start,
-    end,
-  }) => `SELECT *, file_row_number AS ${POSITION} FROM ${file.sql}
-    WHERE file_row_number >= ${start} AND file_row_number < ${end}`;
+  const files: { sql: string; offset: number }[] = [];
+  let rowCount = 0;
+
+  for (const partition of partitions) {
+    const file = await output.work.write(streamed(partition), {
+      isLargeSort: table.isSorted,
+    });
+    files.push({ sql: file.sql, offset: rowCount });
+    rowCount += file.rowCount;
+  }
+
+  return ({ start, end }) =>
+    files
+      .map(
+        ({
+          sql,
+          offset,
+        }) => `SELECT *, file_row_number + ${offset} AS ${POSITION} FROM ${sql}
+          WHERE file_row_number >= ${start - offset} AND file_row_number < ${end - offset}`,
+      )
+      .join(' UNION ALL ');
 }
 
 /** It is left open, as every row is. */
