@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { deflateRawSync, gzipSync } from 'node:zlib';
 import { createNodeByteMover } from '../../../dev/node/bytes';
 import { diskSources } from '../../../dev/node/Sources';
+import { cutTableOf } from '../../../src/core/importing/delimited/dialect';
 import type { ByteMover, StreamSpec } from '../../../src/ports/ByteMover';
 import type { Cases } from './Cases';
 
@@ -104,5 +105,36 @@ export const sameCutsCases: Cases = {
     );
 
     await fc.assert(agree, { seed: 1, numRuns: 200, endOnFailure: true });
+  },
+
+  async 'copies long runs of ordinary bytes as the Node byte mover does'({
+    bytes,
+    folder,
+  }) {
+    const content = Array.from({ length: 70 }, (_, length) => {
+      const run = 'a'.repeat(length);
+      return `${run},"${run}\n${run}"\n`;
+    }).join('');
+    const uri = join(folder, 'source');
+    await writeFile(uri, content);
+
+    const table = cutTableOf({
+      separator: ',',
+      isPadded: false,
+      quoting: 'doubled',
+    });
+
+    for (const output of [table.output, null]) {
+      const spec: StreamSpec = {
+        range: { uri, offset: 0, length: content.length, compression: 'none' },
+        encoding: 'utf-8',
+        skip: 0,
+        table: { ...table, output },
+      };
+      assert.deepEqual(
+        await allChunks(bytes, spec, 500),
+        await allChunks(createNodeByteMover(diskSources), spec, 500),
+      );
+    }
   },
 };
