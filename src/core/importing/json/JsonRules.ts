@@ -23,6 +23,8 @@ const SURPRISE = new RegExp(`${NEW_KEY}|Malformed JSON|Maximum line size`);
 /** Past this many columns, there is memory to take apart only one piece at a time. */
 const MANY_COLUMNS = 400;
 
+const SPARSE_BATCH_BYTES = 3_000_000;
+
 type JsonPiece = Piece<JsonSegment>;
 
 /**
@@ -35,6 +37,7 @@ export class JsonRules implements SegmentRules<JsonSegment> {
 
   private readonly shape = new Shape();
   private readonly inTurn = pLimit(1);
+  private isLastPieceSparse = false;
   /** Settles once no piece begun so far can add a key. */
   private keysSettled: Promise<unknown> = Promise.resolve();
 
@@ -44,7 +47,12 @@ export class JsonRules implements SegmentRules<JsonSegment> {
     return RECORD_MACHINES[layout]().table;
   }
 
+  getMaxBatchBytes(): number {
+    return this.isLastPieceSparse ? SPARSE_BATCH_BYTES : Infinity;
+  }
+
   check(piece: JsonPiece): Promise<void> {
+    this.isLastPieceSparse = this.isSparse(piece);
     this.lastState = piece.cut.state;
     return checkStructure(piece, this.tools);
   }

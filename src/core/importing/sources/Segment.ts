@@ -27,6 +27,8 @@ export interface Piece<S extends Segment = Segment> {
 /** How a format that is cut from bytes reads its segments. */
 export interface SegmentRules<S extends Segment> {
   table(segment: S): CutTable;
+  /** Limits the next batch, for content that needs more memory than its size suggests. */
+  getMaxBatchBytes?(): number;
   /**
    * As `Batch.convert`. Small segments share a batch, so there may be several
    * pieces. Let the engine's complaints about invalid UTF-8 through: the batch

@@ -43,7 +43,8 @@ export class SegmentReader<S extends Segment> implements TableReader {
     const { files } = this.tools;
     const start = this.position;
 
-    const pieces = await this.cutPieces(targetBytes);
+    const maxBytes = this.rules.getMaxBatchBytes?.() ?? Infinity;
+    const pieces = await this.cutPieces(Math.min(targetBytes, maxBytes));
     if (pieces.length === 0) {
       return null;
     }

@@ -37,18 +37,14 @@ export const workbookFormat: Format<Tab> = {
   },
 
   async open(tab, tools, from) {
-    const reader = new SegmentReader([tab], rulesFor(tab, tools), tools, from);
-
-    return {
-      next: targetBytes => reader.next(Math.min(targetBytes, BATCH_BYTES)),
-      close: () => reader.close(),
-    };
+    return new SegmentReader([tab], rulesFor(tab, tools), tools, from);
   },
 };
 
 function rulesFor(tab: Tab, tools: ImportTools): SegmentRules<Tab> {
   return {
     table: () => xmlMachine().table,
+    getMaxBatchBytes: () => BATCH_BYTES,
     countLines: cut => cut.records,
 
     check({ cut }) {
