@@ -62,7 +62,10 @@ test('Next error keeps its cell on screen when that row widens a column', async 
   await button(page, 'Next error').click();
   await button(page, /^500 · /).waitFor();
 
-  const cell = await grid(page).getByText('500', { exact: true }).boundingBox();
+  const statusCell = grid(page).getByText('500', { exact: true });
+  await (await statusCell.elementHandle())!.waitForElementState('stable');
+
+  const cell = await statusCell.boundingBox();
   expect(cell!.x + cell!.width).toBeLessThanOrEqual(page.viewportSize()!.width);
 });
 

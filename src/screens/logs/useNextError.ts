@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
-import { throwIfCancelled } from '../../core/common/cancellation';
 import { nextError } from '../../core/logs/nextError';
 import type { SheetTable } from '../../core/sheets/SheetTable';
 import { useOpenSheet } from '../sheet/SheetContext';
@@ -10,7 +9,7 @@ import { useOpenSheet } from '../sheet/SheetContext';
 export function useNextError() {
   const { t } = useTranslation();
   const toast = useToast();
-  const { table, selection, arrangement, readCell, reveal } = useOpenSheet();
+  const { table, selection, arrangement, reveal } = useOpenSheet();
 
   const [isSeeking, setSeeking] = useState(false);
   const [latest, setLatest] = useState<{ table: SheetTable; row: number }>();
@@ -25,11 +24,6 @@ export function useNextError() {
     if (!found) {
       return toast.show(t('logs.nextError.none'));
     }
-
-    // Loading the row can widen columns, which would push the cell off screen.
-    await readCell(found, signal);
-    await new Promise(requestAnimationFrame);
-    throwIfCancelled(signal);
 
     setLatest({ table, row: found.row });
     reveal({ row: found.row, column: found.column });

@@ -30,7 +30,6 @@ export function OpenSheetProvider({
     () => arrangeColumns(allColumns, hiddenColumns, frozenColumns),
     [allColumns, hiddenColumns, frozenColumns],
   );
-  const cursor = useCursor(table, columns, arrangement);
 
   const [panel, openPanel] = useState<Panel | null>(null);
   const closePanel = useCallback(() => openPanel(null), []);
@@ -51,6 +50,7 @@ export function OpenSheetProvider({
     },
     [feed, table, rowCount, hiddenRows],
   );
+  const cursor = useCursor(table, columns, arrangement, readCell);
 
   const coveredRows =
     table.view.filters.length > 0 ? table.coveredRows : rowCount;

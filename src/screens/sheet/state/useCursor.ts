@@ -19,6 +19,7 @@ export function useCursor(
   table: SheetTable,
   columns: Column[],
   arrangement: Arrangement,
+  loadCell: (cell: CellPosition) => Promise<unknown>,
 ) {
   const grid = useRef<GridHandle>(null);
   const [chosen, choose] = useState<{
@@ -34,6 +35,20 @@ export function useCursor(
     }
   }, [table]);
 
+  // Loading a row can widen columns, which moves the revealed cell off screen.
+  const revealedCell = useRef<CellPosition>(null);
+  const scrollAfterLoad = useStableCallback(async (cell: CellPosition) => {
+    revealedCell.current = cell;
+
+    // The grid reports a failed load itself.
+    await loadCell(cell).catch(() => {});
+    await new Promise(requestAnimationFrame);
+
+    if (revealedCell.current === cell) {
+      grid.current?.scrollTo({ column: cell.column });
+    }
+  });
+
   const moves = useMemo(() => {
     const select = (selection: Selection | null) =>
       choose({ table, selection });
@@ -42,6 +57,7 @@ export function useCursor(
     function reveal(cell: CellPosition) {
       select(singleCell(cell));
       scrollTo({ ...cell, align: 'middle' });
+      void scrollAfterLoad(cell);
     }
 
     return {
@@ -51,7 +67,7 @@ export function useCursor(
       reveal,
       focusGrid: () => grid.current?.focus(),
     };
-  }, [table]);
+  }, [table, scrollAfterLoad]);
 
   const revealRow = useStableCallback((row: number) =>
     moves.reveal({ row, column: leftmostColumn(columns, arrangement) }),
