@@ -1,5 +1,6 @@
 import type { EngineValue } from '../../ports/Engine';
 import type { Lane } from '../engine/Database';
+import { writeGroups, type Grouping } from '../sheets/grouped';
 import type { Workspace } from '../sheets/Workspace';
 import { CannotFill, fail, Failure } from './faults';
 import {
@@ -36,6 +37,11 @@ export class Calculation {
   /** Runs a query once, for many chunks to join. Gives the table's SQL. */
   async table(sql: string): Promise<string> {
     return (await this.work.write(sql)).sql;
+  }
+
+  /** Like `table`, for a GROUP BY whose groups may not fit in memory. */
+  async writeGroups(grouping: Grouping): Promise<string> {
+    return (await writeGroups(this.work, grouping)).sql;
   }
 
   /**

@@ -6,7 +6,12 @@ import {
   typedCriterion,
   type CellTest,
 } from '../ranges/criteria';
-import { joinOnKeys, keyColumns, keyList } from '../ranges/matching';
+import {
+  joinOnKeys,
+  keyColumns,
+  keyList,
+  listKeyNames,
+} from '../ranges/matching';
 import { scanCells } from '../ranges/scanCells';
 import type { Scope } from '../sql/Scope';
 import { choose, errorWhen, slotOf, unless, type Value } from '../sql/Value';
@@ -93,7 +98,7 @@ async function reduceRanges(
   calculation: Calculation,
   { reducer, conditions, ranges }: Question,
 ): Promise<Operand> {
-  const { scope, cells } = scanCells(ranges);
+  const { scope, cells, rowCount } = scanCells(ranges);
   const target = cells[conditions.length] ?? ONE;
 
   const varying = conditions.flatMap(({ criterion, test }, index) =>
@@ -119,13 +124,16 @@ async function reduceRanges(
 
   const items = itemsWhere(keys.length > 0 ? filter : 'false');
   const result = reduced(items, reducer);
-  const columns = [
-    ...keys.map((_, index) => `key${index}`),
-    `${result.number} AS result, ${result.error} AS failure, count(*) AS size`,
-  ];
-  const groups = await calculation.table(
-    `SELECT ${columns.join(', ')} FROM (${items.sql}) GROUP BY ALL`,
-  );
+  const groups = await calculation.writeGroups({
+    input: items.sql,
+    rowCount,
+    keys: listKeyNames(keys),
+    aggregates: [
+      `${result.number} AS result`,
+      `${result.error} AS failure`,
+      'count(*) AS size',
+    ],
+  });
   const ofNothing = await totalOf(calculation, itemsWhere('false'), reducer);
 
   return calculation.map(

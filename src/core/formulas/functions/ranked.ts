@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Calculation } from '../Calculation';
 import { fail, Failure } from '../faults';
 import { numberConstant, requireNoError, type Operand } from '../Operand';
@@ -73,6 +74,16 @@ async function countNumbers(calculation: Calculation, args: Operand[]) {
   return known?.kind === 'number' ? known.value : 0;
 }
 
+/** Writes a table of each distinct `item`, its `frequency` and its `first_index`. */
+function writeFrequencies(calculation: Calculation, args: Operand[]) {
+  return calculation.writeGroups({
+    input: `SELECT item, place FROM (${itemsOf(args, takeNumbers).sql}) WHERE item IS NOT NULL`,
+    rowCount: sum(args, ({ height, width }) => height * width),
+    keys: ['item'],
+    aggregates: ['count(*) AS frequency', 'min(place) AS first_index'],
+  });
+}
+
 function percentile(fraction: number): Rank {
   if (fraction < 0 || fraction > 1) {
     fail('outOfDomain');
@@ -110,12 +121,12 @@ export const RANKED: FunctionTable = {
     signature: 'numbers, …',
     readsOrder: true,
     async call(args, calculation) {
-      const { sql } = itemsOf(args, takeNumbers);
       await countNumbers(calculation, args);
 
+      const frequencies = await writeFrequencies(calculation, args);
       const [commonest] = await calculation.rows<[number]>(
-        `SELECT item FROM (${sql}) WHERE item IS NOT NULL GROUP BY item
-         HAVING count(*) > 1 ORDER BY count(*) DESC, min(place) LIMIT 1`,
+        `SELECT item FROM ${frequencies} WHERE frequency > 1
+         ORDER BY frequency DESC, first_index LIMIT 1`,
       );
       return commonest ? numberConstant(commonest[0]) : fail('noRepeat');
     },
@@ -127,11 +138,11 @@ export const RANKED: FunctionTable = {
       requireNoError(numbers);
 
       const isAscending = await calculation.option(order, NUMBER, 0);
+      const frequencies = await writeFrequencies(calculation, [numbers]);
       const ranks = await calculation.table(
-        `SELECT item::DOUBLE AS key, (1 - count(*) + sum(count(*))
+        `SELECT item::DOUBLE AS key, (1 - frequency + sum(frequency)
            OVER (ORDER BY item ${isAscending ? 'ASC' : 'DESC'}))::DOUBLE AS rank
-         FROM (${itemsOf([numbers], takeNumbers).sql})
-         WHERE item IS NOT NULL GROUP BY item`,
+         FROM ${frequencies}`,
       );
 
       return calculation.map([number], ([value], scope) => {

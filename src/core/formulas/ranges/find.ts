@@ -20,6 +20,7 @@ import {
   joinOnKeys,
   keyColumns,
   keyList,
+  listKeyNames,
   orderKey,
   type Sought,
 } from './matching';
@@ -102,14 +103,17 @@ function findSql(sought: Sought, scan: CellScan, search: Search): string {
 /** Indexes the line once, so that many values are found by one join. */
 async function equalFinder(
   calculation: Calculation,
-  { scope, cells: [cell] }: CellScan,
+  { scope, cells: [cell], rowCount }: CellScan,
   search: Search,
 ): Promise<Finder> {
-  const columns = [...keyColumns(keyList(cell, cell, scope)), tieBreak(search)];
-  const index = await calculation.table(
-    `${scope.select(columns.join(', '))}
-     WHERE ${has(cell, ...ORDERED_SLOTS)} GROUP BY ALL`,
-  );
+  const keys = keyList(cell, cell, scope);
+  const index = await calculation.writeGroups({
+    input: `${scope.select([...keyColumns(keys), POSITION].join(', '))}
+      WHERE ${has(cell, ...ORDERED_SLOTS)}`,
+    rowCount,
+    keys: listKeyNames(keys),
+    aggregates: [tieBreak(search)],
+  });
 
   return (sought, rows) =>
     joinOnKeys(index, keyList(sought, cell, rows), rows)('found');
@@ -117,16 +121,19 @@ async function equalFinder(
 
 async function nearestFinder(
   calculation: Calculation,
-  { scope, cells: [cell] }: CellScan,
+  { scope, cells: [cell], rowCount }: CellScan,
   search: Search,
 ): Promise<Finder> {
   const indexes = await Promise.all(
     ORDERED_SLOTS.filter(slot => cell[slot]).map(async slot => ({
       slot,
-      table: await calculation.table(
-        `${scope.select(`${orderKey(cell, slot)} AS key, ${tieBreak(search)}`)}
-         WHERE ${has(cell, slot)} GROUP BY ALL`,
-      ),
+      table: await calculation.writeGroups({
+        input: `${scope.select(`${orderKey(cell, slot)} AS key, ${POSITION}`)}
+          WHERE ${has(cell, slot)}`,
+        rowCount,
+        keys: ['key'],
+        aggregates: [tieBreak(search)],
+      }),
     })),
   );
   const comparator = search.match === 'below' ? '>=' : '<=';

@@ -47,6 +47,11 @@ export function keyColumns(keys: string[]): string[] {
   return keys.map((key, index) => `${key} AS key${index}`);
 }
 
+/** The aliases of `keyColumns`. */
+export function listKeyNames(keys: string[]): string[] {
+  return keys.map((_, index) => `key${index}`);
+}
+
 /** Joins the row of a table with `keyColumns` that has these keys. */
 export function joinOnKeys(table: string, keys: string[], scope: Scope) {
   return scope.join(

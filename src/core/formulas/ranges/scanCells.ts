@@ -12,6 +12,7 @@ export interface CellScan {
   scope: Scope;
   /** Each operand's value at that cell. */
   cells: Value[];
+  rowCount: number;
 }
 
 export function scanCells(operands: Operand[]): CellScan {
@@ -20,9 +21,14 @@ export function scanCells(operands: Operand[]): CellScan {
 
   const [{ height, width }] = operands;
   const rows = Scope.ofHeight(height);
+  const rowCount = height * width;
 
   if (width === 1) {
-    return { scope: rows, cells: operands.map(each => each.read(rows, 0)) };
+    return {
+      scope: rows,
+      cells: operands.map(each => each.read(rows, 0)),
+      rowCount,
+    };
   }
 
   const unnested = [
@@ -44,5 +50,9 @@ export function scanCells(operands: Operand[]): CellScan {
     return cell;
   });
 
-  return { scope: new Scope(rows.select(unnested.join(', '))), cells };
+  return {
+    scope: new Scope(rows.select(unnested.join(', '))),
+    cells,
+    rowCount,
+  };
 }
