@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { UserError } from '../common/errors';
 import { formatSize } from '../common/format';
+import { buildStreamedSql } from '../engine/buildStreamedSql';
 import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
 import { partitionView } from '../sheets/partitionView';
@@ -184,10 +185,7 @@ function estimateRowMemory(
   return rowBytes + columns.length * BYTES_PER_HELD_CELL;
 }
 
-/**
- * One source that has no batches makes the engine write rows as they come, on one
- * core. The first column takes the name ROW.
- */
+/** `buildStreamedSql` for any SELECT. The first column takes the name ROW. */
 export function streamed(select: string): string {
-  return `FROM (${select}) AS written(${ROW}) UNION ALL BY NAME SELECT NULL AS ${ROW} FROM range(0)`;
+  return buildStreamedSql(`FROM (${select}) AS written(${ROW})`, ROW);
 }

@@ -1,3 +1,4 @@
+import { buildStreamedSql } from '../engine/buildStreamedSql';
 import { isOutOfMemory } from '../engine/isOutOfMemory';
 import { sqlTextList } from '../engine/sql';
 import type { ScratchFile, Workspace } from './Workspace';
@@ -96,11 +97,11 @@ async function hashedRows(work: Workspace, grouping: Grouping) {
   const { input, rowCount } = grouping;
   const select = `SELECT *, (${hashSql(grouping)} % ${HASHES})::USMALLINT AS key_hash FROM (${input})`;
 
+  // Each core that merges pins a block of every spilled run, so only one does.
+  const sortSql = buildStreamedSql(`${select} ORDER BY key_hash`, 'key_hash');
   const sorted =
     rowCount > MANY_ROWS
-      ? await unlessOutOfMemory(
-          work.write(`${select} ORDER BY key_hash`, { isLargeSort: true }),
-        )
+      ? await unlessOutOfMemory(work.write(sortSql, { isLargeSort: true }))
       : null;
 
   return sorted ?? { sql: `(${select})`, rowCount };
