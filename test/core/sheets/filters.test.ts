@@ -47,6 +47,7 @@ test.each([
   ['03/04/2024', 'mdy:date', '2024-03-04T00:00'],
   ['03/04/2024', 'dmy:date', '2024-04-03T00:00'],
   ['3-4-65', 'dmy:date', '1965-04-03T00:00'],
+  ['24-03-15', 'ymd:date', '2024-03-15T00:00'],
   ['3/4/24 9:05 PM', 'mdy:time', '2024-03-04T21:05'],
 ])('%s in a column read as %s starts at %s', (typed, reading, from) => {
   expect(+parsePeriod(typed, reading).start).toBe(Date.parse(`${from}Z`));

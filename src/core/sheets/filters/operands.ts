@@ -71,7 +71,7 @@ export function parseNumber(typed: string, reading?: Reading): string | null {
 /** A typed date stands for all of its last unit: `2025-03` is the whole month. */
 export function parsePeriod(typed: string, reading?: Reading): Period | null {
   const text = typed.trim().replace(/(\d)T(\d)/, '$1 $2');
-  const moments = [...ownDays(reading), ...DAYS].flatMap(day =>
+  const moments = [...getColumnDateFormats(reading), ...DAYS].flatMap(day =>
     CLOCKS.map(([clock, unit]): PeriodFormat => [day + clock, unit]),
   );
 
@@ -88,13 +88,14 @@ export function parsePeriod(typed: string, reading?: Reading): Period | null {
 }
 
 /** `03/04/2025` has a meaning only where the column's own dates settle it. */
-function ownDays(reading: Reading = 'text'): string[] {
-  const order = { mdy: 'M d', dmy: 'd M' }[reading.slice(0, 3)];
-  if (!order) {
-    return [];
-  }
+function getColumnDateFormats(reading: Reading = 'text'): string[] {
+  const formats = {
+    mdy: ['M d yyyy', 'M d yy'],
+    dmy: ['d M yyyy', 'd M yy'],
+    ymd: ['yyyy M d', 'yy M d'],
+  }[reading.slice(0, 3)];
 
-  return [`${order} yyyy`, `${order} yy`].flatMap(day =>
-    ['/', '-', '.'].map(mark => day.replaceAll(' ', mark)),
+  return (formats ?? []).flatMap(format =>
+    ['/', '-', '.'].map(separator => format.replaceAll(' ', separator)),
   );
 }
