@@ -229,7 +229,7 @@ describe('the nesting limit of JSON Lines', () => {
   });
 
   test('refuses 65 levels and names the line', () =>
-    expect(open(`{"a":1}\n${buildLine(65)}`, 'a.jsonl')).rejects.toThrow(
+    expect(open(`{"a":1}\n${buildLine(65)}`, 'a.jsonl', 1)).rejects.toThrow(
       'Line 2 is nested more than 64 levels',
     ));
 });

@@ -4,6 +4,7 @@ import { sqlText, sqlTextList } from '../../engine/sql';
 import type { CellColumn } from '../../storage/Cells';
 import { MAX_COLUMNS } from '../limits';
 import { buildDenseLookup, buildSparseLookup } from './keyLookups';
+import { isTooDeepSql } from './nestingSql';
 import { FLATTENED_LEVELS, type Field, type Shape } from './Shape';
 
 interface Flattened {
@@ -78,6 +79,7 @@ export function flattenSql(
     isCovered: [
       `len(keys) = ${lookup.matchCountSql}`,
       buildNoNewObjectSql(members),
+      `NOT ${isTooDeepSql('record')}`,
       ...parts.flatMap(part => part.checks),
     ].join(' AND '),
   };
