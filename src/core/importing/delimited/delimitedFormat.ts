@@ -24,7 +24,7 @@ interface Settings {
 }
 
 /** Each is tried in turn until it holds enough rows to judge by. */
-const HEAD_SIZES = [32_000, 256_000, 2_000_000];
+const HEAD_SIZES = [32_000, 128_000, 512_000, 2_000_000];
 const ENOUGH_ROWS = 8;
 const SAMPLE_ROWS = 120;
 
