@@ -10,6 +10,7 @@ import { UserError } from '../../common/errors';
 import type { TableReader } from '../Format';
 import { SPARE_DISK_BYTES } from '../limits';
 import { convertBatches, type Conversion } from './convertBatches';
+import { markAmbiguousColumns } from './markAmbiguousColumns';
 import { setTotalsAside } from './setTotalsAside';
 import type { SheetBuild } from './SheetBuild';
 
@@ -101,6 +102,8 @@ async function complete(
   start: SourcePosition | null,
 ): Promise<void> {
   await build.settle();
+  // Before the totals check: an ambiguous column is text, so it has no sum.
+  await markAmbiguousColumns(build);
   await setTotalsAside(build);
 
   const fields = {

@@ -3,7 +3,6 @@ import { t } from '../../../i18n';
 import { sqlText } from '../../engine/sql';
 import { FLAG, LINE, ROW, textOf, valueOf } from '../../storage/rowColumns';
 import { findUnlabelledTotals } from './findUnlabelledTotals';
-import { markAmbiguousColumns } from './markAmbiguousColumns';
 import type { SheetBuild } from './SheetBuild';
 
 /** Notes may follow a table's totals. */
@@ -19,9 +18,6 @@ type StoredRow = [line: number | null, ...texts: (string | null)[]];
  * since `Total` is also a name: it must add up the rows above it.
  */
 export async function setTotalsAside(build: SheetBuild): Promise<void> {
-  // An ambiguous column is text, so it has no sum to compare with.
-  await markAmbiguousColumns(build);
-
   const { judge } = build.writer;
   const columns = judge.columns();
   const firstRow = build.rowCount - LAST_ROWS;
