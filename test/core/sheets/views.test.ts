@@ -88,6 +88,20 @@ test("a view's partitions are of similar size", async () => {
   expect(Math.max(...sizes)).toBeLessThan((ROWS / 10) * 1.5);
 });
 
+test('a sort that runs out of memory is completed in partitions', async () => {
+  const write = jest
+    .spyOn(Workspace.prototype, 'write')
+    .mockRejectedValueOnce(new Error('Out of Memory Error'));
+  const view = { sort: [{ column: SIZE, descending: true }], filters: [] };
+  const table = await services.sheets.open(sheet.id, view);
+  const sourceRows = await table
+    .sourceRows({ start: 0, end: ROWS })
+    .finally(() => table.close());
+  write.mockRestore();
+
+  expect(sourceRows).toEqual(viewRows(rows, view));
+});
+
 test('a source row is found at its position, or not at all', () =>
   forViews(fc.nat(ROWS + 5), 25, async (table, expected, row) => {
     const position = expected.includes(row) ? expected.indexOf(row) : null;

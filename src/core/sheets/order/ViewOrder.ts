@@ -1,6 +1,9 @@
 import type { View } from '../../../ports/records/view';
+import { isOutOfMemory } from '../../engine/isOutOfMemory';
+import { readFilesSql } from '../../storage/chunkFiles';
 import { ROW } from '../../storage/rowColumns';
 import { checkStrays } from '../checkStrays';
+import { partitionView } from '../partitionView';
 import { sharedWork } from '../sharedWork';
 import type { Rows, SheetSnapshot } from '../SheetSnapshot';
 import type { CellRange, RowRange } from '../Table';
@@ -9,6 +12,7 @@ import type { Workspace } from '../Workspace';
 import { POSITION, type RowOrder } from './RowOrder';
 
 const HEAD_ROWS = 256;
+const FALLBACK_PARTITION_COUNT = 8;
 
 // Up to here, naming the rows is quicker than scanning the sheet for them.
 const MAX_NAMED_ROWS = 1000;
@@ -59,9 +63,13 @@ export class ViewOrder implements RowOrder {
     const sorted = view.sort.map(({ column }) => column);
     const rows = await checkStrays(work, snapshot, sorted);
 
-    const file = await work.write(viewOrderSql(rows, view), {
-      isLargeSort: sorted.length > 0,
-    });
+    const file = await work
+      .write(viewOrderSql(rows, view), { isLargeSort: sorted.length > 0 })
+      .catch(error =>
+        isOutOfMemory(error)
+          ? this.writeInPartitions(rows)
+          : Promise.reject(error),
+      );
     return `SELECT ${ROW}, file_row_number AS ${POSITION} FROM ${file.sql}`;
   });
 
@@ -106,5 +114,24 @@ export class ViewOrder implements RowOrder {
 
   close(): Promise<void> {
     return this.work.close();
+  }
+
+  /** For sort keys too long for the engine to sort at once. */
+  private async writeInPartitions(rows: Rows) {
+    const partitions = await partitionView(this.work, rows, {
+      view: this.view,
+      columns: [],
+      rowCount: await this.count(),
+      partitionCount: FALLBACK_PARTITION_COUNT,
+    });
+
+    const paths: string[] = [];
+    for (const partition of partitions) {
+      const file = await this.work.write(`SELECT ${ROW} FROM (${partition})`, {
+        isLargeSort: true,
+      });
+      paths.push(file.path);
+    }
+    return this.work.write(`FROM ${readFilesSql(paths)}`);
   }
 }
