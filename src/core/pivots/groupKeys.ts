@@ -1,6 +1,7 @@
 import type { DateBucket } from '../../ports/records/pivot';
 import type { Column } from '../../ports/records/sheet';
 import {
+  buildCollationKeySql,
   groupLabelSql,
   groupValueSql,
   mayHaveStrays,
@@ -55,7 +56,7 @@ function keysOfField(
     return {
       selected: [selected],
       names: [key],
-      order: column.type === 'text' ? [`lower(${key})`, key] : [key],
+      order: column.type === 'text' ? [buildCollationKeySql(key), key] : [key],
       fields: [{ value, label: printed }],
     };
   }
@@ -65,7 +66,7 @@ function keysOfField(
   return {
     selected: [selected, `${straySql(column)} AS ${stray}`],
     names: [key, stray],
-    order: [key, `lower(${stray})`, stray],
+    order: [key, buildCollationKeySql(stray), stray],
     fields: [{ value, label: `coalesce(${printed}, ${stray})` }],
   };
 }

@@ -26,6 +26,15 @@ export function straySql(column: Column): string {
     : 'NULL::VARCHAR';
 }
 
+/**
+ * What a text is sorted by. Case is ignored, and accents only break ties. An
+ * ASCII text has no ties to break, so its key is kept short.
+ */
+export function buildCollationKeySql(text: string): string {
+  return `CASE WHEN strlen(${text}) = length(${text}) THEN lower(${text})
+    ELSE strip_accents(lower(${text})) || chr(1) || lower(${text}) END`;
+}
+
 /** What a cell is grouped by: its value, or for a date the start of its bucket. */
 export function groupValueSql(column: Column, bucket: DateBucket): string {
   const value = valueOf(column.index);

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Column } from '../../ports/records/sheet';
 import type { Filter } from '../../ports/records/view';
 import { valueOf } from '../storage/rowColumns';
-import { mayHaveStrays, straySql } from './cellSql';
+import { buildCollationKeySql, mayHaveStrays, straySql } from './cellSql';
 import { checkStrays } from './checkStrays';
 import { exactText, groupDigits, roundedText, timeText } from './figures';
 import { writeGroups } from './grouped';
@@ -99,7 +99,7 @@ async function countValues(
 
 function extremeSql(end: 'min' | 'max', column: Column): string {
   return column.type === 'text'
-    ? `arg_${end}(value, lower(value))`
+    ? `arg_${end}(value, ${buildCollationKeySql('value')})`
     : resultTextSql(`${end}(value)`, column.sqlType);
 }
 

@@ -10,7 +10,7 @@ import {
   valueOf,
 } from '../storage/rowColumns';
 import type { SheetPart } from '../storage/storedRowsSql';
-import { mayHaveStrays, straySql } from './cellSql';
+import { buildCollationKeySql, mayHaveStrays, straySql } from './cellSql';
 import { filtersSql, keepFileOrder } from './filters/filterSql';
 import type { Rows } from './SheetSnapshot';
 
@@ -155,10 +155,10 @@ function listSortTerms(sort: SortKey[], columns: Column[], row: string) {
 function sortValues(column: Column): string[] {
   const value = valueOf(column.index);
   if (column.type === 'text') {
-    return [`lower(${value})`];
+    return [buildCollationKeySql(value)];
   }
 
   return mayHaveStrays(column)
-    ? [value, `lower(${straySql(column)})`]
+    ? [value, buildCollationKeySql(straySql(column))]
     : [value];
 }

@@ -153,6 +153,8 @@ export function anyView(rows) {
 export const lower = text =>
   [...text].map(letter => [...letter.toLowerCase()][0]).join('');
 
+const stripAccents = text => text.normalize('NFD').replace(/\p{M}/gu, '');
+
 export const compareText = (a, b) =>
   Buffer.compare(Buffer.from(a), Buffer.from(b));
 
@@ -198,7 +200,8 @@ export function compareCells(a, b, descending = false) {
 
   const isText = a.value === null || typeof a.value === 'string';
   const order = isText
-    ? compareText(lower(a.text), lower(b.text))
+    ? compareText(stripAccents(lower(a.text)), stripAccents(lower(b.text))) ||
+      compareText(lower(a.text), lower(b.text))
     : a.value - b.value;
   return descending ? -order : order;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { partitionView } from '../../../src/core/sheets/partitionView';
 import { Workspace } from '../../../src/core/sheets/Workspace';
 import { ROW } from '../../../src/core/storage/rowColumns';
-import { openCore } from '../../support/core';
+import { importText, openCore } from '../../support/core';
 import {
   ALL_COLUMNS,
   AMOUNT,
@@ -52,6 +52,24 @@ test('a view equals a plain filter and a stable sort', () =>
       expected.slice(start, range.end),
     );
   }));
+
+test('an accented letter sorts with its base letter', async () => {
+  const { id } = await importText(
+    services,
+    'name,n\nzeta,1\nÉmile,2\nEmily,3\nemile,4\nDora,5\n',
+  );
+  const view = { sort: [{ column: 0, descending: false }], filters: [] };
+  const table = await services.sheets.open(id, view);
+  const sortedRows = await readAll(table).finally(() => table.close());
+
+  expect(sortedRows.map(([name]) => name)).toEqual([
+    'Dora',
+    'emile',
+    'Émile',
+    'Emily',
+    'zeta',
+  ]);
+});
 
 /** Returns the source rows of each of a view's partitions. */
 async function readPartitions(view, partitionCount) {
