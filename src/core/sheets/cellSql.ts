@@ -26,13 +26,17 @@ export function straySql(column: Column): string {
     : 'NULL::VARCHAR';
 }
 
-/**
- * What a text is sorted by. Case is ignored, and accents only break ties. An
- * ASCII text has no ties to break, so its key is kept short.
- */
+// `strip_accents` is too slow to run on the whole of a long text.
+const COLLATED_PREFIX_LENGTH = 64;
+
+/** The sort key of `text`. Case is ignored, and accents in its prefix only break ties. */
 export function buildCollationKeySql(text: string): string {
-  return `CASE WHEN strlen(${text}) = length(${text}) THEN lower(${text})
-    ELSE strip_accents(lower(${text})) || chr(1) || lower(${text}) END`;
+  const prefix = `lower(substring(${text}, 1, ${COLLATED_PREFIX_LENGTH}))`;
+  const suffix = `lower(substring(${text}, ${COLLATED_PREFIX_LENGTH + 1}))`;
+  const isAscii = `strlen(${text}) = length(${text})`;
+
+  return `CASE WHEN ${isAscii} THEN lower(${text})
+    ELSE strip_accents(${prefix}) || ${suffix} || chr(1) || ${prefix} END`;
 }
 
 /** What a cell is grouped by: its value, or for a date the start of its bucket. */
