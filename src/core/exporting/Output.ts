@@ -2,9 +2,10 @@ import { t } from '../../i18n';
 import { UserError } from '../common/errors';
 import { formatSize } from '../common/format';
 import { buildStreamedSql } from '../engine/buildStreamedSql';
+import { isOutOfMemory } from '../engine/isOutOfMemory';
 import { sqlText } from '../engine/sql';
 import type { Foundation } from '../Foundation';
-import { partitionView } from '../sheets/partitionView';
+import { IN_MEMORY_SORT_BYTES, partitionView } from '../sheets/partitionView';
 import type { Workspace } from '../sheets/Workspace';
 import { ROWS_PER_GROUP } from '../storage/chunkFiles';
 import { ROW } from '../storage/rowColumns';
@@ -24,7 +25,7 @@ interface Deps extends Foundation {
 
 const MEASURE_EVERY_MS = 150;
 
-const LARGEST_BATCH_BYTES = 40_000_000;
+const LARGEST_BATCH_BYTES = 25_000_000;
 const BYTES_PER_HELD_CELL = 16;
 
 /** Merging pins a block of every spilled run, so a larger sort runs out of memory. */
@@ -44,17 +45,32 @@ export class Output {
   private isStreamed = false;
   private sortBytes = 0;
 
-  private constructor(private readonly deps: Deps) {
+  private constructor(
+    private readonly deps: Deps,
+    private readonly partitionBytes: number,
+  ) {
     this.folder = deps.paths.newScratch();
     this.work = deps.work;
   }
 
+  /** Runs `job` again with smaller partitions if its sort runs out of memory. */
   static async during(
     deps: Deps,
     job: (output: Output) => Promise<void>,
   ): Promise<void> {
-    const output = new Output(deps);
-    await job(output).finally(() => deps.ports.files.remove(output.folder));
+    function runJob(partitionBytes: number): Promise<void> {
+      const output = new Output(deps, partitionBytes);
+      return job(output).finally(() => deps.ports.files.remove(output.folder));
+    }
+
+    try {
+      await runJob(MAX_SORT_BYTES);
+    } catch (error) {
+      if (!isOutOfMemory(error)) {
+        throw error;
+      }
+      await runJob(IN_MEMORY_SORT_BYTES);
+    }
   }
 
   /** Sizes the export by what the table's sample becomes. Refuses what would not fit. */
@@ -91,7 +107,10 @@ export class Output {
       view,
       columns: columns.map(({ index }) => index),
       rowCount,
-      partitionCount: Math.max(Math.ceil(this.sortBytes / MAX_SORT_BYTES), 1),
+      partitionCount: Math.max(
+        Math.ceil(this.sortBytes / this.partitionBytes),
+        1,
+      ),
     });
   }
 

@@ -7,6 +7,9 @@ import type { Workspace } from './Workspace';
 
 const SAMPLES_PER_PARTITION = 100;
 
+/** A partition size that sorts without spilling. Long rows cannot be merged from disk. */
+export const IN_MEMORY_SORT_BYTES = 60_000_000;
+
 interface PartitionRequest {
   view: View;
   columns: readonly number[];

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import * as XLSX from 'xlsx';
+import { Output } from '../../../src/core/exporting/Output';
 import { importText, openCore } from '../../support/core';
 
 // Only gigabytes of rows would be partitioned otherwise.
 jest.mock('../../../src/core/sheets/partitionView', () => ({
+  ...jest.requireActual('../../../src/core/sheets/partitionView'),
   partitionView: (work, rows, request) =>
     jest
       .requireActual('../../../src/core/sheets/partitionView')
@@ -65,4 +67,14 @@ describe.each([
 
     expect(rowNumbers).toEqual(expectedRows.map((_row, index) => index + 1));
   });
+});
+
+test('a sorted export that runs out of memory is written again', async () => {
+  jest
+    .spyOn(Output.prototype, 'append')
+    .mockRejectedValueOnce(new Error('Out of Memory Error'));
+
+  const { contents, expectedRows } = await exportSorted(500, 'csv');
+
+  expect(contents.toString()).toBe(formatCsv(expectedRows));
 });

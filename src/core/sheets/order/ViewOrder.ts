@@ -3,16 +3,16 @@ import { isOutOfMemory } from '../../engine/isOutOfMemory';
 import { readFilesSql } from '../../storage/chunkFiles';
 import { ROW } from '../../storage/rowColumns';
 import { checkStrays } from '../checkStrays';
-import { partitionView } from '../partitionView';
+import { IN_MEMORY_SORT_BYTES, partitionView } from '../partitionView';
 import { sharedWork } from '../sharedWork';
 import type { Rows, SheetSnapshot } from '../SheetSnapshot';
 import type { CellRange, RowRange } from '../Table';
-import { filteredSql, viewOrderSql } from '../viewSql';
+import { buildSortKeySql, filteredSql, viewOrderSql } from '../viewSql';
 import type { Workspace } from '../Workspace';
 import { POSITION, type RowOrder } from './RowOrder';
 
 const HEAD_ROWS = 256;
-const FALLBACK_PARTITION_COUNT = 8;
+const MIN_PARTITION_COUNT = 8;
 
 // Up to here, naming the rows is quicker than scanning the sheet for them.
 const MAX_NAMED_ROWS = 1000;
@@ -118,11 +118,18 @@ export class ViewOrder implements RowOrder {
 
   /** For sort keys too long for the engine to sort at once. */
   private async writeInPartitions(rows: Rows) {
+    const [[keyBytes]] = await this.work.rows<[number]>(
+      `SELECT coalesce(sum(octet_length(${buildSortKeySql(this.view, rows.columns)})), 0)
+      FROM (${filteredSql(rows, this.view.filters)})`,
+    );
     const partitions = await partitionView(this.work, rows, {
       view: this.view,
       columns: [],
       rowCount: await this.count(),
-      partitionCount: FALLBACK_PARTITION_COUNT,
+      partitionCount: Math.max(
+        Math.ceil(keyBytes / IN_MEMORY_SORT_BYTES),
+        MIN_PARTITION_COUNT,
+      ),
     });
 
     const paths: string[] = [];
