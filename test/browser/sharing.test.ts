@@ -118,7 +118,7 @@ test('Connect to another device imports a sheet once its owner approves', async 
   await approving(owner, seeCells(page, 'amount', ['10.50', '4.25', '1.00']));
 });
 
-async function connectTo(owner, code) {
+async function connectToDevice(owner, code) {
   const { page } = await openApp();
 
   await openSharing(page);
@@ -131,7 +131,10 @@ async function connectTo(owner, code) {
 
 test('a second tap on Connect does not resubmit a refused code', async () => {
   const owner = await openOwner();
-  const page = await connectTo(owner, wrongCode(sessionOf(owner).pairingCode));
+  const page = await connectToDevice(
+    owner,
+    wrongCode(sessionOf(owner).pairingCode),
+  );
   await see(page, '4 attempts are left');
 
   await button(page, 'Connect').click();
@@ -142,7 +145,7 @@ test('a second tap on Connect does not resubmit a refused code', async () => {
 
 test('a revoked device is offered to pair again at the same address', async () => {
   const owner = await openOwner();
-  const page = await connectTo(owner, sessionOf(owner).pairingCode);
+  const page = await connectToDevice(owner, sessionOf(owner).pairingCode);
   await button(page, 'sales').waitFor();
 
   await owner.sharing.session.revoke(sessionOf(owner).peers[0]);

@@ -87,7 +87,8 @@ export class Output {
 
     // A large sort leaves the engine no memory for batches.
     this.isStreamed =
-      table.isSorted || batchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
+      table.isSorted ||
+      estimateBatchBytes(table, rowBytes) > LARGEST_BATCH_BYTES;
 
     if (this.expectedBytes > (await this.deps.ports.files.freeBytes())) {
       throw new UserError(
@@ -187,7 +188,7 @@ export class Output {
 }
 
 /** To write in order on every core, the engine holds a batch of rows on each. */
-function batchBytes(table: ExportedTable, rowBytes: number): number {
+function estimateBatchBytes(table: ExportedTable, rowBytes: number): number {
   const chunkRows = table.snapshot.chunks.reduce(
     (most, chunk) => Math.max(most, chunk.rowCount),
     0,

@@ -6,7 +6,7 @@ import {
   loadOverview,
 } from '../../../src/core/logs/overview/loadOverview';
 import { periodFilter } from '../../../src/core/logs/overview/periods';
-import { worstPeriod } from '../../../src/core/logs/overview/traffic';
+import { findWorstPeriod } from '../../../src/core/logs/overview/traffic';
 import { PLAIN_VIEW } from '../../../src/core/sheets/viewSql';
 import { openCore } from '../../support/core';
 import { scratchFile } from '../../support/scratch';
@@ -55,7 +55,7 @@ test('the overview counts by class and ranks URLs and clients', async () => {
     ...{ failed: 3, refused: 1, redirect: 1, success: 1 },
     ...{ error: 1, other: 1 },
   });
-  expect(worstPeriod(traffic)).toMatchObject({
+  expect(findWorstPeriod(traffic)).toMatchObject({
     count: 2,
     start: Date.parse('2025-03-14T11:00Z'),
   });

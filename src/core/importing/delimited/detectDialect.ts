@@ -21,7 +21,7 @@ const SPACE_SEPARATED_START =
   /^\ufeff?"[^"\n]+"(( "[^"\n]+")+( "|[\r\n])|\r?\n"1" \S)/;
 const START_BYTES = 256;
 
-interface Trial {
+interface SeparatorScore {
   separator: string;
   rows: string[][];
   filledRows: string[][];
@@ -45,8 +45,8 @@ export function detectDialect(
 ): Dialect {
   const chosen = options.separator ?? declaredSeparator(head);
   const { separator, filledRows, width } = chosen
-    ? trial(head, splitBy, chosen)
-    : bestTrial(head, splitBy);
+    ? scoreSeparator(head, splitBy, chosen)
+    : findBestSeparator(head, splitBy);
   const later = filledRows
     .filter(row => row.length === width)
     .flatMap(row => row.slice(1, SAMPLE_COLUMNS));
@@ -89,21 +89,27 @@ function quotingOf(
   return isNeverQuoted ? 'none' : 'doubled';
 }
 
-function bestTrial(head: Head, splitBy: Splitter): Trial {
+function findBestSeparator(head: Head, splitBy: Splitter): SeparatorScore {
   if (
     SPACE_SEPARATED_START.test(utf8Text(head.bytes.subarray(0, START_BYTES)))
   ) {
-    return trial(head, splitBy, ' ');
+    return scoreSeparator(head, splitBy, ' ');
   }
 
-  const trials = SEPARATORS.map(separator => trial(head, splitBy, separator));
-  const best = trials.reduce((a, b) => (b.score > a.score ? b : a));
-  const unused = trials.filter(({ score }) => score === 0);
+  const scores = SEPARATORS.map(separator =>
+    scoreSeparator(head, splitBy, separator),
+  );
+  const best = scores.reduce((a, b) => (b.score > a.score ? b : a));
+  const unused = scores.filter(({ score }) => score === 0);
 
   return isOneColumn(best) ? (unused.pop() ?? best) : best;
 }
 
-function trial(head: Head, splitBy: Splitter, separator: string): Trial {
+function scoreSeparator(
+  head: Head,
+  splitBy: Splitter,
+  separator: string,
+): SeparatorScore {
   const isUsed = head.bytes.includes(separator.charCodeAt(0));
   const dialect: Dialect = { separator, isPadded: false, quoting: 'doubled' };
   const rows = isUsed ? splitBy(dialect).rows.slice(0, SAMPLE_ROWS) : [];
@@ -124,7 +130,12 @@ function trial(head: Head, splitBy: Splitter, separator: string): Trial {
 }
 
 /** A list of names or sentences has commas, yet nothing that heads columns. */
-function isOneColumn({ rows, filledRows, width, regularity }: Trial): boolean {
+function isOneColumn({
+  rows,
+  filledRows,
+  width,
+  regularity,
+}: SeparatorScore): boolean {
   const [first] = filledRows;
   if (first?.length > 1) {
     return false;

@@ -57,7 +57,7 @@ const tables = new Map<string, CutTable>();
 
 export function cutTableOf(dialect: Dialect): CutTable {
   const key = dialect.separator + dialect.isPadded + dialect.quoting;
-  const table = tables.get(key) ?? tabulate(dialect);
+  const table = tables.get(key) ?? buildDialectTable(dialect);
 
   tables.set(key, table);
   return table;
@@ -91,7 +91,7 @@ export function countLines(
   );
 }
 
-function tabulate(dialect: Dialect): CutTable {
+function buildDialectTable(dialect: Dialect): CutTable {
   const base = buildCutTable(PLACES, (place, byte) => {
     const { to, write } = move(dialect, place, String.fromCharCode(byte));
 

@@ -65,7 +65,7 @@ export async function laterTables(
   }
 
   const outline = await findLists(unsearched, Number.MAX_SAFE_INTEGER, tools);
-  const tables = tablesIn(outline);
+  const tables = findTables(outline);
   if (outline.stop !== 'end' || tables.length === 0) {
     throw new UserError(t('formats.json.tooManyLists'));
   }
@@ -135,7 +135,7 @@ async function surveyObject(
   const declaredNames = findDeclaredNames(headText);
   const outline = await findLists(whole, SEARCHED_BYTES, tools);
   const isWrapper = outline.stop === 'end' || outline.stop === 'tooLong';
-  const tables = isWrapper ? tablesIn(outline, declaredNames.length > 0) : [];
+  const tables = isWrapper ? findTables(outline, declaredNames.length > 0) : [];
 
   if (tables.length === 0) {
     return [
@@ -164,7 +164,10 @@ async function surveyObject(
 }
 
 /** None when the lists are only a small part of the object. */
-function tablesIn({ lists, bytes }: Outline, hasDeclaredNames = false): List[] {
+function findTables(
+  { lists, bytes }: Outline,
+  hasDeclaredNames = false,
+): List[] {
   const largest = Math.max(...lists.map(list => list.bytes));
   const smallest = Math.min(largest / 10, SMALLEST_SIDE_TABLE_BYTES);
 

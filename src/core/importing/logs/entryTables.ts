@@ -16,14 +16,14 @@ const tables = new Map<string[], CutTable>();
 
 /** Cuts only before a line that opens an entry, so no stack trace is parted. */
 export function entryTable(leads: string[]): CutTable {
-  const table = tables.get(leads) ?? tabulate(leads);
+  const table = tables.get(leads) ?? buildEntryTable(leads);
 
   tables.set(leads, table);
   return table;
 }
 
 /** A state is what the line must still match of each opening that it may be. */
-function tabulate(leads: string[]): CutTable {
+function buildEntryTable(leads: string[]): CutTable {
   const [firsts, stamps] = openingParts(leads);
   const openings = firsts.flatMap(first =>
     stamps.map(stamp => spellOutCounts(first + stamp)),

@@ -80,7 +80,7 @@ export function machineOf<State>(
     return row;
   }
 
-  function tabulate(): Machine<State> {
+  function buildMachine(): Machine<State> {
     const next: number[] = [];
     const action: CutAction[] = [];
     const output: number[] = [];
@@ -98,7 +98,7 @@ export function machineOf<State>(
     return { table, states };
   }
 
-  return () => (machine ??= tabulate());
+  return () => (machine ??= buildMachine());
 }
 
 function fillRow<T>(value: T): T[] {

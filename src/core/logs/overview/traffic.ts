@@ -81,14 +81,14 @@ export async function measureTraffic(
   const classes = CLASSES.flatMap(name => {
     const own = groups.filter(group => classOf(group) === name);
     const counts = starts.map(start =>
-      rowsIn(own.filter(([at]) => at === start)),
+      countRows(own.filter(([at]) => at === start)),
     );
 
     return own.length > 0
       ? {
           name,
           counts,
-          total: rowsIn(own),
+          total: countRows(own),
           filter: filterFor(name, own, roles),
         }
       : [];
@@ -105,7 +105,7 @@ export function getMainErrorClass({ classes }: Traffic): RowClass | undefined {
 }
 
 /** The period with the most errors of the main class. One is no peak. */
-export function worstPeriod(traffic: Traffic) {
+export function findWorstPeriod(traffic: Traffic) {
   const { starts } = traffic;
   const errors = getMainErrorClass(traffic);
   const count = Math.max(0, ...(errors?.counts ?? []));
@@ -144,6 +144,6 @@ function filterFor(
   return level && name !== 'other' ? oneOf(level, [...levels].sort()) : null;
 }
 
-function rowsIn(groups: Group[]): number {
+function countRows(groups: Group[]): number {
   return sum(groups, ([, , , count]) => count);
 }

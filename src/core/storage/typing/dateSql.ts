@@ -52,7 +52,7 @@ function getDayPatterns(notation: DateNotation): string[][] {
   ];
 }
 
-function spellings(notation: DateNotation, precision: DatePrecision) {
+function listDatePatterns(notation: DateNotation, precision: DatePrecision) {
   const days = getDayPatterns(notation);
   if (precision === 'date') {
     return days.map(([day, fields]): Spelling => [day, fields, '1 2 3;']);
@@ -84,7 +84,7 @@ export function dateSql(
   const branches = [isoBranch(text, precision)];
 
   if (notation !== 'iso') {
-    const spelled = spellings(notation, precision).map(spelling =>
+    const spelled = listDatePatterns(notation, precision).map(spelling =>
       spelledBranch(text, spelling, precision),
     );
     const toUtc = precision === 'zoned' ? `+ ${zoneShiftSql(text)}` : '';

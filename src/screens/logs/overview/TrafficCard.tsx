@@ -14,7 +14,7 @@ import {
   startLabel,
 } from '../../../core/logs/overview/periods';
 import {
-  worstPeriod,
+  findWorstPeriod,
   type ClassName,
 } from '../../../core/logs/overview/traffic';
 import type { Column } from '../../../ports/records/sheet';
@@ -60,7 +60,7 @@ export function TrafficCard({
 
   const colors = classes.map(({ name }) => chart.series[CLASS_SERIES[name]]);
   const during = (start: number) => periodFilter(time, period, start);
-  const worst = worstPeriod(traffic);
+  const worst = findWorstPeriod(traffic);
 
   return (
     <RowGroup

@@ -41,7 +41,7 @@ export function DeviceSheets({ link, onPairAgain }: DeviceSheetsProps) {
   const disconnect = () => otherDevice.disconnect().catch(toast.error);
   const { host } = new URL(link.address);
 
-  function pairAgain() {
+  function restartPairing() {
     onPairAgain(host);
     void disconnect();
   }
@@ -76,7 +76,7 @@ export function DeviceSheets({ link, onPairAgain }: DeviceSheetsProps) {
       </RowGroup>
 
       <RecentActivity />
-      <Listing sheets={sheets} onPairAgain={pairAgain} />
+      <Listing sheets={sheets} onPairAgain={restartPairing} />
     </Screen>
   );
 }

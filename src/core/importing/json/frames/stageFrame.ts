@@ -32,7 +32,7 @@ export async function stageFrame(
   const rules = new StagingRules(orientation, tools);
 
   try {
-    await stageFrom(null, segment, rules, tools);
+    await stageEntries(null, segment, rules, tools);
     return readFilesSql(rules.paths);
   } catch (error) {
     if (error instanceof NotAFrameError) {
@@ -42,7 +42,7 @@ export async function stageFrame(
   }
 }
 
-async function stageFrom(
+async function stageEntries(
   position: SourcePosition | null,
   segment: Segment,
   rules: StagingRules,
@@ -60,7 +60,7 @@ async function stageFrom(
     if (!retryPosition) {
       throw error;
     }
-    await stageFrom(retryPosition, segment, rules, tools);
+    await stageEntries(retryPosition, segment, rules, tools);
   } finally {
     await reader.close();
   }
