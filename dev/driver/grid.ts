@@ -59,14 +59,6 @@ export async function findCell(
     .locator(`[aria-colindex="${index}"]`);
 }
 
-export async function readCell(
-  page: Page,
-  row: number,
-  column: string,
-): Promise<string> {
-  return (await (await findCell(page, row, column)).textContent()) ?? '';
-}
-
 /** Waits until a column shows these texts, from `firstRow` down. */
 export async function seeCells(
   page: Page,
