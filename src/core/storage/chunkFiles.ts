@@ -30,8 +30,18 @@ export async function sealFile(files: Files, path: string): Promise<string> {
   return checksum;
 }
 
-export function readFilesSql(paths: readonly string[]): string {
-  return `read_parquet(${sqlTextList(paths)}, hive_partitioning = false)`;
+/**
+ * Without `rowCount`, the optimizer extrapolates it from the first file, and may
+ * then build a join's hash table on the larger side.
+ */
+export function readFilesSql(
+  paths: readonly string[],
+  rowCount?: number,
+): string {
+  const cardinality =
+    rowCount === undefined ? '' : `, explicit_cardinality = ${rowCount}`;
+
+  return `read_parquet(${sqlTextList(paths)}, hive_partitioning = false${cardinality})`;
 }
 
 export function writeFileSql(

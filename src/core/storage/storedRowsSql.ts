@@ -1,7 +1,6 @@
 import { sum } from 'd3-array';
 import type { Chunk, Column } from '../../ports/records/sheet';
-import { sqlTextList } from '../engine/sql';
-import { ROWS_PER_GROUP } from './chunkFiles';
+import { readFilesSql, ROWS_PER_GROUP } from './chunkFiles';
 import { layoutOf, slotsOf } from './layouts';
 import { FLAG, LINE, ROW } from './rowColumns';
 import { storedCellSql } from './storedCellSql';
@@ -164,20 +163,12 @@ function scanSql(
     LINE,
     ...columns.map(column => storedCellSql(column, slots[column.index])),
   ];
-  const files = buildReadSql(chunks, folder);
+  const files = readFilesSql(
+    chunks.map(chunk => `${folder}/${chunk.fileName}`),
+    sum(chunks, chunk => chunk.rowCount),
+  );
 
   return `SELECT ${selected.join(', ')} FROM ${files}${where ? ` WHERE ${where}` : ''}`;
-}
-
-/**
- * The optimizer would extrapolate the row count from the first chunk, which is
- * the smallest, and then build a join's hash table on the larger side.
- */
-function buildReadSql(chunks: readonly ChunkFile[], directory: string): string {
-  const paths = chunks.map(chunk => `${directory}/${chunk.fileName}`);
-  const rowCount = sum(chunks, chunk => chunk.rowCount);
-
-  return `read_parquet(${sqlTextList(paths)}, hive_partitioning = false, explicit_cardinality = ${rowCount})`;
 }
 
 function noRowsSql(columns: readonly Column[]): string {

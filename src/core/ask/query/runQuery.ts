@@ -1,6 +1,7 @@
 import { t } from '../../../i18n';
 import { onAbort } from '../../common/cancellation';
-import { rawMessage, UserError } from '../../common/errors';
+import { UserError } from '../../common/errors';
+import { isOutOfMemory } from '../../engine/isOutOfMemory';
 import { sqlText } from '../../engine/sql';
 import type { Foundation } from '../../Foundation';
 import type { ScopeTable } from '../scope/Scope';
@@ -39,7 +40,7 @@ export async function runQuery(
     return await attempt(deps, query, threads, signal);
   } catch (error) {
     // Each thread pins its own share of memory, so fewer may still fit.
-    if (threads > 1 && rawMessage(error).includes('Out of Memory Error')) {
+    if (threads > 1 && isOutOfMemory(error)) {
       return runQuery(deps, query, signal, Math.ceil(threads / 2));
     }
     throw error;
